@@ -1,0 +1,105 @@
+/** Ids are part of the stored format. `name` is the English name; screens translate by id. */
+export const STICKER_PACKS = [
+  {
+    id: "forest",
+    name: "Forest friends",
+    unlockStreak: 0,
+    stickerIds: [
+      "fox",
+      "leaf",
+      "frog",
+      "rabbit",
+      "bear",
+      "mushroom",
+      "owl",
+      "butterfly",
+      "tree",
+      "hedgehog",
+      "snail",
+      "ladybug",
+    ],
+  },
+  {
+    id: "ocean",
+    name: "Ocean pals",
+    unlockStreak: 3,
+    stickerIds: [
+      "fish",
+      "whale",
+      "octopus",
+      "crab",
+      "turtle",
+      "seahorse",
+      "starfish",
+      "jellyfish",
+      "shark",
+      "shell",
+      "penguin",
+      "sailboat",
+    ],
+  },
+  {
+    id: "food",
+    name: "Yummy treats",
+    unlockStreak: 7,
+    stickerIds: [
+      "apple",
+      "banana",
+      "strawberry",
+      "watermelon",
+      "iceCream",
+      "cupcake",
+      "pizza",
+      "donut",
+      "carrot",
+      "cherries",
+      "pineapple",
+      "lollipop",
+    ],
+  },
+  {
+    id: "vehicles",
+    name: "Things that go",
+    unlockStreak: 14,
+    stickerIds: [
+      "car",
+      "bus",
+      "train",
+      "airplane",
+      "rocket",
+      "fireTruck",
+      "tractor",
+      "helicopter",
+      "bicycle",
+      "hotAirBalloon",
+      "submarine",
+      "excavator",
+    ],
+  },
+  {
+    id: "fantasy",
+    name: "Magic land",
+    unlockStreak: 30,
+    stickerIds: [
+      "unicorn",
+      "dragon",
+      "castle",
+      "crown",
+      "rainbow",
+      "robot",
+      "dinosaur",
+      "wand",
+      "ghost",
+      "treasure",
+      "mermaid",
+      "wizard",
+    ],
+  },
+] as const;
+
+export type StickerPack = (typeof STICKER_PACKS)[number];
+export type StickerPackId = StickerPack["id"];
+export type StickerId = StickerPack["stickerIds"][number];
+
+export const STICKER_PACK_IDS: StickerPackId[] = STICKER_PACKS.map((pack) => pack.id);
+export const STICKER_IDS: StickerId[] = STICKER_PACKS.flatMap((pack) => pack.stickerIds);
