@@ -1,1 +1,3 @@
-export const SIGN_IN_CODE_LENGTH = 6;
+export * from "./callables";
+export * from "./credentials";
+export * from "./errors";
