@@ -1,0 +1,56 @@
+import type { EventIconId } from "@two-skies/core";
+import type { ComponentType, ReactElement } from "react";
+import { Airplane } from "./events/Airplane";
+import { Ballerina } from "./events/Ballerina";
+import { Balloons } from "./events/Balloons";
+import { BirthdayCake } from "./events/BirthdayCake";
+import { BookStack } from "./events/BookStack";
+import { Doctor } from "./events/Doctor";
+import { MusicNotes } from "./events/MusicNotes";
+import { PaintPalette } from "./events/PaintPalette";
+import { Pennant } from "./events/Pennant";
+import { Popcorn } from "./events/Popcorn";
+import { SchoolBus } from "./events/SchoolBus";
+import { ScissorsAndComb } from "./events/ScissorsAndComb";
+import { Slide } from "./events/Slide";
+import { SoccerBall } from "./events/SoccerBall";
+import { SpaghettiBowl } from "./events/SpaghettiBowl";
+import { Swimmer } from "./events/Swimmer";
+import { Telephone } from "./events/Telephone";
+import { Tent } from "./events/Tent";
+import { Tooth } from "./events/Tooth";
+import { IconCanvas } from "./IconCanvas";
+
+const EVENT_DRAWINGS: Record<EventIconId, ComponentType> = {
+  school: SchoolBus,
+  birthday: BirthdayCake,
+  sport: SoccerBall,
+  doctor: Doctor,
+  call: Telephone,
+  dinner: SpaghettiBowl,
+  trip: Airplane,
+  swim: Swimmer,
+  music: MusicNotes,
+  dance: Ballerina,
+  art: PaintPalette,
+  dentist: Tooth,
+  party: Balloons,
+  playground: Slide,
+  movie: Popcorn,
+  library: BookStack,
+  haircut: ScissorsAndComb,
+  camping: Tent,
+};
+
+type EventIconProps = { iconId?: EventIconId; size: number };
+
+/** The decorative picture of an event, `size` points square. Draws a pennant when `iconId` is undefined. */
+export function EventIcon({ iconId, size }: EventIconProps): ReactElement {
+  const Drawing = iconId === undefined ? Pennant : EVENT_DRAWINGS[iconId];
+
+  return (
+    <IconCanvas size={size}>
+      <Drawing />
+    </IconCanvas>
+  );
+}

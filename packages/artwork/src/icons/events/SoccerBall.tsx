@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { Circle, G, Path } from "react-native-svg";
+import { palette } from "../palette";
+import { RoundedPath, Stroke } from "../primitives";
+
+export function SoccerBall(): ReactElement {
+  return (
+    <>
+      <Circle cx={50} cy={50} r={41} fill={palette.grayLight} />
+      <Circle cx={47} cy={46} r={36} fill={palette.white} />
+      <RoundedPath d="M50 36L63.3 45.7L58.2 61.3H41.8L36.7 45.7Z" fill={palette.slate} />
+      {[0, 72, 144, 216, 288].map((angle) => (
+        <G key={angle} transform={`rotate(${angle} 50 50)`}>
+          <Stroke d="M50 36V20M62 13L74 18" color={palette.slate} width={2.5} />
+          <Path d="M50 22L37 14L37 11A41 41 0 0 1 63 11L63 14Z" fill={palette.slate} />
+        </G>
+      ))}
+      <Circle cx={50} cy={50} r={41} fill="none" stroke={palette.slate} strokeWidth={3} />
+    </>
+  );
+}
