@@ -10,13 +10,13 @@ import { MusicNotes } from "./events/MusicNotes";
 import { PaintPalette } from "./events/PaintPalette";
 import { Pennant } from "./events/Pennant";
 import { Popcorn } from "./events/Popcorn";
+import { RingingPhone } from "./events/RingingPhone";
 import { SchoolBus } from "./events/SchoolBus";
 import { ScissorsAndComb } from "./events/ScissorsAndComb";
 import { Slide } from "./events/Slide";
 import { SoccerBall } from "./events/SoccerBall";
 import { SpaghettiBowl } from "./events/SpaghettiBowl";
 import { Swimmer } from "./events/Swimmer";
-import { Telephone } from "./events/Telephone";
 import { Tent } from "./events/Tent";
 import { Tooth } from "./events/Tooth";
 import { IconCanvas } from "./IconCanvas";
@@ -26,7 +26,7 @@ const EVENT_DRAWINGS: Record<EventIconId, ComponentType> = {
   birthday: BirthdayCake,
   sport: SoccerBall,
   doctor: Doctor,
-  call: Telephone,
+  call: RingingPhone,
   dinner: SpaghettiBowl,
   trip: Airplane,
   swim: Swimmer,

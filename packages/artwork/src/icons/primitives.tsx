@@ -16,10 +16,10 @@ export function RoundedPath({ d, fill }: RoundedPathProps): ReactElement {
   return <Path d={d} fill={fill} stroke={fill} strokeWidth={4} strokeLinejoin="round" />;
 }
 
-type PositionProps = { x: number; y: number; scale?: number };
+type FaceProps = { x: number; y: number; scale?: number };
 
 /** A smiling face, 36 units wide at `scale` 1. `x` and `y` are the midpoint between the eyes. */
-export function Face({ x, y, scale = 1 }: PositionProps): ReactElement {
+export function Face({ x, y, scale = 1 }: FaceProps): ReactElement {
   return (
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Ellipse cx={-14} cy={5.5} rx={4} ry={2.8} fill={palette.redLight} />
@@ -28,16 +28,5 @@ export function Face({ x, y, scale = 1 }: PositionProps): ReactElement {
       <Circle cx={9} r={2.8} fill={palette.ink} />
       <Stroke d="M-4 4.5Q0 9 4 4.5" color={palette.ink} width={2.3} />
     </G>
-  );
-}
-
-/** A heart centered on `x` and `y`, 20 units wide at `scale` 1. */
-export function Heart({ x, y, scale = 1, fill }: PositionProps & { fill: string }): ReactElement {
-  return (
-    <Path
-      d="M0 9C-5 6-10 2-10-3C-10-9-3-11 0-5C3-11 10-9 10-3C10 2 5 6 0 9Z"
-      fill={fill}
-      transform={`translate(${x} ${y}) scale(${scale})`}
-    />
   );
 }

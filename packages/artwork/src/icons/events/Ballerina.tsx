@@ -6,19 +6,23 @@ import { Face, RoundedPath, Stroke } from "../primitives";
 export function Ballerina(): ReactElement {
   return (
     <>
-      <Stroke d="M47 68V90M56 68L69 78L54 83" color={palette.brownLight} width={6} />
-      <Stroke d="M47 89V94M56 82.5L52 84" color={palette.pinkDark} width={6.5} />
-      <Stroke d="M43 47Q26 48 14 38M57 47Q80 40 77 18" color={palette.brownLight} width={6} />
+      <Stroke d="M46 70V89M57 70L69 80L56 85" color={palette.brown} width={7} />
+      <Stroke d="M46 89V93M57 84.5L54 86" color={palette.pinkDark} width={7.5} />
+      <Stroke d="M43 51Q25 52 13 41M57 51Q82 44 79 21" color={palette.brown} width={7} />
       <Path
-        d="M42 56H58Q76 57 84 66Q82 73 74 71Q70 78 62 74Q56 80 50 75Q44 80 38 74Q30 78 26 71Q18 73 16 66Q24 57 42 56Z"
+        d="M50 58L86 66Q84 76 76 75Q70 82 62 78Q56 83 50 79Q44 83 38 78Q30 82 24 75Q16 76 14 66Z"
+        fill={palette.pinkDark}
+      />
+      <Path
+        d="M42 57H58Q78 57 88 65Q84 72 75 69Q70 76 62 72Q56 78 50 73Q44 78 38 72Q30 76 25 69Q16 72 12 65Q22 57 42 57Z"
         fill={palette.pink}
       />
-      <RoundedPath d="M42 45H58L56 59Q50 62 44 59Z" fill={palette.pinkDark} />
-      <Circle cx={50} cy={9} r={7} fill={palette.brownDark} />
-      <Circle cx={50} cy={27} r={17} fill={palette.brownDark} />
-      <Path d="M34.5 29Q45 27 50 19Q55 27 65.5 29A15.5 15 0 0 1 34.5 29Z" fill={palette.brownLight} />
+      <RoundedPath d="M42 48H58L56 61Q50 64 44 61Z" fill={palette.pinkDark} />
+      <Circle cx={50} cy={9} r={7} fill={palette.ink} />
+      <Circle cx={50} cy={29} r={19} fill={palette.ink} />
+      <Path d="M32.5 31Q45 29 50 20Q55 29 67.5 31A17.5 17 0 0 1 32.5 31Z" fill={palette.brown} />
       <Stroke d="M44 12Q50 10 56 12" color={palette.pink} width={3.5} />
-      <Face x={50} y={32} scale={0.7} />
+      <Face x={50} y={35} scale={0.75} />
     </>
   );
 }

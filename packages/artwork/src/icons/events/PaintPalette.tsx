@@ -6,18 +6,18 @@ export function PaintPalette(): ReactElement {
   return (
     <>
       <Path
-        d="M46 12C70 12 84 26 84 42C84 58 68 54 63 62C59 69 68 74 62 82C58 88 50 88 44 88C22 88 5 72 5 50S22 12 46 12Z"
+        d="M44 11C66 11 79 24 76 39C73 52 58 49 55 58C53 66 61 70 58 79C55 87 47 88 41 88C20 87 4 72 4 50S20 11 44 11Z"
         fill={palette.brownLight}
       />
-      <Circle cx={22} cy={45} r={8} fill={palette.red} />
-      <Circle cx={37} cy={28} r={8} fill={palette.yellow} />
-      <Circle cx={58} cy={28} r={8} fill={palette.green} />
-      <Circle cx={27} cy={66} r={8} fill={palette.blue} />
-      <Circle cx={47} cy={73} r={6} fill={palette.white} />
-      <G transform="rotate(22 76 56)">
-        <Path d="M71 44H81L79 92Q76 97 73 92Z" fill={palette.blueDark} />
-        <Rect x={70.5} y={36} width={11} height={11} rx={2} fill={palette.gray} />
-        <Path d="M76 8C78 18 86 21 85 30Q84 37 76 37T67 29C67 21 73 18 76 8Z" fill={palette.pinkDark} />
+      <Circle cx={19} cy={47} r={9} fill={palette.red} />
+      <Circle cx={32} cy={28} r={9} fill={palette.yellowDark} />
+      <Circle cx={55} cy={28} r={9} fill={palette.greenDark} />
+      <Circle cx={28} cy={69} r={9} fill={palette.blueDark} />
+      <Circle cx={44} cy={51} r={5.5} fill={palette.white} />
+      <G transform="rotate(14 80 58)">
+        <Path d="M74.5 48H85.5L83 91Q80 96 77 91Z" fill={palette.blueDark} />
+        <Rect x={74} y={40} width={12} height={11} rx={2} fill={palette.gray} />
+        <Path d="M80 12C82 22 90 25 89 34Q88 41 80 41T71 33C71 25 77 22 80 12Z" fill={palette.pinkDark} />
       </G>
     </>
   );

@@ -1,26 +1,31 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
 import { palette } from "../palette";
-import { Stroke } from "../primitives";
+import { Face, Stroke } from "../primitives";
 
 export function SchoolBus(): ReactElement {
   return (
     <>
-      <Rect x={20} y={16} width={12} height={9} rx={3} fill={palette.red} />
-      <Rect x={56} y={16} width={12} height={9} rx={3} fill={palette.red} />
-      <Path d="M15 22H68Q78 22 79 32L81 48H86Q96 48 96 58V74H5V32Q5 22 15 22Z" fill={palette.yellow} />
-      <Path d="M5 65H96V71Q96 76 91 76H10Q5 76 5 71Z" fill={palette.yellowDark} />
-      <Rect x={11} y={30} width={14} height={18} rx={4} fill={palette.white} />
-      <Rect x={29} y={30} width={14} height={18} rx={4} fill={palette.white} />
-      <Rect x={47} y={30} width={12} height={18} rx={4} fill={palette.white} />
-      <Path d="M66 30H69Q73 30 73.5 34L75 45Q75 48 72 48H66Q63 48 63 45V33Q63 30 66 30Z" fill={palette.blueLight} />
-      <Stroke d="M11 56H73" color={palette.slate} width={3} />
-      <Circle cx={90} cy={57} r={3.5} fill={palette.white} />
-      <Stroke d="M5 73H10M88 73H96" color={palette.gray} width={6} />
+      <Rect x={18} y={14} width={12} height={9} rx={3} fill={palette.red} />
+      <Rect x={56} y={14} width={12} height={9} rx={3} fill={palette.red} />
+      <Path d="M15 19H70Q80 19 81 29L83 49H86Q95 49 95 58V70H5V29Q5 19 15 19Z" fill={palette.yellow} />
+      <Path d="M5 65H95V71Q95 76 90 76H10Q5 76 5 71Z" fill={palette.yellowDark} />
+      <Rect x={11} y={27} width={22} height={22} rx={5} fill={palette.blueDark} />
+      <Rect x={37} y={27} width={22} height={22} rx={5} fill={palette.blueDark} />
+      <Path d="M67 27H70Q75 27 75.5 32L77 45Q77 49 73 49H67Q63 49 63 45V31Q63 27 67 27Z" fill={palette.blueLight} />
+      <Circle cx={22} cy={41} r={8} fill={palette.brownLight} />
+      <Circle cx={48} cy={41} r={8} fill={palette.brown} />
+      <Path d="M14 40A8 8.5 0 0 1 30 40Q22 34 14 40Z" fill={palette.brownDark} />
+      <Path d="M40 40A8 8.5 0 0 1 56 40Q48 34 40 40Z" fill={palette.ink} />
+      <Face x={22} y={41.5} scale={0.38} />
+      <Face x={48} y={41.5} scale={0.38} />
+      <Stroke d="M12 57H74" color={palette.slate} width={3} />
+      <Circle cx={89} cy={58} r={3.5} fill={palette.white} />
+      <Stroke d="M6 73H10M88 73H94" color={palette.gray} width={6} />
       <Circle cx={27} cy={76} r={11} fill={palette.slate} />
       <Circle cx={27} cy={76} r={4.5} fill={palette.grayLight} />
-      <Circle cx={73} cy={76} r={11} fill={palette.slate} />
-      <Circle cx={73} cy={76} r={4.5} fill={palette.grayLight} />
+      <Circle cx={71} cy={76} r={11} fill={palette.slate} />
+      <Circle cx={71} cy={76} r={4.5} fill={palette.grayLight} />
     </>
   );
 }

@@ -6,14 +6,18 @@ import { RoundedPath, Stroke } from "../primitives";
 export function ScissorsAndComb(): ReactElement {
   return (
     <>
-      <Stroke d="M73 15H86M73 24H86M73 33H86M73 42H86M73 51H86M73 60H86" color={palette.tealDark} width={4} />
-      <Stroke d="M88 16V87" color={palette.teal} width={9} />
-      <RoundedPath d="M45 62L29 49Q17 30 18 11L41 47Z" fill={palette.gray} />
-      <RoundedPath d="M25 62L41 49Q53 30 52 11L29 47Z" fill={palette.gray} />
-      <Stroke d="M29 58L24 66M41 58L46 66" color={palette.red} width={7} />
-      <Circle cx={19} cy={77} r={11} fill="none" stroke={palette.red} strokeWidth={7} />
-      <Circle cx={51} cy={77} r={11} fill="none" stroke={palette.red} strokeWidth={7} />
-      <Circle cx={35} cy={48} r={3.2} fill={palette.slate} />
+      <Stroke
+        d="M72 23H86M72 31H86M72 39H86M72 47H86M72 55H86M72 63H86M72 71H86M72 79H86"
+        color={palette.teal}
+        width={3.5}
+      />
+      <RoundedPath d="M72 14H84Q93 14 93 23V79Q93 88 84 88H72V87H86V15H72Z" fill={palette.teal} />
+      <RoundedPath d="M45 62L29 49Q17 30 17 13L41 47Z" fill={palette.gray} />
+      <RoundedPath d="M25 62L41 49Q53 30 53 13L29 47Z" fill={palette.slate} />
+      <Stroke d="M28 60L24 66M42 60L46 66" color={palette.red} width={8} />
+      <Circle cx={19} cy={76} r={11} fill="none" stroke={palette.red} strokeWidth={7} />
+      <Circle cx={51} cy={76} r={11} fill="none" stroke={palette.red} strokeWidth={7} />
+      <Circle cx={35} cy={48} r={3} fill={palette.white} />
     </>
   );
 }

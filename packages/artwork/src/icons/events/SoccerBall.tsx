@@ -7,7 +7,7 @@ export function SoccerBall(): ReactElement {
   return (
     <>
       <Circle cx={50} cy={50} r={41} fill={palette.grayLight} />
-      <Circle cx={47} cy={46} r={36} fill={palette.white} />
+      <Circle cx={48} cy={47} r={37} fill={palette.white} />
       <RoundedPath d="M50 36L63.3 45.7L58.2 61.3H41.8L36.7 45.7Z" fill={palette.slate} />
       {[0, 72, 144, 216, 288].map((angle) => (
         <G key={angle} transform={`rotate(${angle} 50 50)`}>

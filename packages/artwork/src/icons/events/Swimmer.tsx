@@ -1,26 +1,29 @@
 import type { ReactElement } from "react";
-import { Circle, Path, Rect } from "react-native-svg";
+import { Circle, Ellipse, Path, Rect } from "react-native-svg";
 import { palette } from "../palette";
 import { Stroke } from "../primitives";
 
 export function Swimmer(): ReactElement {
   return (
     <>
-      <Stroke d="M32 72Q15 66 12 48M68 72Q85 66 88 48" color={palette.brown} width={10} />
-      <Rect x={31} y={60} width={38} height={20} rx={9} fill={palette.brown} />
-      <Circle cx={50} cy={39} r={27} fill={palette.brown} />
-      <Path d="M22 37A28 28 0 0 1 78 37Q50 22 22 37Z" fill={palette.red} />
-      <Stroke d="M34 21Q39 16 46 15" color={palette.redLight} width={3} />
-      <Stroke d="M24 39H76" color={palette.yellow} width={5} />
-      <Circle cx={38} cy={40} r={10.5} fill={palette.yellow} />
-      <Circle cx={62} cy={40} r={10.5} fill={palette.yellow} />
-      <Circle cx={38} cy={40} r={7} fill={palette.white} />
-      <Circle cx={62} cy={40} r={7} fill={palette.white} />
-      <Circle cx={39} cy={40} r={3} fill={palette.ink} />
-      <Circle cx={61} cy={40} r={3} fill={palette.ink} />
-      <Stroke d="M44 55Q50 61 56 55" color={palette.ink} width={2.5} />
-      <Path d="M5 72Q12 64 20 70T35 71T50 71T65 71T80 70T95 72V80Q95 93 82 93H18Q5 93 5 80Z" fill={palette.blue} />
-      <Stroke d="M19 83Q24 79 29 83T39 83M59 83Q64 79 69 83T79 83" color={palette.blueLight} width={3} />
+      <Path d="M4 70Q12 62 22 68H78Q88 62 96 70V81Q96 95 82 95H18Q4 95 4 81Z" fill={palette.blue} />
+      <Stroke d="M13 85Q18 89 23 86M42 89Q46 86 50 89T58 89M77 86Q82 89 87 85" color={palette.blueLight} width={3} />
+      <Rect x={15} y={52} width={70} height={29} rx={14.5} fill={palette.yellow} />
+      <Path d="M29 52H40Q33 66 38 81H28Q22 66 29 52ZM71 52H60Q67 66 62 81H72Q78 66 71 52Z" fill={palette.white} />
+      <Stroke d="M27 61Q31 52 42 53H58Q69 52 73 61" color={palette.brown} width={10} />
+      <Ellipse cx={50} cy={56} rx={16} ry={7} fill={palette.brown} />
+      <Circle cx={50} cy={32} r={24} fill={palette.brown} />
+      <Path d="M25 30A25 25 0 0 1 75 30Q50 16 25 30Z" fill={palette.red} />
+      <Stroke d="M36 15Q40 11 46 10" color={palette.redLight} width={3} />
+      <Stroke d="M27 31H73" color={palette.tealDark} width={4.5} />
+      <Circle cx={39.5} cy={32} r={9.5} fill={palette.tealDark} />
+      <Circle cx={60.5} cy={32} r={9.5} fill={palette.tealDark} />
+      <Circle cx={39.5} cy={32} r={6.5} fill={palette.blueLight} />
+      <Circle cx={60.5} cy={32} r={6.5} fill={palette.blueLight} />
+      <Stroke d="M36 33.5Q39.5 28.5 43 33.5M57 33.5Q60.5 28.5 64 33.5" color={palette.ink} width={2.3} />
+      <Path d="M44 44H56A6 6 0 0 1 44 44Z" fill={palette.ink} />
+      <Ellipse cx={35} cy={45} rx={3.5} ry={2.5} fill={palette.redLight} />
+      <Ellipse cx={65} cy={45} rx={3.5} ry={2.5} fill={palette.redLight} />
     </>
   );
 }

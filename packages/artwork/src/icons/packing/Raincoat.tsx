@@ -6,14 +6,14 @@ import { RoundedPath, Stroke } from "../primitives";
 export function Raincoat(): ReactElement {
   return (
     <>
-      <Stroke d="M31 42Q18 52 13 71M69 42Q82 52 87 71" color={palette.yellowDark} width={16} />
-      <RoundedPath d="M33 35H67Q73 60 77 89Q50 95 23 89Q27 60 33 35Z" fill={palette.yellow} />
-      <Path d="M28 29C28 -2 72 -2 72 29Q72 42 50 44Q28 42 28 29Z" fill={palette.yellow} />
-      <Path d="M36 27C36 9 64 9 64 27Q62 35 50 40Q38 35 36 27Z" fill={palette.brownDark} />
-      <Stroke d="M32 36Q40 42 50 43Q60 42 68 36M50 43V92" color={palette.yellowDark} width={2.5} />
-      <Rect x={29} y={70} width={13} height={12} rx={4} fill={palette.yellowDark} />
-      <Rect x={60} y={70} width={12} height={12} rx={4} fill={palette.yellowDark} />
-      <Stroke d="M46 52H54M46 63H54M46 74H54" color={palette.red} width={4} />
+      <Stroke d="M31 39Q18 50 13 69M69 39Q82 50 87 69" color={palette.yellowDark} width={16} />
+      <RoundedPath d="M33 32H67Q73 58 77 87Q50 93 23 87Q27 58 33 32Z" fill={palette.yellow} />
+      <Path d="M27 27C27 1 73 1 73 27Q72 38 50 41Q28 38 27 27Z" fill={palette.yellow} />
+      <Path d="M34 25C36 10 64 10 66 25Q62 32 50 39Q38 32 34 25Z" fill={palette.yellowDark} />
+      <Stroke d="M31 33Q40 39 50 40Q60 39 69 33M50 40V90" color={palette.yellowDark} width={2.5} />
+      <Rect x={28} y={68} width={13} height={12} rx={4} fill={palette.yellowDark} />
+      <Rect x={59} y={68} width={13} height={12} rx={4} fill={palette.yellowDark} />
+      <Stroke d="M46 50H54M46 61H54M46 72H54" color={palette.blueDark} width={4.5} />
     </>
   );
 }
