@@ -1,5 +1,6 @@
 import type { EventIconId } from "@two-skies/core";
 import type { ComponentType, ReactElement } from "react";
+
 import { Airplane } from "./events/Airplane";
 import { Ballerina } from "./events/Ballerina";
 import { Balloons } from "./events/Balloons";
@@ -19,7 +20,7 @@ import { SpaghettiBowl } from "./events/SpaghettiBowl";
 import { Swimmer } from "./events/Swimmer";
 import { Tent } from "./events/Tent";
 import { Tooth } from "./events/Tooth";
-import { IconCanvas } from "./IconCanvas";
+import { SquareSvg } from "../primitives/SquareSvg";
 
 const EVENT_DRAWINGS: Record<EventIconId, ComponentType> = {
   school: SchoolBus,
@@ -49,8 +50,8 @@ export function EventIcon({ iconId, size }: EventIconProps): ReactElement {
   const Drawing = iconId === undefined ? Pennant : EVENT_DRAWINGS[iconId];
 
   return (
-    <IconCanvas size={size}>
+    <SquareSvg size={size}>
       <Drawing />
-    </IconCanvas>
+    </SquareSvg>
   );
 }

@@ -1,6 +1,7 @@
 import type { PackingIconId } from "@two-skies/core";
 import type { ComponentType, ReactElement } from "react";
-import { IconCanvas } from "./IconCanvas";
+
+import { SquareSvg } from "../primitives/SquareSvg";
 import { Backpack } from "./packing/Backpack";
 import { BeachBall } from "./packing/BeachBall";
 import { Blanket } from "./packing/Blanket";
@@ -44,8 +45,8 @@ export function PackingIcon({ iconId, size }: PackingIconProps): ReactElement {
   const Drawing = PACKING_DRAWINGS[iconId];
 
   return (
-    <IconCanvas size={size}>
+    <SquareSvg size={size}>
       <Drawing />
-    </IconCanvas>
+    </SquareSvg>
   );
 }

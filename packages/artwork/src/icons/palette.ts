@@ -1,6 +1,8 @@
+import { FACE_COLOR, MARKER_COLORS } from "../colors";
+
 /** Icons sit on cream, so a white shape needs a darker shape or an outline behind it. */
 export const palette = {
-  ink: "#262A4D",
+  ink: FACE_COLOR,
   slate: "#47507F",
   gray: "#9CA9C8",
   grayLight: "#DDE4F2",
@@ -28,6 +30,5 @@ export const palette = {
   brown: "#CB9058",
   brownDark: "#96613A",
   brownLight: "#F5D7AC",
-  /** Equal to the calendar's event dot. */
-  event: "#137A6D",
+  event: MARKER_COLORS.event,
 } as const;

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, RoundedPath, Stroke } from "../primitives";
 
 export function Ballerina(): ReactElement {
   return (
@@ -17,12 +20,12 @@ export function Ballerina(): ReactElement {
         d="M42 57H58Q78 57 88 65Q84 72 75 69Q70 76 62 72Q56 78 50 73Q44 78 38 72Q30 76 25 69Q16 72 12 65Q22 57 42 57Z"
         fill={palette.pink}
       />
-      <RoundedPath d="M42 48H58L56 61Q50 64 44 61Z" fill={palette.pinkDark} />
+      <RoundedShape d="M42 48H58L56 61Q50 64 44 61Z" color={palette.pinkDark} radius={2} />
       <Circle cx={50} cy={9} r={7} fill={palette.ink} />
       <Circle cx={50} cy={29} r={19} fill={palette.ink} />
       <Path d="M32.5 31Q45 29 50 20Q55 29 67.5 31A17.5 17 0 0 1 32.5 31Z" fill={palette.brown} />
       <Stroke d="M44 12Q50 10 56 12" color={palette.pink} width={3.5} />
-      <Face x={50} y={35} scale={0.75} />
+      <SmilingFace x={50} y={37} scale={0.65} />
     </>
   );
 }

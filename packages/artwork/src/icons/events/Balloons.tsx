@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { Ellipse } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, RoundedPath, Stroke } from "../primitives";
 
 export function Balloons(): ReactElement {
   return (
@@ -11,16 +14,16 @@ export function Balloons(): ReactElement {
         color={palette.gray}
         width={2.5}
       />
-      <RoundedPath d="M27 54L25 59L31 58Z" fill={palette.blueDark} />
-      <RoundedPath d="M73 54L75 59L69 58Z" fill={palette.yellowDark} />
+      <RoundedShape d="M27 54L25 59L31 58Z" color={palette.blueDark} radius={2} />
+      <RoundedShape d="M73 54L75 59L69 58Z" color={palette.yellowDark} radius={2} />
       <Ellipse cx={24} cy={32} rx={19} ry={23} fill={palette.blue} />
       <Ellipse cx={76} cy={32} rx={19} ry={23} fill={palette.yellow} />
       <Stroke d="M12 28Q13 19 20 16" color={palette.blueLight} width={3.5} />
       <Stroke d="M88 28Q87 19 80 16" color={palette.yellowLight} width={3.5} />
-      <RoundedPath d="M50 65L47 71H53Z" fill={palette.redDark} />
+      <RoundedShape d="M50 65L47 71H53Z" color={palette.redDark} radius={2} />
       <Ellipse cx={50} cy={41} rx={22} ry={26} fill={palette.red} />
       <Stroke d="M36 33Q38 25 45 22" color={palette.redLight} width={3.5} />
-      <Face x={50} y={44} scale={0.9} />
+      <SmilingFace x={50} y={46} scale={0.75} />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 export function BirthdayCake(): ReactElement {
   return (
@@ -19,7 +21,7 @@ export function BirthdayCake(): ReactElement {
         fill={palette.pink}
       />
       <Stroke d="M22 49L25 47M38 48L41 50M57 50L60 48M74 47L77 49" color={palette.white} width={2.5} />
-      <Face x={50} y={68} />
+      <SmilingFace x={50} y={70} scale={0.85} />
       <Stroke d="M10 89H90" color={palette.blue} width={7} />
     </>
   );

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle, Ellipse, Path } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 /** The cross is white, because a red cross is a legally protected emblem. */
 export function Doctor(): ReactElement {
@@ -18,7 +20,7 @@ export function Doctor(): ReactElement {
       <Ellipse cx={50} cy={42} rx={24} ry={22} fill={palette.brownLight} />
       <Path d="M23 31C21 -4 79 -4 77 31Q50 24 23 31Z" fill={palette.tealDark} />
       <Stroke d="M50 11V21M45 16H55" color={palette.white} width={4.5} />
-      <Face x={50} y={43} scale={1.1} />
+      <SmilingFace x={50} y={46} scale={0.95} />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { RoundedPath, Stroke } from "../primitives";
 
 export function Popcorn(): ReactElement {
   return (
@@ -13,7 +15,7 @@ export function Popcorn(): ReactElement {
           <Path d="M-4 -3A4 4.5 0 1 1 4 -3A4 4 0 1 1 0 4A4 4 0 1 1 -4 -3Z" fill={palette.yellowLight} />
         </G>
       ))}
-      <RoundedPath d="M20 48H80L72 93H28Z" fill={palette.red} />
+      <RoundedShape d="M20 48H80L72 93H28Z" color={palette.red} radius={2} />
       <Path d="M30 47H42L44 94H35ZM58 47H70L65 94H56Z" fill={palette.white} />
       <Stroke d="M20 48H80" color={palette.redDark} width={7} />
       <Stroke d="M28 93H72" color={palette.redDark} width={4} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 export function SchoolBus(): ReactElement {
   return (
@@ -17,8 +19,8 @@ export function SchoolBus(): ReactElement {
       <Circle cx={48} cy={41} r={8} fill={palette.brown} />
       <Path d="M14 40A8 8.5 0 0 1 30 40Q22 34 14 40Z" fill={palette.brownDark} />
       <Path d="M40 40A8 8.5 0 0 1 56 40Q48 34 40 40Z" fill={palette.ink} />
-      <Face x={22} y={41.5} scale={0.38} />
-      <Face x={48} y={41.5} scale={0.38} />
+      <SmilingFace x={22} y={42} scale={0.35} />
+      <SmilingFace x={48} y={42} scale={0.35} />
       <Stroke d="M12 57H74" color={palette.slate} width={3} />
       <Circle cx={89} cy={58} r={3.5} fill={palette.white} />
       <Stroke d="M6 73H10M88 73H94" color={palette.gray} width={6} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { RoundedPath, Stroke } from "../primitives";
 
 export function ScissorsAndComb(): ReactElement {
   return (
@@ -11,9 +13,9 @@ export function ScissorsAndComb(): ReactElement {
         color={palette.teal}
         width={3.5}
       />
-      <RoundedPath d="M72 14H84Q93 14 93 23V79Q93 88 84 88H72V87H86V15H72Z" fill={palette.teal} />
-      <RoundedPath d="M45 62L29 49Q17 30 17 13L41 47Z" fill={palette.gray} />
-      <RoundedPath d="M25 62L41 49Q53 30 53 13L29 47Z" fill={palette.slate} />
+      <RoundedShape d="M72 14H84Q93 14 93 23V79Q93 88 84 88H72V87H86V15H72Z" color={palette.teal} radius={2} />
+      <RoundedShape d="M45 62L29 49Q17 30 17 13L41 47Z" color={palette.gray} radius={2} />
+      <RoundedShape d="M25 62L41 49Q53 30 53 13L29 47Z" color={palette.slate} radius={2} />
       <Stroke d="M28 60L24 66M42 60L46 66" color={palette.red} width={8} />
       <Circle cx={19} cy={76} r={11} fill="none" stroke={palette.red} strokeWidth={7} />
       <Circle cx={51} cy={76} r={11} fill="none" stroke={palette.red} strokeWidth={7} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
+
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Stroke } from "../primitives";
 
 export function Slide(): ReactElement {
   return (

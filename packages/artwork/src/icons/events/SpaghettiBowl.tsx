@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { G, Path, Rect } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 export function SpaghettiBowl(): ReactElement {
   return (
@@ -22,7 +24,7 @@ export function SpaghettiBowl(): ReactElement {
       <Rect x={34} y={83} width={32} height={9} rx={4} fill={palette.blueDark} />
       <Path d="M9 56H91C91 76 74 87 50 87S9 76 9 56Z" fill={palette.blue} />
       <Stroke d="M9 55H91" color={palette.blueDark} width={6} />
-      <Face x={50} y={69} />
+      <SmilingFace x={50} y={72} scale={0.85} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Circle, Ellipse, Path, Rect } from "react-native-svg";
+
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Stroke } from "../primitives";
 
 export function Swimmer(): ReactElement {
   return (

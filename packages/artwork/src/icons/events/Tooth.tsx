@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
 import { palette } from "../palette";
-import { Face } from "../primitives";
 
 export function Tooth(): ReactElement {
   return (
@@ -15,7 +16,7 @@ export function Tooth(): ReactElement {
         d="M50 23C61 16 74 19 74 37C74 49 70 54 69 64Q67 80 61 82C56 78 57 66 50 66C42 66 45 83 37 83C32 83 28 76 27 65C26 55 21 50 21 38C21 19 38 15 50 23Z"
         fill={palette.white}
       />
-      <Face x={49} y={43} scale={1.1} />
+      <SmilingFace x={49} y={46} scale={0.95} />
     </>
   );
 }

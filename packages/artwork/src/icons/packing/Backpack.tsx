@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 export function Backpack(): ReactElement {
   return (
@@ -10,7 +12,7 @@ export function Backpack(): ReactElement {
       <Rect x={8} y={54} width={20} height={32} rx={8} fill={palette.tealDark} />
       <Rect x={72} y={54} width={20} height={32} rx={8} fill={palette.tealDark} />
       <Path d="M18 45C18 26 30 17 50 17S82 26 82 45V82Q82 94 70 94H30Q18 94 18 82Z" fill={palette.teal} />
-      <Face x={50} y={39} scale={1.1} />
+      <SmilingFace x={50} y={42} scale={0.95} />
       <Rect x={28} y={59} width={44} height={28} rx={8} fill={palette.yellow} />
       <Stroke d="M34 68H66" color={palette.yellowDark} width={3} />
       <Stroke d="M61 69V76" color={palette.red} width={4.5} />

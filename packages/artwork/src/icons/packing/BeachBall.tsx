@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
+
 import { palette } from "../palette";
 
 export function BeachBall(): ReactElement {

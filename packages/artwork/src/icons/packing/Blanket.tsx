@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
 import { palette } from "../palette";
-import { RoundedPath } from "../primitives";
 
 export function Blanket(): ReactElement {
   return (
@@ -24,7 +25,7 @@ export function Blanket(): ReactElement {
       />
       <Path d="M14 39Q26 36 38 37Q41 48 40 59Q28 57 16.5 61Q16.5 52 14 39Z" fill={palette.tealLight} />
       <Path d="M51 57C47 55 43 52 43 48C43 43 49 42 51 46C53 42 59 43 59 48C59 52 55 55 51 57Z" fill={palette.white} />
-      <RoundedPath d="M91 58Q78 65 64 60Q68 75 64 88Q84 80 91 58Z" fill={palette.purple} />
+      <RoundedShape d="M91 58Q78 65 64 60Q68 75 64 88Q84 80 91 58Z" color={palette.purple} radius={2} />
     </>
   );
 }

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { Rect } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, RoundedPath, Stroke } from "../primitives";
 
 export function Charger(): ReactElement {
   return (
@@ -14,10 +17,10 @@ export function Charger(): ReactElement {
       />
       <Rect x={23} y={54} width={14} height={12} rx={4} fill={palette.blueDark} />
       <Rect x={8} y={21} width={44} height={38} rx={11} fill={palette.blue} />
-      <Face x={30} y={38} scale={0.9} />
+      <SmilingFace x={30} y={40} scale={0.75} />
       <Rect x={73} y={29} width={12} height={13} rx={3} fill={palette.gray} />
       <Rect x={69} y={38} width={20} height={22} rx={6} fill={palette.blue} />
-      <RoundedPath d="M78 5L70 16H76L74 22L84 12H77Z" fill={palette.yellow} />
+      <RoundedShape d="M78 5L70 16H76L74 22L84 12H77Z" color={palette.yellow} radius={2} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Ellipse, Rect } from "react-native-svg";
+
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Stroke } from "../primitives";
 
 /** The cross is green, because a red cross is a legally protected emblem. */
 export function MedicineBottle(): ReactElement {

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Circle, Ellipse } from "react-native-svg";
+
+import { RoundedShape } from "../../primitives/RoundedShape";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { RoundedPath, Stroke } from "../primitives";
 
 export function TeddyBear(): ReactElement {
   return (
@@ -25,7 +27,7 @@ export function TeddyBear(): ReactElement {
       <Ellipse cx={68.5} cy={39} rx={4} ry={3} fill={palette.redLight} />
       <Ellipse cx={50} cy={37.5} rx={4} ry={3} fill={palette.ink} />
       <Stroke d="M46 44Q50 47.5 54 44" color={palette.ink} width={2} />
-      <RoundedPath d="M39 54L61 64V54L39 64Z" fill={palette.red} />
+      <RoundedShape d="M39 54L61 64V54L39 64Z" color={palette.red} radius={2} />
       <Circle cx={50} cy={59} r={4} fill={palette.redDark} />
     </>
   );

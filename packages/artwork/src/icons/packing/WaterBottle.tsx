@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
+
+import { SmilingFace } from "../../primitives/SmilingFace";
+import { Stroke } from "../../primitives/Stroke";
 import { palette } from "../palette";
-import { Face, Stroke } from "../primitives";
 
 export function WaterBottle(): ReactElement {
   return (
@@ -12,7 +14,7 @@ export function WaterBottle(): ReactElement {
       <Rect x={31} y={15} width={38} height={16} rx={6} fill={palette.green} />
       <Path d="M25 50Q37 43 50 49T75 48V81Q75 96 60 96H40Q25 96 25 81Z" fill={palette.blue} />
       <Stroke d="M32 42Q32 37 37 36" color={palette.white} width={3.5} />
-      <Face x={50} y={69} scale={1.05} />
+      <SmilingFace x={50} y={72} scale={0.9} />
     </>
   );
 }
