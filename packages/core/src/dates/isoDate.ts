@@ -1,4 +1,7 @@
-import type { IsoDate, IsoWeekday } from "../schemas/primitives";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { getISOWeek } from "date-fns/getISOWeek";
+import { floorMod } from "../floorMod";
+import { ISO_WEEKDAYS, type IsoDate, type IsoWeekday } from "../schemas/primitives";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -26,4 +29,31 @@ export function getIsoWeekday(date: IsoDate): IsoWeekday {
 
 export function listDates(startDate: IsoDate, dayCount: number): IsoDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+/** `month` is 1 to 12. */
+export type DateParts = { year: number; month: number; day: number };
+
+export function getDateParts(date: IsoDate): DateParts {
+  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
+}
+
+/** A `day` beyond the end of the month falls back to its last day, so February 29 is the 28th in a common year. */
+export function fromDateParts({ year, month, day }: DateParts): IsoDate {
+  const lastDay = getDaysInMonth(new Date(year, month - 1, 15));
+  return fromEpochDay(Date.UTC(year, month - 1, Math.min(day, lastDay)) / MILLISECONDS_PER_DAY);
+}
+
+/** The latest date on or before `date` that falls on `firstDayOfWeek`. */
+export function getStartOfWeek(date: IsoDate, firstDayOfWeek: IsoWeekday): IsoDate {
+  return addDays(date, -floorMod(getIsoWeekday(date) - firstDayOfWeek, 7));
+}
+
+export function listWeekdays(firstDayOfWeek: IsoWeekday): IsoWeekday[] {
+  return [...ISO_WEEKDAYS.slice(firstDayOfWeek - 1), ...ISO_WEEKDAYS.slice(0, firstDayOfWeek - 1)];
+}
+
+export function getIsoWeekNumber(date: IsoDate): number {
+  const { year, month, day } = getDateParts(date);
+  return getISOWeek(new Date(year, month - 1, day, 12));
 }

@@ -1,0 +1,82 @@
+import { isDateInRange } from "../dates/dateRange";
+import { addDays, getIsoWeekday, listDates } from "../dates/isoDate";
+import type { Home, IsoDate, TimeOfDay } from "../schemas/primitives";
+import type { Pattern, Schedule } from "../schemas/schedule";
+import { getPatternForDate, getPatternHome } from "./patternHome";
+import { listScheduleExceptions, type ScheduleException } from "./scheduleExceptions";
+
+const SWITCH_SEARCH_DAYS = 365;
+
+type Night = {
+  date: IsoDate;
+  /** Where the child sleeps that night. */
+  home: Home;
+  exception: ScheduleException | null;
+};
+
+export type ScheduleDay = Night & {
+  /** Null unless `home` differs from the home of the previous night. */
+  switchTime: TimeOfDay | null;
+};
+
+export type NextSwitch = { date: IsoDate; home: Home; daysUntilSwitch: number };
+
+export function getHomeForDate(schedule: Schedule, date: IsoDate): Home {
+  const exceptions = listScheduleExceptions(schedule, { startDate: date, endDate: date });
+  return resolveNight(schedule.patterns, exceptions, date).home;
+}
+
+export function getScheduleDay(schedule: Schedule, date: IsoDate): ScheduleDay {
+  const exceptions = listScheduleExceptions(schedule, { startDate: addDays(date, -1), endDate: date });
+  return resolveDay(schedule.patterns, exceptions, date);
+}
+
+export function listScheduleDays(schedule: Schedule, startDate: IsoDate, dayCount: number): ScheduleDay[] {
+  const range = { startDate: addDays(startDate, -1), endDate: addDays(startDate, dayCount - 1) };
+  const exceptions = listScheduleExceptions(schedule, range);
+  return listDates(startDate, dayCount).map((date) => resolveDay(schedule.patterns, exceptions, date));
+}
+
+/** The first switch day after `date`, at most 365 days later. */
+export function findNextSwitch(schedule: Schedule, date: IsoDate): NextSwitch | null {
+  const exceptions = listScheduleExceptions(schedule, { startDate: date, endDate: addDays(date, SWITCH_SEARCH_DAYS) });
+  const currentHome = resolveNight(schedule.patterns, exceptions, date).home;
+  for (let daysUntilSwitch = 1; daysUntilSwitch <= SWITCH_SEARCH_DAYS; daysUntilSwitch++) {
+    const night = resolveNight(schedule.patterns, exceptions, addDays(date, daysUntilSwitch));
+    if (night.home !== currentHome) return { date: night.date, home: night.home, daysUntilSwitch };
+  }
+  return null;
+}
+
+function resolveNight(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): Night {
+  const exception = exceptions.find((candidate) => isDateInRange(date, candidate)) ?? null;
+  return { date, exception, home: exception?.home ?? getPatternHome(getPatternForDate(patterns, date), date) };
+}
+
+function resolveDay(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): ScheduleDay {
+  const night = resolveNight(patterns, exceptions, date);
+  const previousNight = resolveNight(patterns, exceptions, addDays(date, -1));
+  if (night.home === previousNight.home) return { ...night, switchTime: null };
+  const switchTime = findExceptionSwitchTime(exceptions, previousNight, night) ?? getPatternSwitchTime(patterns, date);
+  return { ...night, switchTime };
+}
+
+/** When one exception ends as another starts and both set a time, the one with higher precedence decides. */
+function findExceptionSwitchTime(
+  exceptions: ScheduleException[],
+  previousNight: Night,
+  night: Night,
+): TimeOfDay | null {
+  for (const exception of exceptions) {
+    const startsTonight = exception === night.exception && exception.startDate === night.date;
+    if (startsTonight && exception.startTime) return exception.startTime;
+    const endedLastNight = exception === previousNight.exception && exception.endDate === previousNight.date;
+    if (endedLastNight && exception.endTime) return exception.endTime;
+  }
+  return null;
+}
+
+function getPatternSwitchTime(patterns: Pattern[], date: IsoDate): TimeOfDay {
+  const { weekdaySwitchTimes, switchTime } = getPatternForDate(patterns, date);
+  return weekdaySwitchTimes?.find(({ weekday }) => weekday === getIsoWeekday(date))?.time ?? switchTime;
+}
