@@ -1,0 +1,11 @@
+import { createContext } from "react";
+
+type Lock = {
+  /** Sheets are native modals above every view, so they hide themselves while this is true. */
+  isLocked: boolean;
+  /** Called for a keystroke, which produces no touch event. */
+  reportActivity: () => void;
+};
+
+/** Connects the kit to an inactivity lock around it. */
+export const LockContext = createContext<Lock>({ isLocked: false, reportActivity: () => {} });

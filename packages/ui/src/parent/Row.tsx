@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { IconName } from "../Icon";
+import { spacing } from "../theme";
+import { IconBadge } from "./IconBadge";
+import { ParentText, type TextTone } from "./ParentText";
+
+export type RowProps = {
+  title: string;
+  detail?: string;
+  detailTone?: TextTone;
+  icon?: IconName;
+  /** A picture in place of `icon`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+export function Row({ title, detail, detailTone = "muted", icon, leading, trailing }: RowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {icon ? <IconBadge icon={icon} /> : leading}
+      <View style={styles.text}>
+        <ParentText variant="bodyBold">{title}</ParentText>
+        {detail !== undefined && (
+          <ParentText variant="caption" tone={detailTone}>
+            {detail}
+          </ParentText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+});

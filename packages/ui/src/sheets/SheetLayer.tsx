@@ -1,0 +1,46 @@
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { LockContext } from "../parent/LockContext";
+
+type Layer = { children: ReactNode; onClose: () => void };
+type SetLayer = (layer: Layer | null) => void;
+
+const NestedLayerContext = createContext<SetLayer | null>(null);
+
+/**
+ * Shows its children above the app. A layer inside another layer shares that layer's native modal, because iOS can
+ * leave a modal on screen when it is dismissed together with a modal that it presented.
+ */
+export function SheetLayer(layer: Layer): ReactNode {
+  const setNestedLayer = use(NestedLayerContext);
+  return setNestedLayer ? <NestedLayer {...layer} setLayer={setNestedLayer} /> : <ModalLayer {...layer} />;
+}
+
+function ModalLayer({ children, onClose }: Layer): ReactNode {
+  const { isLocked } = use(LockContext);
+  const [nestedLayer, setNestedLayer] = useState<Layer | null>(null);
+
+  return (
+    <Modal
+      visible={!isLocked}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={nestedLayer?.onClose ?? onClose}
+    >
+      <View aria-hidden={nestedLayer !== null} style={StyleSheet.absoluteFill}>
+        <NestedLayerContext value={setNestedLayer}>{children}</NestedLayerContext>
+      </View>
+      {nestedLayer && <View style={StyleSheet.absoluteFill}>{nestedLayer.children}</View>}
+    </Modal>
+  );
+}
+
+function NestedLayer({ children, onClose, setLayer }: Layer & { setLayer: SetLayer }): ReactNode {
+  useEffect(() => {
+    setLayer({ children, onClose });
+    return () => setLayer(null);
+  }, [children, onClose, setLayer]);
+  return null;
+}
