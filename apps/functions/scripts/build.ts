@@ -1,0 +1,4 @@
+import path from "node:path";
+import { buildFunctions } from "./buildFunctions";
+
+void buildFunctions(path.resolve(__dirname, "../dist"));
