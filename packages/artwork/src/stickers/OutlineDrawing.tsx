@@ -5,11 +5,11 @@ import type { Drawing } from "./shapes";
 
 const LINE_COLOR = "#8F8672";
 const FILL_COLOR = "#F3ECDD";
-const FILL_OUTSET = 1;
+const FILL_OUTSET = 0.6;
 const LINE_OUTSET = FILL_OUTSET + 1.8;
 /** Exceeds `LINE_OUTSET` so that each gap also covers the line's antialiased pixels. */
 const GAP_OUTSET = LINE_OUTSET + 0.4;
-const GAP_LENGTH = 3;
+const GAP_LENGTH = 2.6;
 const DASH_LENGTH = 4.5;
 
 /**
@@ -32,6 +32,7 @@ export function OutlineDrawing({ drawing }: { drawing: Drawing }): ReactElement 
         stroke={FILL_COLOR}
         strokeDasharray={[GAP_LENGTH, DASH_LENGTH]}
         strokeLinecap="butt"
+        strokeLinejoin="bevel"
       />
       <ShapeLayer shapes={fillShapes} rotationDegrees={drawing.rotationDegrees} />
     </>

@@ -7,7 +7,7 @@ import { DRAWINGS } from "./drawings";
 import { OutlineDrawing } from "./OutlineDrawing";
 
 /** The canvas, plus a margin for the die-cut edge and its shadow. */
-const VIEW_BOX = "-5 -4 110 110";
+const VIEW_BOX = "-6 -5 112 112";
 
 type StickerProps = {
   stickerId: StickerId;

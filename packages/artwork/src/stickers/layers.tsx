@@ -5,7 +5,7 @@ import { CANVAS_SIZE, type Drawing, type Shape } from "./shapes";
 
 type ShapeLayerProps = { shapes: Shape[]; rotationDegrees?: number };
 
-type ContourLayerProps = Pick<GProps, "stroke" | "strokeDasharray" | "strokeLinecap"> & {
+type ContourLayerProps = Pick<GProps, "stroke" | "strokeDasharray" | "strokeLinecap" | "strokeLinejoin"> & {
   drawing: Drawing;
   /** How far the stroke extends beyond the silhouette. */
   outset: number;

@@ -3,10 +3,11 @@ import { fillCircles, fillPath, fillRects, mirrorPath, strokePath, type Drawing 
 
 export const castle: Drawing = {
   silhouette: [
+    fillRects(PALETTE.white, 56, 24, 0, [22, 37]), // Closes the gaps between the towers
     strokePath(PALETTE.brownDark, 2, "M50,18 L50,4"), // Flag
     fillPath(PALETTE.yellow, "M51,4 L63,7.5 L51,11 Z", 1),
-    fillRects(PALETTE.pink, 26, 34, 0, [37, 34]), // Keep
-    fillPath(PALETTE.purpleDark, "M34,35 L50,15 L66,35 Z", 2),
+    fillRects(PALETTE.pink, 22, 34, 0, [39, 34]), // Keep
+    fillPath(PALETTE.purpleDark, "M36,35 L50,15 L64,35 Z", 2),
     fillPath(
       PALETTE.pinkLight,
       "M24,54 L34,54 L34,60 L39,60 L39,54 L47,54 L47,60 L53,60 L53,54 L61,54 L61,60 L66,60 L66,54 L76,54 L76,94 L24,94 Z",

@@ -4,6 +4,8 @@ import { fillEllipses, fillPath, mirrorPath, strokePath, type Drawing } from "..
 
 export const dragon: Drawing = {
   silhouette: [
+    fillPath(PALETTE.white, "M20,42 L80,42 L70,62 L30,62 Z"), // Closes the gaps above the wings
+    fillPath(PALETTE.white, "M66,66 L92,66 L92,80 L70,88 Z"), // Closes the gap above the tail
     fillPath(PALETTE.purple, mirrorPath("M34,62 Q24,42 5,42 Q2,56 5,68 Q12,63 16,72 Q23,67 30,76 Z"), 2), // Wings
     fillPath(PALETTE.green, "M62,92 Q86,96 92,80 L87,78 Q80,85 66,78 Z"), // Tail
     fillPath(PALETTE.orange, "M84,79 L94,72 L95,85 Z", 1.5),

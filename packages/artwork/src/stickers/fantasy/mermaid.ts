@@ -1,25 +1,26 @@
 import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
-import { fillEllipses, fillPath, fillRects, fillStars, strokePath, type Drawing } from "../shapes";
+import { fillEllipses, fillPath, fillStars, strokePath, type Drawing } from "../shapes";
 
 export const mermaid: Drawing = {
   silhouette: [
-    fillPath(PALETTE.red, "M42,4 C64,4 69,20 68,32 C76,42 72,58 58,57 L26,57 C10,58 8,42 16,32 C15,18 22,4 42,4 Z"), // Hair
-    fillPath(PALETTE.tealDark, "M81,76 Q68,70 70,58 Q80,59 83,67 Q87,59 96,60 Q97,74 85,77 Z", 1.5), // Fin
-    strokePath(PALETTE.brownLight, 6, "M34,54 L22,66 M50,54 L61,64"), // Arms
-    fillRects(PALETTE.brownLight, 20, 24, 6, [32, 47]), // Torso
-    fillPath(PALETTE.teal, "M31,67 Q42,71 53,67 C58,80 72,84 80,72 L86,75 C82,104 26,104 31,67 Z"), // Tail
+    fillPath(PALETTE.white, "M46,58 L58,64 L74,64 L82,74 L66,86 L46,76 Z"), // Closes the gap above the tail
+    fillPath(PALETTE.pinkDark, "M38,4 C60,4 65,20 64,32 C72,42 68,56 54,56 L22,56 C6,58 4,42 12,32 C11,18 18,4 38,4 Z"), // Hair
+    strokePath(PALETTE.brownLight, 6, "M29,56 L17,68 M47,56 L58,66"), // Arms
+    fillPath(PALETTE.teal, "M27,68 L49,68 C56,82 76,86 81,70 L87,73 C84,104 22,104 27,68 Z"), // Tail
+    fillPath(PALETTE.tealDark, "M82,74 Q71,69 73,57 Q82,58 84,65 Q88,58 96,59 Q97,72 86,75 Z", 1.5), // Fin
+    fillPath(PALETTE.yellow, "M30,51 L46,51 L50,57 L47,59 L48,68 Q38,72 28,68 L29,59 L26,57 Z", 2), // Top
   ],
   details: [
-    fillEllipses(PALETTE.brownLight, 20, 18, [42, 31]), // Face
-    fillPath(PALETTE.red, "M20,30 C16,4 66,2 64,30 Q52,27 46,17 Q36,28 20,30 Z"), // Fringe
-    fillStars(PALETTE.yellow, 5.5, [59, 16]), // Hair clip
-    fillRects(PALETTE.purpleDark, 21, 8, 4, [31.5, 55]), // Top
+    fillEllipses(PALETTE.brownLight, 5, 5, [38, 49]), // Neck
+    fillEllipses(PALETTE.brownLight, 20, 18, [38, 31]), // Face
+    fillPath(PALETTE.pinkDark, "M16,30 C14,4 60,2 60,30 Q48,27 42,17 Q32,28 16,30 Z"), // Fringe
+    fillStars(PALETTE.yellow, 5.5, [53, 17]), // Hair clip
     strokePath(
       PALETTE.tealLight,
       1.7,
-      "M37,76 Q40,80 43,76 Q46,80 49,76 M44,85 Q47,89 50,85 Q53,89 56,85 Q59,89 62,85",
+      "M33,78 Q36,82 39,78 Q42,82 45,78 M43,86 Q46,90 49,86 Q52,90 55,86 Q58,90 61,86",
     ), // Scales
-    ...drawFace([42, 33], 17, { scale: 0.88, isMouthOpen: true }),
+    ...drawFace([38, 33], 17, { scale: 0.88, isMouthOpen: true }),
   ],
 };

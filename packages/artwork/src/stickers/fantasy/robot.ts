@@ -1,9 +1,10 @@
-import { drawEyes } from "../faceParts";
+import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
 import { fillCircles, fillPath, fillRects, mirrorPath, strokePath, type Drawing } from "../shapes";
 
 export const robot: Drawing = {
   silhouette: [
+    fillPath(PALETTE.white, "M30,48 L80,40 L88,52 L72,64 L59,93 L41,93 L30,62 Z"), // Closes the gaps at the neck, arm and legs
     strokePath(PALETTE.grayDark, 2.6, "M50,18 L50,9"), // Antenna
     fillCircles(PALETTE.red, 4.8, [50, 7]),
     strokePath(PALETTE.gray, 6.5, "M32,62 Q18,62 15,74 M68,63 Q84,64 87,52"), // Arms
@@ -17,9 +18,7 @@ export const robot: Drawing = {
   ],
   details: [
     fillRects(PALETTE.blueLight, 44, 25, 8, [28, 21.5]), // Screen
-    ...drawEyes(4.3, [39, 31], [61, 31]),
-    fillRects(PALETTE.ink, 16, 6, 3, [42, 37.5]), // Mouth
-    fillRects(PALETTE.white, 3, 3.4, 0.8, [44.5, 38.8], [48.5, 38.8], [52.5, 38.8]),
+    ...drawFace([50, 31.5], 21, { scale: 1.05, cheekColor: PALETTE.pink, isMouthOpen: true }),
     fillRects(PALETTE.blueLight, 28, 18, 5, [36, 60]), // Chest panel
     fillPath(PALETTE.red, "M50,76 C38,68 44,59 50,65 C56,59 62,68 50,76 Z"), // Heart
   ],

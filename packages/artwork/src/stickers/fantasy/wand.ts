@@ -1,20 +1,18 @@
 import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
-import { fillStars, strokePath, type Drawing } from "../shapes";
+import { fillCircles, fillPath, fillStars, mirrorPath, strokePath, type Drawing } from "../shapes";
 
 export const wand: Drawing = {
   rotationDegrees: 28,
   silhouette: [
-    strokePath(PALETTE.pink, 4, "M48,58 C36,60 40,72 28,74"), // Ribbons
-    strokePath(PALETTE.teal, 4, "M52,58 C64,60 60,72 72,74"),
-    strokePath(PALETTE.purpleDark, 8, "M50,52 L50,99"), // Handle
-    fillStars(PALETTE.yellow, 31, [50, 32]),
-    fillStars(PALETTE.pink, 5.5, [20, 52]), // Sparkles
-    fillStars(PALETTE.teal, 5, [72, 5]),
-    fillStars(PALETTE.purple, 5, [82, 49]),
+    strokePath(PALETTE.purpleDark, 8, "M50,52 L50,99.5"), // Handle
+    fillPath(PALETTE.pink, mirrorPath("M49,68 L38,65 L40,76 Z"), 2), // Bow
+    fillStars(PALETTE.yellow, 30, [50, 31]),
   ],
   details: [
-    strokePath(PALETTE.purpleLight, 2.4, "M47.5,72 L52.5,69 M47.5,82 L52.5,79 M47.5,92 L52.5,89"), // Handle stripes
-    ...drawFace([50, 31], 16, { scale: 0.85, isMouthOpen: true }),
+    strokePath(PALETTE.purpleLight, 2.4, "M47.5,82 L52.5,79 M47.5,90 L52.5,87 M47.5,98 L52.5,95"), // Handle stripes
+    fillCircles(PALETTE.pinkDark, 4.5, [50, 69]), // Knot
+    fillStars(PALETTE.white, 2.8, [50, 12], [30, 24], [70, 24]), // Sparkles
+    ...drawFace([50, 30], 16, { scale: 0.85, isMouthOpen: true }),
   ],
 };

@@ -4,7 +4,7 @@ import { fillCircles, fillEllipses, fillPath, fillStars, strokePath, type Drawin
 
 export const wizard: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M66,40 L87,36 L87,94 L66,94 Z"), // Closes the gap beside the staff
+    fillPath(PALETTE.white, "M58,38 L87,36 L87,94 L58,94 Z"), // Closes the gap beside the staff
     strokePath(PALETTE.brown, 4.5, "M87,44 L87,94"), // Staff
     fillCircles(PALETTE.teal, 8.5, [87, 36]),
     fillPath(PALETTE.purpleDark, "M28,58 L58,58 L70,94 L16,94 Z", 2), // Robe

@@ -4,7 +4,7 @@ import { fillEllipses, fillPath, strokePath, type Drawing } from "../shapes";
 
 export const cherries: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M55,14 L30,54 L48,70 L72,58 Z"), // Closes the gap between the stems
+    fillPath(PALETTE.white, "M55,12 L39,28 L28,54 L48,70 L72,58 Z"), // Closes the gap between the stems
     strokePath(PALETTE.greenDark, 4, "M28,50 Q36,26 55,12 Q68,32 72,54"), // Stems
     fillPath(PALETTE.green, "M55,13 C64,0 82,2 92,14 C80,26 64,24 55,13 Z"), // Leaf
     fillEllipses(PALETTE.redDark, 24, 23, [27, 68]), // Left cherry

@@ -2,19 +2,19 @@ import { PALETTE } from "../palette";
 import { fillCircles, fillPath, mirrorPath, strokePath, type Drawing } from "../shapes";
 
 export const lollipop: Drawing = {
-  rotationDegrees: 20,
+  rotationDegrees: 24,
   silhouette: [
-    strokePath(PALETTE.creamDark, 7, "M50,60 L50,97"), // Stick
-    fillPath(PALETTE.teal, mirrorPath("M48,74 L34,68 L34,82 Z"), 2), // Bow
-    fillCircles(PALETTE.pinkDark, 33, [50, 35]), // Candy
+    strokePath(PALETTE.brownLight, 6.5, "M50,60 L50,98.5"), // Stick
+    fillPath(PALETTE.teal, mirrorPath("M48,76 L37,71 L37,82 Z"), 2), // Bow
+    fillCircles(PALETTE.pinkDark, 32, [50, 32]), // Candy
   ],
   details: [
     strokePath(
       PALETTE.yellowLight,
-      6,
-      "M50,35 C55,30 62,37 57,44 C50,53 35,46 36,33 C38,15 63,13 71,28 C78,42 70,58 56,62",
+      4.8,
+      "M50,32 A4,4 0 0 1 58,32 A12,12 0 0 1 34,32 A20,20 0 0 1 74,32 A26,26 0 0 1 50,59",
     ), // Spirals
-    strokePath(PALETTE.white, 4, "M50,26 C66,24 71,44 59,52 C44,62 24,50 26,31 C28,17 38,9 50,8"),
-    fillCircles(PALETTE.tealDark, 4.5, [50, 74]), // Knot
+    strokePath(PALETTE.white, 4.8, "M50,32 A4,4 0 0 1 42,32 A12,12 0 0 1 66,32 A20,20 0 0 1 26,32 A26,26 0 0 1 50,5"),
+    fillCircles(PALETTE.tealDark, 4.5, [50, 76]), // Knot
   ],
 };

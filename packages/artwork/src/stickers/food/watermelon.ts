@@ -3,14 +3,14 @@ import { PALETTE } from "../palette";
 import { fillEllipses, fillPath, type Drawing } from "../shapes";
 
 export const watermelon: Drawing = {
-  rotationDegrees: -14,
+  rotationDegrees: -10,
   silhouette: [
-    fillPath(PALETTE.greenDark, "M4,32 L96,32 C96,96 4,96 4,32 Z", 2), // Rind
+    fillPath(PALETTE.greenDark, "M6,28 L94,28 C98,104 2,104 6,28 Z", 2), // Rind
   ],
   details: [
-    fillPath(PALETTE.greenLight, "M8,30 L92,30 C93,89 7,89 8,30 Z"),
-    fillPath(PALETTE.red, "M13,30 L87,30 C87,82 13,82 13,30 Z"), // Flesh
-    fillEllipses(PALETTE.ink, 1.6, 2.6, [22, 38], [78, 38], [33, 37], [67, 37], [36, 60], [64, 60], [50, 63]), // Seeds
-    ...drawFace([50, 44], 19, { scale: 0.95, isMouthOpen: true }),
+    fillPath(PALETTE.greenLight, "M10,26 L90,26 C95,98 5,98 10,26 Z", 0.2),
+    fillPath(PALETTE.red, "M15,26 L85,26 C89,91 11,91 15,26 Z", 0.4), // Flesh
+    fillEllipses(PALETTE.ink, 1.5, 2.5, [22, 35], [78, 35], [26, 53], [74, 53], [37, 63], [63, 63], [50, 67]), // Seeds
+    ...drawFace([50, 42], 23, { scale: 1.1, isMouthOpen: true }),
   ],
 };

@@ -5,6 +5,7 @@ import { fillCircles, fillEllipses, fillPath, mirrorPath, strokePath, type Drawi
 export const butterfly: Drawing = {
   rotationDegrees: -10,
   silhouette: [
+    fillPath(PALETTE.white, "M39,12 L61,12 L68,30 L50,44 L32,30 Z"), // Closes the gaps around the antennae
     fillPath(PALETTE.purple, mirrorPath("M48,52 C26,46 8,60 13,77 C19,95 44,88 48,66 Z")), // Lower wings
     fillPath(PALETTE.pink, mirrorPath("M48,46 C40,20 18,10 8,20 C-2,34 10,62 48,58 Z")), // Upper wings
     strokePath(PALETTE.grayDark, 2.4, mirrorPath("M47,30 Q46,18 40,13")), // Antennae

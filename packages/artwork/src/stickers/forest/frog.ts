@@ -11,8 +11,9 @@ export const frog: Drawing = {
     fillEllipses(PALETTE.green, 41, 24, [50, 44]), // Head
   ],
   details: [
-    fillEllipses(PALETTE.greenLight, 14, 11, [50, 80]), // Belly
-    strokePath(PALETTE.green, 8, mirrorPath("M32,72 L35,89")), // Front legs
+    fillPath(PALETTE.greenDark, "M26,63.5 Q50,72 74,63.5 L74.8,67 Q50,76 25.2,67 Z"), // Neck shade
+    fillEllipses(PALETTE.greenLight, 11, 8.5, [50, 82.5]), // Belly
+    strokePath(PALETTE.green, 5, mirrorPath("M33,78 L33,87 L27,91 M33,87 L33,92 M33,87 L39,91")), // Front legs
     fillCircles(PALETTE.white, 9.5, [29, 23], [71, 23]),
     ...drawEyes(5.5, [30, 24], [70, 24]),
     fillEllipses(PALETTE.redLight, 6, 4.2, [21, 47], [79, 47]), // Cheeks

@@ -12,7 +12,7 @@ export const ladybug: Drawing = {
   ],
   details: [
     fillCrescent(PALETTE.redDark, 36, 34, [50, 62]),
-    strokePath(PALETTE.grayDark, 2.6, "M50,50 L50,95"),
+    strokePath(PALETTE.grayDark, 2.6, "M50,50 L50,94.5"),
     fillCircles(PALETTE.grayDark, 6.5, [27, 60], [73, 60]), // Spots
     fillCircles(PALETTE.grayDark, 5.2, [37, 78], [63, 78]),
     fillCircles(PALETTE.grayDark, 3, [42, 63], [58, 63]),

@@ -3,17 +3,18 @@ import { PALETTE } from "../palette";
 import { fillPath, mirrorPath, strokePath, type Drawing } from "../shapes";
 
 export const leaf: Drawing = {
-  rotationDegrees: 14,
+  rotationDegrees: 32,
   silhouette: [
-    strokePath(PALETTE.orangeDark, 5, "M50,74 Q50,88 46,95"), // Stem
-    fillPath(
-      PALETTE.orange,
-      "M50,6 L59,22 L67,18 L65,42 L77,30 L80,37 L92,35 L87,51 L92,56 L72,70 L74,79 L50,76 L26,79 L28,70 L8,56 L13,51 L8,35 L20,37 L23,30 L35,42 L33,18 L41,22 Z",
-      3,
-    ), // Blade
+    strokePath(PALETTE.greenDark, 5.5, "M50,80 Q51,94 47,102"), // Stem
+    fillPath(PALETTE.green, "M50,-4 C62,10 83,26 83,53 C83,74 64,83 50,87 C36,83 17,74 17,53 C17,26 38,10 50,-4 Z", 1), // Blade
   ],
   details: [
-    strokePath(PALETTE.yellow, 2.4, mirrorPath("M50,18 L50,43 M50,36 L43,29 M18,45 L30,52 M24,48.5 L19,54")), // Veins
-    ...drawFace([50, 55], 22, { cheekColor: PALETTE.red, isMouthOpen: true }),
+    strokePath(
+      PALETTE.greenDark,
+      2.6,
+      mirrorPath("M50,10 L50,40 M50,26 L40,18 M50,39 L32,28 M50,68 L50,88 M50,79 L35,71"),
+    ), // Veins
+    strokePath(PALETTE.greenLight, 3, "M23,50 Q23,43 26,37"),
+    ...drawFace([50, 51], 24, { scale: 1.1, isMouthOpen: true }),
   ],
 };

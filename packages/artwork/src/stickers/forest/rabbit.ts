@@ -12,13 +12,14 @@ export const rabbit: Drawing = {
   ],
   details: [
     fillPath(PALETTE.pink, mirrorPath("M36,32 C28,22 28,10 32,10 C38,10 41,22 40,31 Z")), // Inner ears
-    fillEllipses(PALETTE.cream, 11, 9, [50, 85]), // Belly
+    fillPath(PALETTE.brownLight, "M31,71 Q50,80 69,71 Q50,87 31,71 Z"), // Neck shade
+    fillEllipses(PALETTE.cream, 8, 7, [50, 88]), // Belly
     fillEllipses(PALETTE.cream, 12, 10, [50, 62]), // Muzzle
     fillEllipses(PALETTE.redLight, 5, 3.5, [29, 60], [71, 60]), // Cheeks
     ...drawEyes(3.7, [37, 51], [63, 51]),
     fillRects(PALETTE.white, 7, 7.5, 2, [46.5, 62]), // Teeth
     strokePath(PALETTE.ink, 1.7, mirrorPath("M50,57 L50,60 Q47,65 42.5,61")), // Mouth
     fillPath(PALETTE.pinkDark, "M47.5,55 L52.5,55 L50,57.5 Z", 1.4), // Nose
-    strokePath(PALETTE.brownLight, 2, mirrorPath("M33,76 Q40,76 41,80 Q40,84 34,83")), // Paws
+    fillEllipses(PALETTE.pinkLight, 5, 3, [32, 91], [68, 91]), // Soles
   ],
 };

@@ -1,22 +1,24 @@
 import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
-import { fillCircles, fillCrescent, fillPath, strokePath, type Drawing } from "../shapes";
+import { fillCircles, fillPath, strokePath, type Drawing } from "../shapes";
 
 export const snail: Drawing = {
   silhouette: [
-    strokePath(PALETTE.greenDark, 3, "M17,42 L12,24 M27,42 L31,24"), // Antennae
-    fillCircles(PALETTE.green, 4.5, [12, 22], [31, 22]),
-    fillPath(PALETTE.green, "M5,52 C5,32 39,32 39,52 L42,68 L78,72 Q90,78 96,83 Q98,88 88,88 L28,88 C8,88 9,70 5,52 Z"), // Body
-    fillCircles(PALETTE.orange, 29, [64, 49]), // Shell
+    strokePath(PALETTE.greenDark, 3.2, "M15,40 L10,22 M27,40 L30,21"), // Antennae
+    fillCircles(PALETTE.green, 4.5, [10, 20], [30, 19]),
+    fillCircles(PALETTE.orange, 30, [63, 48]), // Shell
+    fillPath(
+      PALETTE.green,
+      "M3,50 C3,27 41,27 41,50 Q38,64 50,69 L76,72 Q90,76 96,83 Q98,88 88,88 L30,88 C8,88 11,72 7,62 Q3,56 3,50 Z",
+    ), // Body
   ],
   details: [
-    fillCrescent(PALETTE.orangeDark, 29, 29, [64, 49]),
     strokePath(
-      PALETTE.cream,
+      PALETTE.orangeDark,
       4.5,
-      "M63,50 C68,54 73,47 68,42 C61,35 50,43 53,53 C57,67 78,66 82,51 C86,32 64,22 50,33",
+      "M65,47 C70,51 75,44 70,39 C63,32 52,40 55,50 C59,64 80,63 84,48 C88,29 66,19 52,30",
     ), // Spiral
-    strokePath(PALETTE.greenLight, 3, "M24,83 L82,83"), // Foot
-    ...drawFace([22, 52], 15, { scale: 0.8 }),
+    strokePath(PALETTE.greenLight, 3, "M26,82.5 L82,82.5"), // Foot
+    ...drawFace([22, 48], 16, { scale: 0.85, isMouthOpen: true }),
   ],
 };

@@ -4,7 +4,8 @@ import { fillCircles, fillCrescent, fillEllipses, fillPath, mirrorPath, strokePa
 
 export const crab: Drawing = {
   silhouette: [
-    strokePath(PALETTE.redDark, 5, mirrorPath("M24,66 Q12,64 7,72 M26,74 Q16,75 13,84 M33,80 Q26,83 25,90")), // Legs
+    fillPath(PALETTE.white, mirrorPath("M20,34 L40,37 L44,52 L26,57 L17,46 Z")), // Closes the gaps beside the claws
+    strokePath(PALETTE.redDark, 5, mirrorPath("M24,64 Q12,61 6,67 M26,73 Q16,75 12,82 M35,80 Q28,84 27,91")), // Legs
     strokePath(PALETTE.redDark, 6, mirrorPath("M28,58 Q16,52 16,40")), // Arms
     fillPath(PALETTE.red, mirrorPath("M13,13 L18,28 L25,15 C34,28 28,41 17,41 C3,41 0,22 13,13 Z"), 1.5), // Claws
     strokePath(PALETTE.red, 5, mirrorPath("M42,50 L41,40")), // Eye stalks

@@ -1,19 +1,19 @@
 import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
-import { fillCircles, fillPath, strokePath, type Drawing } from "../shapes";
+import { fillCircles, fillPath, fillRects, strokePath, type Drawing } from "../shapes";
 
 export const sailboat: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M48,20 L14,62 L22,72 L80,72 L86,60 Z"), // Closes the gaps around the sails
+    fillPath(PALETTE.white, "M42,24 L13,60 L14,72 L86,72 L86,60 L54,19 Z"), // Closes the gaps around the sails
     fillPath(PALETTE.red, "M49,4 L64,8.5 L49,13 Z", 1.2), // Flag
     strokePath(PALETTE.brownDark, 3.5, "M48,5 L48,70"), // Mast
     fillPath(PALETTE.yellow, "M54,19 Q82,34 86,60 L54,60 Z", 2), // Mainsail
     fillPath(PALETTE.teal, "M42,25 L42,60 L13,60 Z", 2), // Jib
-    fillPath(PALETTE.red, "M9,69 L91,69 Q86,86 72,88 L28,88 Q14,86 9,69 Z", 2), // Hull
-    strokePath(PALETTE.blue, 8, "M8,90 Q15,84 22,89 Q29,94 36,89 Q43,84 50,89 Q57,94 64,89 Q71,84 78,89 Q85,94 92,88"), // Wave
+    fillPath(PALETTE.red, "M8,71 L92,71 Q86,91 70,93 L30,93 Q14,91 8,71 Z", 2), // Hull
+    fillRects(PALETTE.blueDark, 94, 7, 3.5, [3, 67]), // Deck
   ],
   details: [
-    fillCircles(PALETTE.white, 3.3, [34, 76], [50, 76], [66, 76]), // Portholes
+    fillCircles(PALETTE.blueLight, 4.3, [33, 83], [50, 83], [67, 83]), // Portholes
     strokePath(PALETTE.tealLight, 3.5, "M29,44 L41,44 M21,54 L41,54"), // Jib stripes
     ...drawFace([67, 46], 13, { scale: 0.72 }),
   ],

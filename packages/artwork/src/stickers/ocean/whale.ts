@@ -4,14 +4,16 @@ import { fillPath, strokePath, type Drawing } from "../shapes";
 
 export const whale: Drawing = {
   silhouette: [
-    strokePath(PALETTE.teal, 4.5, "M38,32 L38,20 C38,8 26,7 24,15 M38,20 C38,8 50,7 52,15"), // Spout
-    fillPath(PALETTE.blueDark, "M84,46 C72,44 68,36 69,28 Q79,28 83,35 Q87,27 96,27 C98,37 93,44 84,46 Z", 1.5), // Tail
-    fillPath(PALETTE.blue, "M4,62 C4,24 62,22 68,54 C70,64 80,60 79,42 L89,42 C94,74 72,90 42,90 C18,90 4,80 4,62 Z"), // Body
+    strokePath(PALETTE.teal, 4.5, "M36,34 L36,22 C36,10 24,9 22,17 M36,22 C36,10 48,9 50,17"), // Spout
+    fillPath(
+      PALETTE.blue,
+      "M4,62 C4,24 56,22 64,54 C68,66 80,62 79,46 C70,44 66,36 67,26 Q78,26 82,34 Q87,25 97,26 C99,36 95,43 89,46 C91,58 87,70 78,78 Q64,90 42,90 C22,90 10,84 6,73 Q4,68 4,62 Z",
+    ), // Body and tail
   ],
   details: [
-    fillPath(PALETTE.blueLight, "M6,72 C26,82 56,80 76,79 Q62,90 42,90 C24,90 11,84 6,72 Z"), // Belly
-    fillPath(PALETTE.blueDark, "M50,74 Q54,87 66,84 Q66,76 61,71 Z", 1.5), // Flipper
+    fillPath(PALETTE.blueLight, "M6,73 C26,81 56,81 78,78 Q64,90 42,90 C22,90 10,84 6,73 Z", 0.2), // Belly
+    fillPath(PALETTE.blueDark, "M51,72 Q53,84 65,82 Q66,74 61,69 Q55,68 51,72 Z", 1.5), // Flipper
     strokePath(PALETTE.highlight, 3.2, "M14,48 Q18,41 26,39"),
-    ...drawFace([32, 59], 24, { cheekColor: PALETTE.pink, isMouthOpen: true }),
+    ...drawFace([31, 59], 24, { scale: 1.1, cheekColor: PALETTE.pink, isMouthOpen: true }),
   ],
 };

@@ -3,7 +3,7 @@ import { fillCircles, fillPath, mirrorPath, strokePath, type Drawing } from "../
 
 export const bicycle: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M23,66 L37,36 L68,34 L77,66 L50,69 Z"), // Closes the gaps in the frame
+    fillPath(PALETTE.white, "M23,66 L37,36 L68,34 L68,27 L88,30 L86,50 L77,66 L50,69 Z"), // Closes the gaps in the frame
     fillCircles(PALETTE.grayDark, 21, [23, 67], [77, 67]), // Tires
     strokePath(PALETTE.grayDark, 4, "M37,38 L34,27 M68,34 L65,20 Q64,16 56,17"), // Seat post and handlebar
     strokePath(PALETTE.brownDark, 7, "M26,26 L41,27"), // Saddle

@@ -4,6 +4,7 @@ import { fillCircles, fillPath, fillRects, strokePath, type Drawing } from "../s
 
 export const excavator: Drawing = {
   silhouette: [
+    fillRects(PALETTE.white, 48, 12, 0, [7, 64]), // Closes the gaps beside the turntable
     strokePath(PALETTE.yellowDark, 9, "M50,56 L66,17 L88,38"), // Boom
     fillPath(PALETTE.grayDark, "M86,38 C102,46 97,68 78,67 L70,62 L76,61 L71,56 L78,55 Z", 1.5), // Bucket
     fillRects(PALETTE.grayDark, 32, 10, 2, [18, 66]), // Turntable

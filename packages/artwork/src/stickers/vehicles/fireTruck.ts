@@ -5,7 +5,7 @@ import { drawWheels } from "./wheels";
 
 export const fireTruck: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M10,29 L58,14 L60,40 L12,42 Z"), // Closes the gaps in the ladder
+    fillPath(PALETTE.white, "M8,28 L58,13 L70,26 L68,44 L11,44 Z"), // Closes the gaps in the ladder
     strokePath(
       PALETTE.gray,
       3.2,

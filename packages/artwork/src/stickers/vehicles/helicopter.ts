@@ -4,20 +4,21 @@ import { fillCircles, fillCrescent, fillEllipses, fillPath, strokePath, type Dra
 
 export const helicopter: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M30,72 L64,72 L64,86 L30,86 Z"), // Closes the gap above the skid
-    strokePath(PALETTE.grayDark, 4, "M30,72 L29,86 M62,70 L64,86 M12,82 Q14,87 20,87 L74,87"), // Skid
-    strokePath(PALETTE.grayDark, 5, "M43,30 L43,16"), // Rotor mast
-    fillEllipses(PALETTE.gray, 19, 4.2, [23, 16], [63, 16]), // Rotor
-    fillCircles(PALETTE.red, 5, [43, 15]),
-    fillPath(PALETTE.orange, "M64,44 L88,42 L88,48 L64,64 Z", 2), // Tail
-    strokePath(PALETTE.gray, 4.5, "M82,35 L94,53 M94,35 L82,53"), // Tail rotor
-    fillEllipses(PALETTE.orange, 34, 25, [40, 52]), // Cabin
+    fillPath(PALETTE.white, "M25,70 L51,70 L53,86 L23,86 Z"), // Closes the gap above the skid
+    strokePath(PALETTE.grayDark, 4, "M25,72 L23,86 M51,72 L53,86 M8,83 Q10,87 16,87 L64,87"), // Skid
+    strokePath(PALETTE.grayDark, 5, "M40,32 L40,15"), // Rotor mast
+    fillEllipses(PALETTE.gray, 18, 4.2, [22, 14], [58, 14]), // Rotor
+    fillCircles(PALETTE.red, 5, [40, 13]),
+    fillPath(PALETTE.tealDark, "M58,47 L88,45 L88,49 L58,62 Z", 2), // Tail
+    fillCircles(PALETTE.grayLight, 10, [87, 45]), // Tail rotor
+    fillEllipses(PALETTE.teal, 31, 25, [35, 53]), // Cabin
   ],
   details: [
-    fillCrescent(PALETTE.orangeDark, 34, 25, [40, 52]),
-    fillPath(PALETTE.blueLight, "M13,49 Q17,35 35,33 L35,49 Z", 2), // Windshield
-    strokePath(PALETTE.white, 2.2, "M23,44 L28,39"),
-    fillCircles(PALETTE.red, 3.4, [88, 44]),
-    ...drawFace([51, 53], 16, { scale: 0.85, cheekColor: PALETTE.red, isMouthOpen: true }),
+    fillCrescent(PALETTE.tealDark, 31, 25, [35, 53]),
+    fillPath(PALETTE.blueLight, "M13,45 Q19,34 33,34 L33,45 Z M41,34.5 Q52,36 57,45 L41,45 Z", 2), // Windows
+    strokePath(PALETTE.white, 2.2, "M23,42 L27,38"),
+    strokePath(PALETTE.grayDark, 3, "M82,40 L92,50 M92,40 L82,50"), // Tail blades
+    fillCircles(PALETTE.red, 2.8, [87, 45]),
+    ...drawFace([35, 56], 20, { scale: 0.95, isMouthOpen: true }),
   ],
 };

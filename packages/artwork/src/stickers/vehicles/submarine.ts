@@ -4,6 +4,7 @@ import { fillCircles, fillCrescent, fillEllipses, fillPath, fillRects, strokePat
 
 export const submarine: Drawing = {
   silhouette: [
+    fillRects(PALETTE.white, 14, 26, 0, [78, 49]), // Closes the gap beside the propeller
     strokePath(PALETTE.tealDark, 6, "M46,30 L46,17 Q46,13 41,13 L35,13"), // Periscope
     fillEllipses(PALETTE.teal, 3.5, 6, [33, 13]),
     fillRects(PALETTE.orange, 28, 20, 6, [32, 26]), // Tower

@@ -5,7 +5,7 @@ import { drawWheels } from "./wheels";
 
 export const train: Drawing = {
   silhouette: [
-    fillCircles(PALETTE.blueLight, 7, [74, 17], [65, 11], [55, 10]), // Steam
+    fillCircles(PALETTE.blueLight, 7, [74, 17], [81, 11], [90, 10]), // Steam
     fillPath(PALETTE.grayDark, "M69,46 L66,27 L82,27 L79,46 Z", 1.5), // Chimney
     fillRects(PALETTE.yellow, 22, 6, 3, [63, 23]),
     fillRects(PALETTE.teal, 54, 32, 14, [38, 42]), // Boiler
