@@ -18,3 +18,5 @@ export { CalendarPicture } from "./pictures/CalendarPicture";
 export { LockedPackPicture } from "./pictures/LockedPackPicture";
 export { PuzzledCloud } from "./pictures/PuzzledCloud";
 export { ReminderBell } from "./pictures/ReminderBell";
+export * from "./icons";
+export * from "./stickers";
