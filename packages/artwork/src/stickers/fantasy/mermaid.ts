@@ -4,7 +4,7 @@ import { fillEllipses, fillPath, fillStars, strokePath, type Drawing } from "../
 
 export const mermaid: Drawing = {
   silhouette: [
-    fillPath(PALETTE.white, "M46,58 L58,64 L74,64 L82,74 L66,86 L46,76 Z"), // Closes the gap above the tail
+    fillPath(PALETTE.white, "M46,54 L62,53 L73,57 L82,74 L66,86 L46,76 Z"), // Closes the gap above the tail
     fillPath(PALETTE.pinkDark, "M38,4 C60,4 65,20 64,32 C72,42 68,56 54,56 L22,56 C6,58 4,42 12,32 C11,18 18,4 38,4 Z"), // Hair
     strokePath(PALETTE.brownLight, 6, "M29,56 L17,68 M47,56 L58,66"), // Arms
     fillPath(PALETTE.teal, "M27,68 L49,68 C56,82 76,86 81,70 L87,73 C84,104 22,104 27,68 Z"), // Tail

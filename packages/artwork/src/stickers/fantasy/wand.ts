@@ -1,10 +1,11 @@
 import { drawFace } from "../faceParts";
 import { PALETTE } from "../palette";
-import { fillCircles, fillPath, fillStars, mirrorPath, strokePath, type Drawing } from "../shapes";
+import { fillCircles, fillPath, fillRects, fillStars, mirrorPath, strokePath, type Drawing } from "../shapes";
 
 export const wand: Drawing = {
   rotationDegrees: 28,
   silhouette: [
+    fillRects(PALETTE.white, 24, 22, 0, [38, 46]), // Closes the gaps above the bow
     strokePath(PALETTE.purpleDark, 8, "M50,52 L50,99.5"), // Handle
     fillPath(PALETTE.pink, mirrorPath("M49,68 L38,65 L40,76 Z"), 2), // Bow
     fillStars(PALETTE.yellow, 30, [50, 31]),
