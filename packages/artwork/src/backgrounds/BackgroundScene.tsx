@@ -1,8 +1,9 @@
 import type { BackgroundId } from "@two-skies/core";
 import { memo, type ReactElement, useId } from "react";
-import { Defs, G, LinearGradient, Rect, Stop, Svg } from "react-native-svg";
+import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from "react-native-svg";
 
 import { BACKGROUND_THEMES } from "./backgroundThemes";
+import { buildForegroundPath } from "./buildLayerPath";
 import type { SceneDefinition } from "./sceneDefinition";
 import { SceneLayers } from "./SceneLayers";
 import { computeSceneLayout, type SceneSize } from "./sceneLayout";
@@ -63,6 +64,7 @@ export const BackgroundScene = memo(function BackgroundScene({
         <SceneLayers layers={scene.backdropLayers} halfWidth={halfWidth} edgeY={-skyHeight} />
         <G transform={`translate(0 ${-GROUND_OVERLAP})`}>
           <Rect x={-halfWidth} width={2 * halfWidth} height={groundHeight} fill={groundColor} />
+          <Path d={buildForegroundPath({ halfWidth, edgeY: groundHeight })} fill="#1F3A6E" opacity={0.06} />
           <SceneLayers layers={scene.groundLayers} halfWidth={halfWidth} edgeY={groundHeight} />
         </G>
         <SceneMotifs scene={scene} layout={layout} />

@@ -12,8 +12,7 @@ export function SceneLayers({ layers, ...bounds }: LayerBounds & { layers: Scene
         const d = buildLayerPath(layer, bounds);
         if (layer.kind === "silhouette") return <Path key={index} d={d} fill={layer.color} />;
 
-        const fill = layer.kind === "row" ? layer.fill : undefined;
-        return <Stroke key={index} d={d} color={layer.color} width={layer.strokeWidth} fill={fill} />;
+        return <Stroke key={index} d={d} color={layer.color} width={layer.strokeWidth} fill={layer.fill} />;
       })}
     </>
   );

@@ -8,10 +8,10 @@ import type { SceneLayout } from "./sceneLayout";
 export function SceneMotifs({ scene, layout }: { scene: SceneDefinition; layout: SceneLayout }): ReactElement {
   return (
     <>
-      {getMotifPlacements(layout).map(({ role, x, y, scale }, index) => (
+      {getMotifPlacements(layout).map(({ role, x, y, scale, rightOffsetY = 0 }, index) => (
         <Fragment key={index}>
           <G transform={`translate(${-x} ${y}) scale(${scale})`}>{scene.motifs[role].left}</G>
-          <G transform={`translate(${x} ${y}) scale(${-scale} ${scale})`}>{scene.motifs[role].right}</G>
+          <G transform={`translate(${x} ${y + rightOffsetY}) scale(${-scale} ${scale})`}>{scene.motifs[role].right}</G>
         </Fragment>
       ))}
       {layout.isThumbnail && <G transform={`translate(0 ${getThumbnailBaselineY(layout)})`}>{scene.thumbnailMotif}</G>}

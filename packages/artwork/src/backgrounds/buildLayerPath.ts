@@ -33,3 +33,10 @@ export function buildLayerPath(layer: SceneLayer, bounds: LayerBounds): string {
 
   return `M${startXs[0] ?? 0} 0V${layer.y}${layer.path.repeat(startXs.length)}V0Z`;
 }
+
+/** Returns a slope over the lower half of the ground. A tint on it separates the foreground from the horizon. */
+export function buildForegroundPath({ halfWidth, edgeY }: LayerBounds): string {
+  const controlY = -halfWidth / 6;
+
+  return `M${-halfWidth} ${edgeY / 2}q${halfWidth / 2} ${controlY} ${halfWidth} 0t${halfWidth} 0V${edgeY}H${-halfWidth}Z`;
+}

@@ -1,8 +1,16 @@
 import type { SceneDefinition } from "./sceneDefinition";
 import type { SceneLayout } from "./sceneLayout";
 
-/** `x` is the distance from the center. A placement is used once on each side. */
-type MotifPlacement = { role: keyof SceneDefinition["motifs"]; x: number; y: number; scale: number };
+/** A placement is used once on each side. */
+type MotifPlacement = {
+  role: keyof SceneDefinition["motifs"];
+  /** The distance from the center. */
+  x: number;
+  y: number;
+  scale: number;
+  /** Added to `y` on the right side, which breaks the symmetry. */
+  rightOffsetY?: number;
+};
 
 /** The fraction of the width that the house covers. */
 const HOUSE_WIDTH_RATIO = 0.55;
@@ -12,6 +20,13 @@ const GROUND_FILLER_SPACING = 62;
 const SKY_FILLER_SPACING = 150;
 const MAX_FILLER_COUNT = 2;
 const THUMBNAIL_MOTIF_HEIGHT = 140;
+
+/** Fractions of `halfWidth` and `groundHeight`. Nearer fillers are larger. */
+const FOREGROUND_FILLERS = [
+  { xRatio: 0.9, yRatio: 0.26, scale: 0.9 },
+  { xRatio: 0.78, yRatio: 0.55, scale: 1.05 },
+  { xRatio: 0.92, yRatio: 0.88, scale: 1.25 },
+];
 
 /** Returns the y on which a thumbnail's motifs stand: below the horizon if the sky is too low for them. */
 export function getThumbnailBaselineY({ skyHeight }: SceneLayout): number {
@@ -42,18 +57,19 @@ function getSkyPlacements({ halfWidth, skyHeight }: SceneLayout, characterX: num
   const upperFillers = getFillerOffsets(skyHeight - altitude - CHARACTER_RADIUS, SKY_FILLER_SPACING).map(
     (offset, index): MotifPlacement => ({
       role: "skyFiller",
-      x: halfWidth * (0.95 - index * 0.2),
+      x: halfWidth * (0.9 - index * 0.14),
       y: -altitude - offset,
-      scale: 0.9,
+      scale: 0.9 - index * 0.2,
+      rightOffsetY: 56,
     }),
   );
   const hasOuterSpace = halfWidth - characterX > 2 * CHARACTER_RADIUS;
-  const outerFiller: MotifPlacement = { role: "skyFiller", x: halfWidth * 0.94, y: -altitude - 12, scale: 0.75 };
+  const outerFiller: MotifPlacement = { role: "skyFiller", x: halfWidth * 0.94, y: -altitude - 12, scale: 0.7 };
 
   return [
     ...upperFillers,
     ...(hasOuterSpace ? [outerFiller] : []),
-    { role: "skyCharacter", x: characterX, y: -altitude, scale: 1 },
+    { role: "skyCharacter", x: characterX, y: -altitude, scale: 1, rightOffsetY: 14 },
   ];
 }
 
@@ -67,12 +83,21 @@ function getGroundPlacements({ halfWidth, groundHeight }: SceneLayout, character
       scale: 0.9,
     }),
   );
+  const foregroundFillers = FOREGROUND_FILLERS.filter(
+    ({ yRatio }) => groundHeight * yRatio > GROUND_FILLER_SPACING,
+  ).map(({ xRatio, yRatio, scale }): MotifPlacement => ({
+    role: "groundFiller",
+    x: halfWidth * xRatio,
+    y: groundHeight * yRatio,
+    scale,
+    rightOffsetY: groundHeight * 0.07,
+  }));
 
   return [
     ...horizonFillers,
     { role: "landmark", x: landmarkX, y: -2, scale: 1 },
     { role: "groundCharacter", x: characterX, y: 2, scale: 1 },
-    { role: "groundFiller", x: halfWidth * 0.92, y: groundHeight * 0.85, scale: 1.1 },
+    ...foregroundFillers,
   ];
 }
 

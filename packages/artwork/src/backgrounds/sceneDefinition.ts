@@ -7,7 +7,7 @@ export type SceneLayer =
   /** A stroked shape at `y`, repeated every `tileWidth`. */
   | { kind: "row"; path: string; color: string; y: number; tileWidth: number; strokeWidth: number; fill?: string }
   /** A stroked shape that is spread over the sky or the ground, about `spacing` apart. */
-  | { kind: "scatter"; path: string; color: string; spacing: number; strokeWidth: number };
+  | { kind: "scatter"; path: string; color: string; spacing: number; strokeWidth: number; fill?: string };
 
 type MotifPair = { left: ReactElement; right: ReactElement };
 

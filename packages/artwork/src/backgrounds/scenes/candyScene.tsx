@@ -5,6 +5,7 @@ import { CloudShape } from "../../primitives/CloudShape";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { SmilingFace } from "../../primitives/SmilingFace";
 import { Stroke } from "../../primitives/Stroke";
+import { createDistantCloudLayer } from "../commonLayers";
 import type { SceneDefinition } from "../sceneDefinition";
 
 function Lollipop(): ReactElement {
@@ -89,6 +90,7 @@ function CandyCane(): ReactElement {
 
 export const CANDY_SCENE: SceneDefinition = {
   backdropLayers: [
+    createDistantCloudLayer("#FFF0F7"),
     {
       kind: "silhouette",
       path: "c0-70 84-70 84 0c0-40 60-40 60 0c0-56 76-56 76 0",
@@ -112,7 +114,7 @@ export const CANDY_SCENE: SceneDefinition = {
   ],
   motifs: {
     landmark: { left: <Lollipop />, right: <IceCream /> },
-    groundCharacter: { left: <Cupcake />, right: <GingerbreadMan /> },
+    groundCharacter: { left: <GingerbreadMan />, right: <Cupcake /> },
     skyCharacter: { left: <WrappedCandy />, right: <Doughnut /> },
     groundFiller: { left: <CandyCane />, right: <CandyCane /> },
     skyFiller: {

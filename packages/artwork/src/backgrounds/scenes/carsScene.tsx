@@ -4,6 +4,7 @@ import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 import { CloudShape } from "../../primitives/CloudShape";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { Stroke } from "../../primitives/Stroke";
+import { createGrassLayer } from "../commonLayers";
 import { RoundTree } from "../motifs/RoundTree";
 import type { SceneDefinition } from "../sceneDefinition";
 
@@ -79,8 +80,8 @@ function Airplane(): ReactElement {
   return (
     <>
       <RoundedShape d="M-32 -18h6l12 14h-16ZM-4 -20h6l10 14H0Z" color="#F2605C" radius={2} />
-      <Path d="M-34 -7h52q18 2 20 12q-2 7-18 7h-30q-20-2-24-19Z" fill="#FFFFFF" />
-      <Stroke d="M-10 0h.01M0 0h.01M10 0h.01M25 0h.01" color="#4DB5F0" width={5.5} />
+      <Path d="M-34 -7h52q18 2 20 12q-2 7-18 7h-30q-20-2-24-19Z" fill="#FFD978" />
+      <Stroke d="M-10 0h.01M0 0h.01M10 0h.01M25 0h.01" color="#3A7FD0" width={5.5} />
       <RoundedShape d="M-2 8h14L-4 24h-7Z" color="#F2605C" radius={2} />
     </>
   );
@@ -124,7 +125,7 @@ export const CARS_SCENE: SceneDefinition = {
     { kind: "row", path: "h16", color: "#FFFFFF", y: -19, tileWidth: 34, strokeWidth: 2.5 },
   ],
   groundLayers: [
-    { kind: "scatter", path: "l-3-5m6 5v-7m3 7l3-5", color: "#76C185", spacing: 76, strokeWidth: 2.2 },
+    createGrassLayer("#76C185"),
     { kind: "silhouette", path: "h400", color: "#DDE3EE", y: 4, tileWidth: 400 },
   ],
   motifs: {

@@ -5,6 +5,7 @@ import { CloudShape } from "../../primitives/CloudShape";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { SmilingFace } from "../../primitives/SmilingFace";
 import { Stroke } from "../../primitives/Stroke";
+import { createDistantCloudLayer, createGrassLayer } from "../commonLayers";
 import { RoundTree } from "../motifs/RoundTree";
 import type { SceneDefinition } from "../sceneDefinition";
 
@@ -57,10 +58,10 @@ function Rabbit(): ReactElement {
   return (
     <>
       <Circle cx={-14} cy={-8} r={6} fill="#FFFFFF" />
-      <Ellipse cx={0} cy={-13} rx={14} ry={14} fill="#DDB48C" />
-      <Stroke d="M-3 -40l-3-17M9 -40l4-17" color="#DDB48C" width={8} />
+      <Ellipse cx={0} cy={-13} rx={14} ry={14} fill="#B98A62" />
+      <Stroke d="M-3 -40l-3-17M9 -40l4-17" color="#B98A62" width={8} />
       <Stroke d="M-4 -45l-2-11M10 -45l3-11" color="#FFB9C2" width={3.5} />
-      <Ellipse cx={3} cy={-32} rx={15} ry={12.5} fill="#EBC9A6" />
+      <Ellipse cx={3} cy={-32} rx={15} ry={12.5} fill="#D2A47A" />
       <Ellipse cx={3} cy={-10} rx={8} ry={9} fill="#FFF6E6" />
       <SmilingFace x={3} y={-31} scale={0.55} />
     </>
@@ -106,18 +107,19 @@ function RainbowCloud(): ReactElement {
 
 export const CLOUDS_SCENE: SceneDefinition = {
   backdropLayers: [
+    createDistantCloudLayer("#DDF1FF"),
     {
       kind: "silhouette",
       path: "a24 24 0 0 1 38-14a32 32 0 0 1 60 4a20 20 0 0 1 32 14a26 26 0 0 1 46-10a30 30 0 0 1 54 6",
       color: "#E9F6FF",
-      y: -58,
+      y: -62,
       tileWidth: 230,
     },
     { kind: "silhouette", path: "q95 30 190 0t190 0", color: "#B4E6AB", y: -42, tileWidth: 380 },
     { kind: "silhouette", path: "q110-26 220 0t220 0", color: "#9ADD9D", y: -24, tileWidth: 440 },
   ],
   groundLayers: [
-    { kind: "scatter", path: "l-3-5m6 5v-7m3 7l3-5", color: "#6CC47C", spacing: 70, strokeWidth: 2.2 },
+    createGrassLayer("#6CC47C"),
     { kind: "scatter", path: "h.01", color: "#FFFFFF", spacing: 96, strokeWidth: 4.5 },
   ],
   motifs: {

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { Ellipse, G, Path, Rect } from "react-native-svg";
+import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import { FACE_COLOR } from "../../colors";
 import { CloudShape } from "../../primitives/CloudShape";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { SmilingFace } from "../../primitives/SmilingFace";
 import { Stroke } from "../../primitives/Stroke";
+import { createDistantCloudLayer } from "../commonLayers";
 import { Fern } from "../motifs/Fern";
 import type { SceneDefinition } from "../sceneDefinition";
 
@@ -65,21 +66,24 @@ function Pterodactyl(): ReactElement {
   return (
     <>
       <RoundedShape
-        d="M-4 2Q-16 -22-39 -14q12 6 13 18q12-3 22 8ZM4 2Q16 -22 39 -14Q27 -8 26 4Q14 1 4 12Z"
-        color="#E07B9A"
+        d="M-4 6L-20 -6Q-34 0-39 16q10-7 16 0q9-6 19 4ZM4 6L20 -2Q34 2 39 18q-10-7-16 0q-9-7-19 2Z"
+        color="#D4648A"
         radius={2}
       />
-      <Stroke d="M0 -4v17" color="#F59DB5" width={13} />
-      <Stroke d="M-3 18l-3 8M3 18l3 8" color="#E07B9A" width={3} />
-      <RoundedShape d="M9 -20l17 5l-17 4Z" color="#FFC95C" radius={1.5} />
-      <RoundedShape d="M-14 -29l16 6a8 8 0 1 1-7 9Z" color="#F59DB5" radius={2} />
-      <Stroke d="M4 -17h.01" color={FACE_COLOR} width={4} />
+      <Stroke d="M-3 22l-3 9M3 22l3 9" color="#D4648A" width={3} />
+      <Stroke d="M0 0v18" color="#F28FAD" width={14} />
+      <RoundedShape d="M10 -19l22 6l-22 5Z" color="#F5AE3D" radius={1.5} />
+      <RoundedShape d="M-22 -30l22 5l-8 10Z" color="#D4648A" radius={2} />
+      <Circle cx={1} cy={-14} r={12} fill="#F28FAD" />
+      <Stroke d="M5 -17h.01" color={FACE_COLOR} width={4.5} />
+      <Stroke d="M1 -9h.01" color="#FFC9D6" width={5.5} />
     </>
   );
 }
 
 export const DINOSAURS_SCENE: SceneDefinition = {
   backdropLayers: [
+    createDistantCloudLayer("#FFF0DC"),
     {
       kind: "silhouette",
       path: "l40-44q8-8 16 0l40 46l30-24q7-5 14 0l26 22l40-52q8-9 16 0l48 52",

@@ -6,6 +6,7 @@ import { CloudShape } from "../../primitives/CloudShape";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { SmilingFace } from "../../primitives/SmilingFace";
 import { Stroke } from "../../primitives/Stroke";
+import { createDistantCloudLayer } from "../commonLayers";
 import { Butterfly } from "../motifs/Butterfly";
 import type { SceneDefinition } from "../sceneDefinition";
 
@@ -86,6 +87,7 @@ function Bee(): ReactElement {
 
 export const FLOWERS_SCENE: SceneDefinition = {
   backdropLayers: [
+    createDistantCloudLayer("#F4FCF3"),
     { kind: "silhouette", path: "q85-34 170 0t170 0", color: "#D2EFB0", y: -56, tileWidth: 340 },
     {
       kind: "silhouette",

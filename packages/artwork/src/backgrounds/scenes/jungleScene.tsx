@@ -82,12 +82,13 @@ function Toucan(): ReactElement {
   );
 }
 
-function SmallButterflies(): ReactElement {
+function SmallButterfly(): ReactElement {
   return (
-    <Path
-      d="M-16 -4c-20-22-24 8-4 2c-10 14 10 14 5 0c20 2 10-26-1-2ZM20 12c-16-18-20 6-3 2c-8 11 8 11 4 0c16 1 8-21-1-2Z"
-      fill="#FF9FB4"
-    />
+    <>
+      <G transform="scale(.7)">
+        <Butterfly color="#4DB5F0" accentColor="#3DBDAB" />
+      </G>
+    </>
   );
 }
 
@@ -95,12 +96,18 @@ export const JUNGLE_SCENE: SceneDefinition = {
   backdropLayers: [
     {
       kind: "silhouette",
+      path: "a30 30 0 0 1 52-14a34 34 0 0 1 62 12a26 26 0 0 1 46 12a40 40 0 0 1 70-10",
+      color: "#C4EBB6",
+      y: -132,
+      tileWidth: 230,
+    },
+    {
+      kind: "silhouette",
       path: "a26 26 0 0 1 44-12a30 30 0 0 1 54 10a22 22 0 0 1 36 10a32 32 0 0 1 56-8",
       color: "#A9DFA5",
       y: -86,
       tileWidth: 190,
     },
-    { kind: "row", path: "v-62m0 26l12-14", color: "#8FD197", y: -10, tileWidth: 63, strokeWidth: 6 },
     {
       kind: "silhouette",
       path: "q-4-24 8-36q12 14 10 32q8-18 26-20q0 18-10 28q16-10 30-2q-6-18 2-30q14 12 14 28q10-10 24 0",
@@ -121,7 +128,7 @@ export const JUNGLE_SCENE: SceneDefinition = {
       left: <Fern color="#1F8556" veinColor="#62C783" />,
       right: <Fern color="#1F8556" veinColor="#62C783" />,
     },
-    skyFiller: { left: <SmallButterflies />, right: <SmallButterflies /> },
+    skyFiller: { left: <SmallButterfly />, right: <SmallButterfly /> },
   },
   thumbnailMotif: (
     <G transform="translate(0 10) scale(2.3)">

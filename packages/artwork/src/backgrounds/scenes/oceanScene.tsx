@@ -21,11 +21,15 @@ function Coral({ color }: { color: string }): ReactElement {
   return (
     <>
       <Stroke
-        d="M0 -3v-45M0 -14q-17 0-17-19M0 -24q15 0 15-18M0 -8q22 0 23-15M0 -34q-9-2-9-11"
+        d="M0 -3q-2-14 2-28q2-8 8-20M2 -31q-8-8-7-23M-4 -42l-8-5M6 -41q6 0 11-4M0 -10q-14-8-16-26M-12 -22q-7 0-11-5M0 -13q14-4 19-20M12 -21q7 2 12-2"
         color={color}
-        width={7}
+        width={5.5}
       />
-      <Stroke d="M0 -42h.01M-16 -27h.01M14 -34h.01M0 -20h.01M18 -13h.01" color="#FFE9E6" width={2.4} />
+      <Stroke
+        d="M10 -51h.01M-5 -54h.01M-12 -47h.01M17 -45h.01M-16 -36h.01M-23 -27h.01M19 -33h.01M24 -23h.01"
+        color="#FFF3EA"
+        width={2}
+      />
     </>
   );
 }
@@ -34,7 +38,7 @@ function TallCoral(): ReactElement {
   return (
     <>
       <G transform="translate(-2 4) scale(2.1)">
-        <Coral color="#FF8FA0" />
+        <Coral color="#FFA9A0" />
       </G>
     </>
   );
@@ -58,8 +62,8 @@ function Crab(): ReactElement {
 function Octopus(): ReactElement {
   return (
     <>
-      <Stroke d="M-12 -22q-6 16-17 8M-6 -20q0 16-10 16M6 -20q0 16 10 16M12 -22q6 16 17 8" color="#B765CF" width={8} />
-      <Ellipse cx={0} cy={-36} rx={21} ry={20} fill="#CF86E3" />
+      <Stroke d="M-12 -22q-6 16-17 8M-6 -20q0 16-10 16M6 -20q0 16 10 16M12 -22q6 16 17 8" color="#9B52C4" width={8} />
+      <Ellipse cx={0} cy={-36} rx={21} ry={20} fill="#B672DE" />
       <Stroke d="M-9 -49h.01M-2 -52h.01" color="#E9BDF5" width={5} />
       <SmilingFace x={0} y={-33} scale={0.7} />
     </>
@@ -112,6 +116,8 @@ function FishSchool(): ReactElement {
 
 export const OCEAN_SCENE: SceneDefinition = {
   backdropLayers: [
+    { kind: "silhouette", path: "q32.5-16 65 0t65 0", color: "#56C1E7", y: -138, tileWidth: 130 },
+    { kind: "silhouette", path: "q42.5 18 85 0t85 0", color: "#46B5E3", y: -92, tileWidth: 170 },
     {
       kind: "scatter",
       path: "a4.5 4.5 0 1 0 .1 0m8-9a2.2 2.2 0 1 0 .1 0",
@@ -138,7 +144,7 @@ export const OCEAN_SCENE: SceneDefinition = {
   ],
   groundLayers: [
     { kind: "scatter", path: "q6-5 12 0t12 0", color: "#E8C98A", spacing: 74, strokeWidth: 2.5 },
-    { kind: "scatter", path: "h2", color: "#FFF8E6", spacing: 59, strokeWidth: 5 },
+    { kind: "scatter", path: "h2", color: "#FFF8E6", spacing: 56, strokeWidth: 5 },
   ],
   motifs: {
     landmark: { left: <Kelp />, right: <TallCoral /> },

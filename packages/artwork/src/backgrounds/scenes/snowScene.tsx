@@ -15,7 +15,7 @@ function SnowyPine(): ReactElement {
       <G transform="scale(2.2)">
         <PineTree color="#3FA08F" shadowColor="#2F887D" />
         <RoundedShape
-          d="M0 -57l8 12q-3 3-5-1q-3 4-6 0q-2 4-5 1ZM-7 -36H7l4 6q-4 3-7-1q-4 4-8 0q-3 4-7 1ZM-11 -21h22l4 5q-5 3-9-1q-6 4-12 0q-4 4-9 1Z"
+          d="M0 -57l8 12q-3 3-5-1q-3 4-6 0q-2 4-5 1ZM-7.5 -36h15l2 3q-3 3-5.5-1q-4 4-8 0q-2.5 4-5.5 1Z"
           color="#FFFFFF"
           radius={1.5}
         />
@@ -93,7 +93,7 @@ export const SNOW_SCENE: SceneDefinition = {
   ],
   groundLayers: [
     { kind: "scatter", path: "q12-6 26 0", color: "#CBDFF5", spacing: 90, strokeWidth: 3 },
-    { kind: "silhouette", path: "q30 12 60 0t60 0", color: "#FFFFFF", y: 14, tileWidth: 120 },
+    { kind: "silhouette", path: "q30 12 60 0t60 0", color: "#FFFFFF", y: 24, tileWidth: 120 },
   ],
   motifs: {
     landmark: { left: <SnowyPine />, right: <SnowyPine /> },

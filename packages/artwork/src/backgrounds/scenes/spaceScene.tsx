@@ -34,7 +34,7 @@ function FlyingRocket(): ReactElement {
 function LaunchingRocket(): ReactElement {
   return (
     <>
-      <G transform="translate(-12 -22) rotate(6) scale(.85)">
+      <G transform="translate(-8 -26) rotate(6) scale(.85)">
         <FlyingRocket />
       </G>
     </>
@@ -146,7 +146,7 @@ export const SPACE_SCENE: SceneDefinition = {
   ],
   motifs: {
     landmark: { left: <LaunchingRocket />, right: <RadarDish /> },
-    groundCharacter: { left: <Astronaut />, right: <Alien /> },
+    groundCharacter: { left: <Alien />, right: <Astronaut /> },
     skyCharacter: { left: <FlyingSaucer />, right: <SmilingPlanet /> },
     groundFiller: { left: <Crystals />, right: <Crystals /> },
     skyFiller: {

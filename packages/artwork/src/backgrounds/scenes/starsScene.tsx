@@ -5,6 +5,7 @@ import { FACE_COLOR } from "../../colors";
 import { RoundedShape } from "../../primitives/RoundedShape";
 import { SmilingFace } from "../../primitives/SmilingFace";
 import { Stroke } from "../../primitives/Stroke";
+import { createGrassLayer } from "../commonLayers";
 import { PineTree } from "../motifs/PineTree";
 import type { SceneDefinition } from "../sceneDefinition";
 
@@ -43,8 +44,9 @@ function Constellation(): ReactElement {
 function OwlTree(): ReactElement {
   return (
     <>
-      <Path d="M-38 -74a20 20 0 0 1-2-36a26 26 0 0 1 50-6a20 20 0 0 1-6 38Z" fill="#2B7F7C" />
       <Stroke d="M-20 -4v-76" color="#7A5540" width={11} />
+      <Path d="M-38 -74a20 20 0 0 1-2-36a26 26 0 0 1 50-6a20 20 0 0 1-6 38Z" fill="#2B7F7C" />
+      <Stroke d="M-22 -112h.01M-4 -104h.01" color="#38948A" width={24} />
       <Stroke d="M-20 -46q20-12 58-10" color="#7A5540" width={6} />
       <RoundedShape d="M3 -96l8 5h12l8-5v24a14 14 0 0 1-28 0Z" color="#C99A6E" radius={2} />
       <Ellipse cx={17} cy={-67} rx={9} ry={8} fill="#F7E3C3" />
@@ -95,16 +97,17 @@ export const STARS_SCENE: SceneDefinition = {
     { kind: "scatter", path: "h.01", color: "#BDB8F5", spacing: 34, strokeWidth: 1.8 },
     {
       kind: "scatter",
-      path: "l1 2.4l2.6 .2l-2 1.7l.6 2.5l-2.2-1.3l-2.2 1.3l.6-2.5l-2-1.7l2.6-.2Z",
-      color: "#FFF0B3",
-      spacing: 62,
-      strokeWidth: 2.4,
+      path: "l1.5 3.4l3.7 .4l-2.8 2.5l.8 3.6l-3.2-1.9l-3.2 1.9l.8-3.6l-2.8-2.5l3.7-.4Z",
+      color: "#D9D2F7",
+      spacing: 66,
+      strokeWidth: 1,
+      fill: "#D9D2F7",
     },
     { kind: "silhouette", path: "q90-40 180 0t180 0", color: "#3B4488", y: -52, tileWidth: 360 },
     { kind: "silhouette", path: "q105 26 210 0t210 0", color: "#33547F", y: -26, tileWidth: 420 },
   ],
   groundLayers: [
-    { kind: "scatter", path: "l-3-5m6 5v-7m3 7l3-5", color: "#3F7790", spacing: 72, strokeWidth: 2.2 },
+    createGrassLayer("#3F7790"),
     { kind: "scatter", path: "h.01", color: "#E4F59B", spacing: 88, strokeWidth: 3.5 },
   ],
   motifs: {
