@@ -69,7 +69,7 @@ function getSkyPlacements({ halfWidth, skyHeight }: SceneLayout, characterX: num
   return [
     ...upperFillers,
     ...(hasOuterSpace ? [outerFiller] : []),
-    { role: "skyCharacter", x: characterX, y: -altitude, scale: 1, rightOffsetY: 14 },
+    { role: "skyCharacter", x: characterX, y: -altitude, scale: 1 },
   ];
 }
 
