@@ -17,3 +17,7 @@ export const EMULATOR_PORTS = {
 
 /** The emulators accept any API key, and never contact a real project for an id that starts with "demo-". */
 export const EMULATOR_FIREBASE_OPTIONS = { projectId: "demo-two-skies", apiKey: "demo-api-key" } as const;
+
+export function getCallableUrl(name: string, host: string = LOOPBACK_HOST): string {
+  return `http://${host}:${EMULATOR_PORTS.functions}/${EMULATOR_FIREBASE_OPTIONS.projectId}/us-central1/${name}`;
+}

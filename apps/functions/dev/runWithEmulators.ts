@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { constants } from "node:os";
 import { CALLABLE_REQUEST_SCHEMAS } from "@two-skies/core";
-import { EMULATOR_FIREBASE_OPTIONS, EMULATOR_PORTS } from "./emulatorAddresses";
+import { getCallableUrl } from "./emulatorAddresses";
 import { EMULATOR_LOG_PATH, writeEmulatorProject } from "./emulatorProject";
 import { spawnEmulators } from "./spawnEmulators";
 import { startInbox, type MessageListener } from "./startInbox";
@@ -53,10 +53,9 @@ function throwUnexpectedExit([exitCode]: unknown[]): never {
 
 /** The emulator loads a function on its first request, which can take longer than the client's deadline. */
 async function warmUpFunctions(host: string): Promise<undefined> {
-  const baseUrl = `http://${host}:${EMULATOR_PORTS.functions}/${EMULATOR_FIREBASE_OPTIONS.projectId}/us-central1`;
   await Promise.all(
     Object.keys(CALLABLE_REQUEST_SCHEMAS).map(async (name) => {
-      const response = await fetch(`${baseUrl}/${name}`, { method: "OPTIONS" });
+      const response = await fetch(getCallableUrl(name, host), { method: "OPTIONS" });
       if (!response.ok) throw new Error(`Function ${name} did not load: HTTP status ${response.status}`);
     }),
   );
