@@ -6,7 +6,7 @@ type EmailTexts = Record<CodePurpose, PurposeTexts> & { expiryNotice: string };
 /** Spanish, French and German are model-translated. The texts are inserted into HTML, so they contain no markup. */
 export const TRANSLATIONS: Record<Language, EmailTexts> = {
   en: {
-    expiryNotice: `The code works once, for ${CODE_LIFETIME_MINUTES} minutes. Please don’t share it with anyone.`,
+    expiryNotice: `The code works once, for ${CODE_LIFETIME_MINUTES}\u00a0minutes. Please don’t share it with anyone.`,
     signIn: {
       subject: "Your Two Skies sign-in code",
       heading: "Your sign-in code",
@@ -22,7 +22,7 @@ export const TRANSLATIONS: Record<Language, EmailTexts> = {
     },
   },
   es: {
-    expiryNotice: `El código sirve una sola vez y caduca en ${CODE_LIFETIME_MINUTES} minutos. No lo compartas con nadie.`,
+    expiryNotice: `El código sirve una sola vez y caduca en ${CODE_LIFETIME_MINUTES}\u00a0minutos. No lo compartas con nadie.`,
     signIn: {
       subject: "Tu código de acceso a Two Skies",
       heading: "Tu código de acceso",
@@ -38,7 +38,7 @@ export const TRANSLATIONS: Record<Language, EmailTexts> = {
     },
   },
   fr: {
-    expiryNotice: `Ce code à usage unique est valable ${CODE_LIFETIME_MINUTES} minutes. Ne le communiquez à personne.`,
+    expiryNotice: `Ce code à usage unique est valable ${CODE_LIFETIME_MINUTES}\u00a0minutes. Ne le communiquez à personne.`,
     signIn: {
       subject: "Votre code de connexion Two Skies",
       heading: "Votre code de connexion",
@@ -55,7 +55,7 @@ export const TRANSLATIONS: Record<Language, EmailTexts> = {
     },
   },
   de: {
-    expiryNotice: `Der Code gilt einmalig für ${CODE_LIFETIME_MINUTES} Minuten. Bitte gib ihn nicht weiter.`,
+    expiryNotice: `Der Code gilt einmalig für ${CODE_LIFETIME_MINUTES}\u00a0Minuten. Bitte gib ihn nicht weiter.`,
     signIn: {
       subject: "Dein Anmeldecode für Two Skies",
       heading: "Dein Anmeldecode",
