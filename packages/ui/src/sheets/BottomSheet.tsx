@@ -28,7 +28,7 @@ export function BottomSheet({ title, closeLabel, onClose, footer, children }: Pr
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
-    <SheetLayer onClose={onClose}>
+    <SheetLayer label={title} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.md }]}>
         <Animated.View

@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { LockContext } from "../parent/LockContext";
 
-type Layer = { children: ReactNode; onClose: () => void };
+type Layer = { label: string; children: ReactNode; onClose: () => void };
 type SetLayer = (layer: Layer | null) => void;
 
 const NestedLayerContext = createContext<SetLayer | null>(null);
@@ -16,12 +16,13 @@ export function SheetLayer(layer: Layer): ReactNode {
   return setNestedLayer ? <NestedLayer {...layer} setLayer={setNestedLayer} /> : <ModalLayer {...layer} />;
 }
 
-function ModalLayer({ children, onClose }: Layer): ReactNode {
+function ModalLayer({ label, children, onClose }: Layer): ReactNode {
   const { isLocked } = use(LockContext);
   const [nestedLayer, setNestedLayer] = useState<Layer | null>(null);
 
   return (
     <Modal
+      aria-label={nestedLayer?.label ?? label}
       visible={!isLocked}
       transparent
       statusBarTranslucent
@@ -37,10 +38,10 @@ function ModalLayer({ children, onClose }: Layer): ReactNode {
   );
 }
 
-function NestedLayer({ children, onClose, setLayer }: Layer & { setLayer: SetLayer }): ReactNode {
+function NestedLayer({ label, children, onClose, setLayer }: Layer & { setLayer: SetLayer }): ReactNode {
   useEffect(() => {
-    setLayer({ children, onClose });
+    setLayer({ label, children, onClose });
     return () => setLayer(null);
-  }, [children, onClose, setLayer]);
+  }, [label, children, onClose, setLayer]);
   return null;
 }

@@ -1,0 +1,27 @@
+import { Platform } from "react-native";
+import { createCommonServices } from "@/adapters/createCommonServices";
+import type { Services } from "@/services/Services";
+import { createEmulatorBackend } from "./createEmulatorBackend";
+import { createHostNotifier } from "./createHostNotifier";
+import { createSampleStorage } from "./sample-data/createSampleStorage";
+import { browserStandIns } from "./stand-ins/browserStandIns";
+import { createShiftedClock } from "./stand-ins/createShiftedClock";
+
+// scripts/start.ts sets these from its command-line options.
+const sampleName = process.env.EXPO_PUBLIC_SAMPLE;
+const startTime = process.env.EXPO_PUBLIC_START_TIME;
+
+export function createDevServices(): Services {
+  const hostServices = { ...createCommonServices(), ...(Platform.OS === "web" && browserStandIns) };
+  const clock = startTime ? createShiftedClock(hostServices.clock, new Date(startTime).getTime()) : hostServices.clock;
+
+  return {
+    ...hostServices,
+    clock,
+    storage: sampleName ? createSampleStorage(hostServices.storage, sampleName, clock) : hostServices.storage,
+    notifier: createHostNotifier(),
+    backend: createEmulatorBackend(),
+    // Errors already reach the console during development.
+    crashReporter: { start() {}, stop() {}, captureError() {} },
+  };
+}

@@ -1,0 +1,34 @@
+const ESM_PACKAGE_PREFIXES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@notifee",
+  "@sentry/react-native",
+  "@shopify/flash-list",
+  "@reduxjs",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  const caller = { name: "metro", bundler: "jest", platform };
+  const babelJest = ["babel-jest", { presets: ["babel-preset-expo"], caller }];
+  return {
+    preset: `jest-expo/${platform}`,
+    // A preset's `testMatch` is merged with ours, so the files of the other runners are ignored instead.
+    testPathIgnorePatterns: ["/node_modules/", "(?<!\\.ui\\.test\\.tsx)$"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    transform: { "\\.[jt]sx?$": babelJest, "\\.mjs$": babelJest },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+      "/react-native-(reanimated|worklets)/plugin/",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts"],
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(createProject), maxWorkers: "100%", testTimeout: 120_000 };

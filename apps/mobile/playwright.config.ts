@@ -1,0 +1,46 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+import { DEFAULT_TIME_ZONE } from "./test/scenario";
+
+const port = process.env.E2E_PORT ?? "8090";
+
+const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  "tablet-portrait": { width: 820, height: 1180 },
+  "tablet-landscape": { width: 1180, height: 820 },
+};
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: "100%",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${port}`,
+    locale: "en-US",
+    timezoneId: DEFAULT_TIME_ZONE,
+    viewport: VIEWPORTS.phone,
+    actionTimeout: 20_000,
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      args: ["--disable-background-networking", "--disable-gpu"],
+    },
+  },
+  projects: [
+    { name: "flows", testDir: "e2e/flows" },
+    { name: "accessibility", testDir: "e2e/screens" },
+    ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({ name, testDir: "e2e/screens", use: { viewport } })),
+  ],
+  webServer: {
+    command: `expo start --no-dev --port ${port}`,
+    cwd: "dev",
+    env: { EXPO_UNSTABLE_HEADLESS: "1" },
+    url: `http://localhost:${port}`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+  globalSetup: "./e2e/support/buildBundle.ts",
+});

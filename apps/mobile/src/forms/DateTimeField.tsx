@@ -1,0 +1,73 @@
+import { Field, IconButton, PickerButton, type FieldProps } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import type { DateTimeInputProps } from "@/services/DateTimeInputProps";
+import { useServices } from "@/services/ServicesContext";
+
+type Props = FieldProps & Omit<DateTimeInputProps, "valueText"> & { onClear?: () => void };
+
+export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { DateTimeInput } = useServices();
+  const { formatDateInContext, formatTime } = useDateFormatter();
+  const { label } = fieldProps;
+  const valueText = mode === "date" ? formatDateInContext(value, "short") : formatTime(value);
+
+  return (
+    <Field {...fieldProps}>
+      <View style={styles.row}>
+        <View style={styles.input}>
+          <DateTimeInput mode={mode} label={label} value={value} valueText={valueText} onChange={onChange} />
+        </View>
+        {onClear && (
+          <IconButton
+            icon="close-circle"
+            tone="muted"
+            label={t("common.form.clearValue", { label })}
+            onPress={onClear}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+type OptionalProps = FieldProps & {
+  mode: DateTimeInputProps["mode"];
+  value: string | undefined;
+  /** What the absence of a value means, such as "All day". */
+  emptyText: string;
+  /** The value that a tap on the empty field sets. */
+  defaultValue: string;
+  onChange: (value: string | undefined) => void;
+};
+
+export function OptionalDateTimeField({
+  mode,
+  value,
+  emptyText,
+  defaultValue,
+  onChange,
+  ...fieldProps
+}: OptionalProps): ReactNode {
+  if (value !== undefined) {
+    return (
+      <DateTimeField
+        {...fieldProps}
+        mode={mode}
+        value={value}
+        onChange={onChange}
+        onClear={() => onChange(undefined)}
+      />
+    );
+  }
+  return (
+    <Field {...fieldProps}>
+      <PickerButton label={fieldProps.label} valueText={emptyText} onPress={() => onChange(defaultValue)} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, input: { flex: 1 } });

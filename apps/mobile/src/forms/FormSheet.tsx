@@ -1,0 +1,53 @@
+import { Button } from "@two-skies/ui";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Confirmation } from "./Confirmation";
+import { DiscardConfirmation } from "./DiscardConfirmation";
+import { Sheet } from "./Sheet";
+
+type Props = {
+  title: string;
+  saveLabel: string;
+  hasChanges: boolean;
+  onSave: () => void;
+  onClose: () => void;
+  /** Present when the form edits a stored record. `title` and `message` are those of the confirmation. */
+  deletion?: { label: string; title: string; message: string; onDelete: () => void };
+  children: ReactNode;
+};
+
+/** The sheet that adds or edits a record. It asks before discarding changes and before deleting. */
+export function FormSheet({ title, saveLabel, hasChanges, onSave, onClose, deletion, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [confirmation, setConfirmation] = useState<"discard" | "delete" | null>(null);
+  const closeConfirmation = (): void => setConfirmation(null);
+
+  return (
+    <Sheet
+      title={title}
+      onClose={hasChanges ? () => setConfirmation("discard") : onClose}
+      footer={<Button label={saveLabel} onPress={onSave} />}
+    >
+      {children}
+      {deletion && (
+        <Button
+          label={deletion.label}
+          variant="dangerSecondary"
+          icon="trash"
+          onPress={() => setConfirmation("delete")}
+        />
+      )}
+      {confirmation === "discard" && <DiscardConfirmation onConfirm={onClose} onCancel={closeConfirmation} />}
+      {confirmation === "delete" && deletion && (
+        <Confirmation
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t("common.delete")}
+          isDestructive
+          onConfirm={deletion.onDelete}
+          onCancel={closeConfirmation}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+export const common = {
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  done: "Done",
+  delete: "Delete",
+  tryAgain: "Try again",
+  today: "Today",
+  sleepCount_one: "{{count}} sleep",
+  sleepCount_other: "{{count}} sleeps",
+  nightCount_one: "{{count}} night",
+  nightCount_other: "{{count}} nights",
+  dateRange: "{{start}} to {{end}}",
+  speech: {
+    readAloud: "Read aloud",
+    soundOff: "Sound is off",
+    anonymousHome: { A: "the sun house", B: "the moon house" },
+  },
+  form: {
+    required: "Please fill this in.",
+    tooLong: "Please use {{maxLength}} characters or fewer.",
+    decrease: "{{label}}: fewer",
+    increase: "{{label}}: more",
+    clearValue: "{{label}}: remove",
+    discardTitle: "Leave without saving?",
+    discardMessage: "Your changes here have not been saved.",
+    discard: "Discard changes",
+    keepEditing: "Keep editing",
+  },
+  writeError: {
+    unavailable: "The latest change is not saved yet. We keep trying. Is this phone’s storage full?",
+    tooLarge:
+      "The calendar is full, so the latest change is not saved yet. A grown-up can delete old events to make room.",
+  },
+  fallback: {
+    notFoundTitle: "Nothing here",
+    notFoundMessage: "This cloud looked everywhere. Let’s go back.",
+    errorTitle: "Oops!",
+    errorMessage: "Something got mixed up. Your calendar is safe.",
+    goToToday: "Back to today",
+  },
+} as const;

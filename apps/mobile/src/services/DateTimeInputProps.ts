@@ -1,0 +1,9 @@
+export type DateTimeInputProps = {
+  mode: "date" | "time";
+  label: string;
+  /** An `IsoDate` or a `TimeOfDay`, by `mode`. */
+  value: string;
+  /** `value` as the user reads it. */
+  valueText: string;
+  onChange: (value: string) => void;
+};

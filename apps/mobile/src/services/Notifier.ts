@@ -1,0 +1,19 @@
+export type PermissionStatus = "undetermined" | "granted" | "denied";
+
+export type ScheduledNotification = {
+  id: string;
+  at: Date;
+  title: string;
+  body: string;
+  isSilent?: boolean;
+};
+
+export type Notifier = {
+  /** Replaces a pending notification with the same `id`. Does nothing without permission. */
+  schedule: (notification: ScheduledNotification) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  listScheduled: () => Promise<ScheduledNotification[]>;
+  permissionStatus: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
+  openSettings: () => Promise<void>;
+};

@@ -1,0 +1,3 @@
+import type { AppStartListening } from "@/store/types";
+
+export function registerCheckInListeners(_startListening: AppStartListening): void {}

@@ -1,0 +1,4 @@
+import { createReducer } from "@reduxjs/toolkit";
+import { EMPTY_CALENDAR_DATA } from "@two-skies/core";
+
+export const stickersReducer = createReducer(EMPTY_CALENDAR_DATA.stickers, () => {});

@@ -1,0 +1,35 @@
+import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
+import { registerAccountListeners } from "@/account/accountListeners";
+import { registerMuteListener } from "@/child/soundEffects";
+import { registerLocaleListeners } from "@/locale/localeListeners";
+import { registerReminderListeners } from "@/reminders/reminderListeners";
+import type { Services } from "@/services/Services";
+import { registerCheckInListeners } from "@/stickers/checkInListeners";
+import { registerPersistenceListeners } from "@/storage/persistenceListeners";
+import { rootReducer } from "./rootReducer";
+import type { AppDispatch, RootState } from "./types";
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  registerLocaleListeners(startListening);
+  registerPersistenceListeners(startListening);
+  registerMuteListener(startListening);
+  registerCheckInListeners(startListening);
+  registerReminderListeners(startListening);
+  registerAccountListeners(startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    // The two development checks walk the whole state on every action, which is too slow with years of records.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(middleware),
+  });
+}
