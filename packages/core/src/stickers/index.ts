@@ -1,1 +1,2 @@
+export * from "./dailyRecords";
 export * from "./stickerPacks";
