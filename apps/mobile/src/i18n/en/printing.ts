@@ -1,1 +1,1 @@
-export const printing = {} as const;
+export const printing = { title: "Fridge calendar", hubDetail: "Print 1 to 12 months" } as const;
