@@ -1,1 +1,1 @@
-export const patterns = {} as const;
+export const patterns = { title: "Pattern" } as const;

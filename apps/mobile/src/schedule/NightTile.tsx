@@ -1,0 +1,29 @@
+import { HOME_COLORS, HomeSymbol } from "@two-skies/artwork";
+import type { Home } from "@two-skies/core";
+import { ParentText, radius } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+type Props = ViewProps & {
+  home: Home;
+  /** Shown above the symbol, such as the day of the month. */
+  text: string;
+};
+
+/** One night on a parent screen. The caller sets its width and its accessibility props. */
+export function NightTile({ home, text, style, children, ...viewProps }: Props): ReactNode {
+  return (
+    <View style={[styles.tile, { backgroundColor: HOME_COLORS[home].tint }, style]} {...viewProps}>
+      <ParentText variant="label" tone="onPrimary" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.text}>
+        {text}
+      </ParentText>
+      <HomeSymbol home={home} size={21} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minHeight: 44, alignItems: "center", justifyContent: "center", paddingBottom: 2, borderRadius: radius.small },
+  text: { fontSize: 13 },
+});
