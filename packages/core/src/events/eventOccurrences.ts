@@ -5,7 +5,8 @@ import { floorMod } from "../floorMod";
 import type { CalendarEvent } from "../schemas/event";
 import type { IsoDate } from "../schemas/primitives";
 
-const INTERVAL_DAYS = { weekly: 7, biweekly: 14 } as const;
+/** The longest distance between two consecutive dates of a series. */
+export const MAX_INTERVAL_DAYS = { weekly: 7, biweekly: 14, yearly: 366 } as const;
 
 export type EventOccurrence = { event: CalendarEvent; date: IsoDate };
 
@@ -14,10 +15,11 @@ export function listEventOccurrences(events: CalendarEvent[], range: DateRange):
   return events
     .filter((event) => canOccurInRange(event, range))
     .flatMap((event) => listOccurrenceDates(event, range).map((date) => ({ event, date })))
-    .sort(
-      (first, second) =>
-        compareStrings(first.date, second.date) || compareStrings(first.event.time ?? "", second.event.time ?? ""),
-    );
+    .sort(compareOccurrences);
+}
+
+export function compareOccurrences(first: EventOccurrence, second: EventOccurrence): number {
+  return compareStrings(first.date, second.date) || compareStrings(first.event.time ?? "", second.event.time ?? "");
 }
 
 function canOccurInRange({ date, recurrence }: CalendarEvent, range: DateRange): boolean {
@@ -25,7 +27,10 @@ function canOccurInRange({ date, recurrence }: CalendarEvent, range: DateRange):
   return range.startDate <= lastDate && date <= range.endDate;
 }
 
-function listOccurrenceDates({ date, recurrence }: CalendarEvent, range: DateRange): IsoDate[] {
+export function listOccurrenceDates(
+  { date, recurrence }: Pick<CalendarEvent, "date" | "recurrence">,
+  range: DateRange,
+): IsoDate[] {
   if (!recurrence) return [date];
   const activeRange = {
     startDate: date > range.startDate ? date : range.startDate,
@@ -34,7 +39,7 @@ function listOccurrenceDates({ date, recurrence }: CalendarEvent, range: DateRan
   const dates =
     recurrence.frequency === "yearly"
       ? listYearlyDates(date, activeRange)
-      : listIntervalDates(date, INTERVAL_DAYS[recurrence.frequency], activeRange);
+      : listIntervalDates(date, MAX_INTERVAL_DAYS[recurrence.frequency], activeRange);
   return dates.filter((candidate) => !recurrence.skippedDates.includes(candidate));
 }
 

@@ -1,1 +1,2 @@
-export * from "./eventOccurrences";
+export { listEventOccurrences, type EventOccurrence } from "./eventOccurrences";
+export * from "./groupEvents";

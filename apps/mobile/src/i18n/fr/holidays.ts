@@ -1,1 +1,1 @@
-export const holidays = {};
+export const holidays = { title: "Holidays", hubEmpty: "Set once, repeats every year" } as const;

@@ -1,0 +1,17 @@
+import type { DateRange } from "@two-skies/core";
+import { useTranslation } from "react-i18next";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+
+/** Returns a function that writes a range as "Jan 30 to Jan 31", or as one date if it holds one day. */
+export function useDateRangeFormatter(): (range: DateRange, style: "short" | "monthDay") => string {
+  const { t } = useTranslation();
+  const { formatDate, formatDateInContext } = useDateFormatter();
+
+  return ({ startDate, endDate }, style) => {
+    const end = formatDateInContext(endDate, style);
+    if (startDate === endDate) return end;
+    const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+    const start = isWithinOneYear ? formatDate(startDate, style) : formatDateInContext(startDate, style);
+    return t("common.dateRange", { start, end });
+  };
+}
