@@ -1,1 +1,5 @@
-export const account = {} as const;
+export const account = {
+  title: "Account and backup",
+  unavailable: { title: "Backup is not available" },
+  restore: { screenTitle: "Restore from a backup" },
+} as const;
