@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { ParentLayout as default } from "@/parental-gate/ParentLayout";

@@ -1,1 +1,3 @@
-export {};
+export * from "./gateAttempts";
+export * from "./mathQuestion";
+export * from "./parentSession";

@@ -1,1 +1,5 @@
-export const parentalGate = {} as const;
+export const parentalGate = {
+  title: "For grown-ups",
+  deleteDigit: "Delete the last digit",
+  submit: "Check the answer",
+} as const;
