@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 import { registerAccountListeners } from "@/account/accountListeners";
 import { registerMuteListener } from "@/child/soundEffects";
 import { registerLocaleListeners } from "@/locale/localeListeners";
+import { registerParentSessionListeners } from "@/parental-gate/parentSessionListeners";
 import { registerReminderListeners } from "@/reminders/reminderListeners";
 import type { Services } from "@/services/Services";
 import { registerCheckInListeners } from "@/stickers/checkInListeners";
@@ -19,6 +20,7 @@ export function createAppStore(services: Services): AppStore {
   registerPersistenceListeners(startListening);
   registerMuteListener(startListening);
   registerCheckInListeners(startListening);
+  registerParentSessionListeners(startListening);
   registerReminderListeners(startListening);
   registerAccountListeners(startListening);
 
