@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { TodayScreen as default } from "@/today/TodayScreen";

@@ -1,1 +1,2 @@
-export {};
+export * from "./checkedItems";
+export * from "./pendingSwitch";

@@ -1,0 +1,62 @@
+import { ChildText, spacing, touchTarget } from "@two-skies/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RoundButton } from "@/child/RoundButton";
+import { useSkyTextColor } from "@/child/SceneBackground";
+import { playSound } from "@/child/soundEffects";
+import { selectToday } from "@/clock/clockSlice";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import { selectChildName, selectIsMuted } from "@/profile/profileSelectors";
+import { muteToggled } from "@/profile/profileSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+
+export function TodayHeader(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatDate } = useDateFormatter();
+  const color = useSkyTextColor();
+  const today = useAppSelector(selectToday);
+  const childName = useAppSelector(selectChildName);
+  const isMuted = useAppSelector(selectIsMuted);
+
+  // The sound follows the toggle, so muting is silent and unmuting is audible.
+  function toggleMute(): void {
+    dispatch(muteToggled());
+    dispatch(playSound("tap"));
+  }
+
+  return (
+    <View style={styles.header}>
+      <RoundButton
+        icon={isMuted ? "volume-mute" : "volume-high"}
+        label={t(isMuted ? "today.unmute" : "today.mute")}
+        sound={null}
+        onPress={toggleMute}
+      />
+      <View style={styles.text}>
+        <ChildText variant="title" role="heading" color={color} isCentered maxFontSizeMultiplier={1.3}>
+          {childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName")}
+        </ChildText>
+        <ChildText color={color} isCentered maxFontSizeMultiplier={1.3}>
+          {formatDate(today, "long")}
+        </ChildText>
+      </View>
+      <View style={styles.lock}>
+        <RoundButton
+          icon="lock-closed"
+          size={touchTarget.minimum}
+          label={t("today.parentArea")}
+          onPress={() => router.navigate("/parent")}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  text: { flex: 1 },
+  lock: { width: touchTarget.child, alignItems: "flex-end" },
+});
