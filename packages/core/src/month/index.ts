@@ -1,1 +1,2 @@
-export {};
+export * from "./buildMonth";
+export * from "./monthDates";
