@@ -11,7 +11,7 @@ import { createShiftedClock } from "./stand-ins/createShiftedClock";
 const sampleName = process.env.EXPO_PUBLIC_SAMPLE;
 const startTime = process.env.EXPO_PUBLIC_START_TIME;
 
-export function createDevServices(): Services {
+export async function createDevServices(): Promise<Services> {
   const hostServices = { ...createCommonServices(), ...(Platform.OS === "web" && browserStandIns) };
   const clock = startTime ? createShiftedClock(hostServices.clock, new Date(startTime).getTime()) : hostServices.clock;
 
@@ -19,7 +19,7 @@ export function createDevServices(): Services {
     ...hostServices,
     clock,
     storage: sampleName ? createSampleStorage(hostServices.storage, sampleName, clock) : hostServices.storage,
-    notifier: createHostNotifier(),
+    notifier: await createHostNotifier(),
     backend: createEmulatorBackend(),
     // Errors already reach the console during development.
     crashReporter: { start() {}, stop() {}, captureError() {} },

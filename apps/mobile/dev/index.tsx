@@ -1,8 +1,13 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { use, type ReactNode } from "react";
 import { App } from "@/App";
 import { createDevServices } from "./createDevServices";
 
-const services = createDevServices();
+const servicesPromise = createDevServices();
 
-registerRootComponent(() => <App services={services} />);
+function DevApp(): ReactNode {
+  return <App services={use(servicesPromise)} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,4 +1,5 @@
-export type PermissionStatus = "undetermined" | "granted" | "denied";
+/** Android reports a permission that was never requested as denied, which is "deniedOrUndetermined". */
+export type PermissionStatus = "undetermined" | "granted" | "denied" | "deniedOrUndetermined";
 
 export type ScheduledNotification = {
   id: string;

@@ -1,3 +1,4 @@
+import { compareStrings } from "../compareStrings";
 import type { IsoDate, TimeOfDay } from "../schemas/primitives";
 
 export type LocalDateTime = { date: IsoDate; time: TimeOfDay };
@@ -20,6 +21,16 @@ export function toEpochMs(localDateTime: LocalDateTime, timeZone: string): numbe
   // The first estimate can fall on the other side of a daylight-saving change, so the offset is read twice.
   const estimateMs = wallClockMs - getOffsetMs(wallClockMs, timeZone);
   return wallClockMs - getOffsetMs(estimateMs, timeZone);
+}
+
+/** Moves the wall clock, without regard to daylight saving. */
+export function addMinutes(localDateTime: LocalDateTime, minuteCount: number): LocalDateTime {
+  const isoString = new Date(parseAsUtc(localDateTime) + minuteCount * 60_000).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
+}
+
+export function compareLocalDateTimes(first: LocalDateTime, second: LocalDateTime): number {
+  return compareStrings(first.date, second.date) || compareStrings(first.time, second.time);
 }
 
 function getOffsetMs(epochMs: number, timeZone: string): number {

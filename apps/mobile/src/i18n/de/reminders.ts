@@ -1,1 +1,36 @@
-export const reminders = {};
+export const reminders = {
+  title: "Mitteilungen",
+  switchReminder: "Wechsel-Erinnerung",
+  switchReminderDetail: "Am Abend vor jedem Wechsel",
+  time: "Uhrzeit der Erinnerung",
+  timeHint: "Am Tag vor dem Wechsel",
+  upcoming: "Nächste Erinnerungen",
+  showAll: "Alle {{total}} anzeigen",
+  emptyTitle: "Keine Erinnerungen geplant",
+  emptyMessage: "Erinnerungen an Wechsel und Termine erscheinen hier, sobald sie eingeschaltet und erlaubt sind.",
+  failed: "Einige Erinnerungen konnten auf diesem Handy nicht geplant werden.",
+  dateWithTime: "{{date}} um {{time}}",
+  channel: { chime: "Erinnerungen", silent: "Erinnerungen ohne Ton" },
+  notification: { switchTitle: "Wechsel am {{date}}", switchBody: "Ziel: {{home}}, um {{time}}" },
+  permission: {
+    title: "Erlaubnis des Handys",
+    granted: "Mitteilungen sind erlaubt",
+    undetermined: "Wir haben noch nicht gefragt, ob dieses Handy Erinnerungen zeigen darf.",
+    allow: "Erinnerungen erlauben",
+    denied: "Erinnerungen sind in den Handy-Einstellungen ausgeschaltet. Der Kalender funktioniert weiter.",
+    openSettings: "Einstellungen öffnen",
+  },
+  hub: {
+    on: "Am Abend vor dem Wechsel, {{time}}",
+    off: "Wechsel-Erinnerung ist aus",
+    undetermined: "Braucht deine Erlaubnis",
+    denied: "Im Handy ausgeschaltet",
+    failed: "Einige Erinnerungen fehlen",
+  },
+  setup: {
+    title: "Eine Erinnerung am Vorabend",
+    message: "Ein sanfter Ton vor jedem Wechsel, damit Zeit zum Packen und zum Reden bleibt.",
+    accept: "Erinnerungen einschalten",
+    decline: "Jetzt nicht",
+  },
+};

@@ -1,1 +1,36 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: "Notifications",
+  switchReminder: "Switch reminder",
+  switchReminderDetail: "The evening before each switch",
+  time: "Reminder time",
+  timeHint: "On the day before the switch",
+  upcoming: "Upcoming reminders",
+  showAll: "Show all {{total}}",
+  emptyTitle: "No reminders waiting",
+  emptyMessage: "Reminders for switches and events appear here once they are on and allowed.",
+  failed: "Some reminders could not be set on this phone.",
+  dateWithTime: "{{date}} at {{time}}",
+  channel: { chime: "Reminders", silent: "Reminders while muted" },
+  notification: { switchTitle: "Switch on {{date}}", switchBody: "To {{home}} at {{time}}" },
+  permission: {
+    title: "Phone permission",
+    granted: "Notifications are allowed",
+    undetermined: "We have not asked yet whether this phone may show reminders.",
+    allow: "Allow reminders",
+    denied: "Right now, reminders are off in phone settings. The calendar still works.",
+    openSettings: "Open phone settings",
+  },
+  hub: {
+    on: "Evening before a switch, {{time}}",
+    off: "Switch reminder is off",
+    undetermined: "Needs your permission",
+    denied: "Off in phone settings",
+    failed: "Some reminders are not set",
+  },
+  setup: {
+    title: "A reminder the evening before",
+    message: "One soft chime before each switch, so there is time to pack and to talk about it.",
+    accept: "Turn on reminders",
+    decline: "Not now",
+  },
+} as const;

@@ -1,1 +1,36 @@
-export const reminders = {};
+export const reminders = {
+  title: "Notificaciones",
+  switchReminder: "Recordatorio de cambio",
+  switchReminderDetail: "La tarde antes de cada cambio",
+  time: "Hora del recordatorio",
+  timeHint: "El día anterior al cambio",
+  upcoming: "Próximos recordatorios",
+  showAll: "Ver los {{total}}",
+  emptyTitle: "No hay recordatorios",
+  emptyMessage: "Los recordatorios de cambios y eventos aparecen aquí cuando están activados y permitidos.",
+  failed: "No se han podido programar algunos recordatorios en este teléfono.",
+  dateWithTime: "{{date}}, {{time}}",
+  channel: { chime: "Recordatorios", silent: "Recordatorios sin sonido" },
+  notification: { switchTitle: "Cambio el {{date}}", switchBody: "Destino: {{home}}, {{time}}" },
+  permission: {
+    title: "Permiso del teléfono",
+    granted: "Notificaciones permitidas",
+    undetermined: "Aún no hemos pedido permiso para mostrar recordatorios en este teléfono.",
+    allow: "Permitir recordatorios",
+    denied: "Los recordatorios están desactivados en los ajustes del teléfono. El calendario sigue funcionando.",
+    openSettings: "Abrir ajustes del teléfono",
+  },
+  hub: {
+    on: "La tarde antes del cambio, {{time}}",
+    off: "Recordatorio de cambio desactivado",
+    undetermined: "Necesita tu permiso",
+    denied: "Desactivadas en el teléfono",
+    failed: "Faltan algunos recordatorios",
+  },
+  setup: {
+    title: "Un aviso la tarde anterior",
+    message: "Un sonido suave antes de cada cambio, para tener tiempo de preparar la mochila y hablarlo.",
+    accept: "Activar recordatorios",
+    decline: "Ahora no",
+  },
+};

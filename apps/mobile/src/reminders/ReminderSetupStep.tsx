@@ -1,0 +1,49 @@
+import { ReminderBell } from "@two-skies/artwork";
+import { Button, EmptyState, Screen, Sway } from "@two-skies/ui";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { settingsChanged } from "@/settings/settingsSlice";
+import { useAppDispatch } from "@/store/hooks";
+import { requestNotificationPermission } from "./reminderThunks";
+import { ReminderTimeField } from "./ReminderTimeField";
+
+type Props = { header: ReactNode; onDone: () => void };
+
+export function ReminderSetupStep({ header, onDone }: Props): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { height } = useWindowDimensions();
+  const [isRequesting, setIsRequesting] = useState(false);
+
+  async function acceptReminder(): Promise<void> {
+    setIsRequesting(true);
+    await dispatch(requestNotificationPermission());
+    onDone();
+  }
+
+  function declineReminder(): void {
+    dispatch(settingsChanged({ switchReminderOn: false }));
+    onDone();
+  }
+
+  const footer = (
+    <>
+      <Button label={t("reminders.setup.accept")} isLoading={isRequesting} onPress={acceptReminder} />
+      <Button label={t("reminders.setup.decline")} variant="text" isDisabled={isRequesting} onPress={declineReminder} />
+    </>
+  );
+  const picture = (
+    <Sway>
+      <ReminderBell size={Math.round(height * 0.22)} />
+    </Sway>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <EmptyState picture={picture} title={t("reminders.setup.title")} message={t("reminders.setup.message")}>
+        <ReminderTimeField />
+      </EmptyState>
+    </Screen>
+  );
+}

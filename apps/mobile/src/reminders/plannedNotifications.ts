@@ -1,0 +1,70 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { planReminders, type PlannedReminder, type TimeOfDay } from "@two-skies/core";
+import { selectTimeZone } from "@/clock/clockSlice";
+import { selectEvents } from "@/events/eventsSlice";
+import { i18n } from "@/i18n/i18n";
+import { selectDateFormatter } from "@/locale/localeSelectors";
+import { selectHomeNames, selectIsMuted } from "@/profile/profileSelectors";
+import { selectSchedule } from "@/schedule/scheduleSelectors";
+import type { ScheduledNotification } from "@/services/Notifier";
+import { selectSettings } from "@/settings/settingsSlice";
+import type { RootState } from "@/store/types";
+
+/** Null when the switch reminder is off. */
+export function selectSwitchReminderTime(state: RootState): TimeOfDay | null {
+  const { switchReminderOn, switchReminderTime } = selectSettings(state);
+  return switchReminderOn ? switchReminderTime : null;
+}
+
+/** Everything that the notifications depend on. `dateFormatter` changes with the language and with the date. */
+export const selectNotificationSources = createSelector(
+  [
+    selectSchedule,
+    selectEvents,
+    selectSwitchReminderTime,
+    selectTimeZone,
+    selectHomeNames,
+    selectIsMuted,
+    selectDateFormatter,
+  ],
+  (schedule, events, switchReminderTime, timeZone, homeNames, isMuted, dateFormatter) => ({
+    schedule,
+    events,
+    switchReminderTime,
+    timeZone,
+    homeNames,
+    isMuted,
+    dateFormatter,
+  }),
+);
+
+type NotificationSources = ReturnType<typeof selectNotificationSources>;
+
+export function planNotifications(sources: NotificationSources, epochMs: number): ScheduledNotification[] {
+  return planReminders(sources, epochMs).map((reminder) => ({
+    id: reminder.id,
+    at: new Date(reminder.dueEpochMs),
+    isSilent: sources.isMuted,
+    ...describeReminder(reminder, sources),
+  }));
+}
+
+/** The text names the day and never says "tomorrow", because an overdue alarm fires after a reboot. */
+function describeReminder(
+  reminder: PlannedReminder,
+  { homeNames, dateFormatter }: NotificationSources,
+): { title: string; body: string } {
+  const { formatDate, formatTime } = dateFormatter;
+  if (reminder.kind === "switch") {
+    return {
+      title: i18n.t("reminders.notification.switchTitle", { date: formatDate(reminder.date, "long") }),
+      body: i18n.t("reminders.notification.switchBody", {
+        home: homeNames[reminder.home],
+        time: formatTime(reminder.switchTime),
+      }),
+    };
+  }
+  const { title, time } = reminder.event;
+  const date = formatDate(reminder.date, "long");
+  return { title, body: time ? i18n.t("reminders.dateWithTime", { date, time: formatTime(time) }) : date };
+}
