@@ -1,3 +1,48 @@
-import { createReducer } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import type { StickerPackId } from "@two-skies/core";
+import { backupRestored, dataReset } from "@/store/appEvents";
+import type { RootState } from "@/store/types";
+import { checkedIn, packsUnlocked } from "./stickersSlice";
 
-export const celebrationReducer = createReducer(null, () => {});
+type CelebrationState = {
+  /** "pending" from a check-in until Today is focused, then "visible" until Today loses focus. */
+  checkInStatus: "idle" | "pending" | "visible";
+  /** Unlocked packs that the Mood Picker has not presented yet. */
+  newPackIds: StickerPackId[];
+};
+
+const initialState: CelebrationState = { checkInStatus: "idle", newPackIds: [] };
+
+const celebrationSlice = createSlice({
+  name: "celebration",
+  initialState,
+  reducers: {
+    checkInCelebrationStarted(state) {
+      state.checkInStatus = "visible";
+    },
+    checkInCelebrationEnded(state) {
+      state.checkInStatus = "idle";
+    },
+    packCelebrationEnded(state) {
+      state.newPackIds = [];
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(checkedIn, (state) => {
+        state.checkInStatus = "pending";
+      })
+      .addCase(packsUnlocked, (state, action) => {
+        state.newPackIds.push(...action.payload);
+      })
+      .addMatcher(isAnyOf(backupRestored, dataReset), () => initialState);
+  },
+});
+
+export const { checkInCelebrationStarted, checkInCelebrationEnded, packCelebrationEnded } = celebrationSlice.actions;
+export const celebrationReducer = celebrationSlice.reducer;
+
+export const selectCheckInCelebrationStatus = (state: RootState): CelebrationState["checkInStatus"] =>
+  state.session.celebration.checkInStatus;
+
+export const selectNewPackIds = (state: RootState): StickerPackId[] => state.session.celebration.newPackIds;

@@ -1,2 +1,5 @@
-export * from "./dailyRecords";
+export * from "./checkIns";
+export { findDailyRecord, upsertDailyRecord } from "./dailyRecords";
+export * from "./moodStreak";
+export * from "./packUnlocks";
 export * from "./stickerPacks";
