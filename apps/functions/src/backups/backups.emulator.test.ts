@@ -1,5 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { parseBackupPayload } from "@two-skies/core";
+import { createSampleData } from "@two-skies/mobile-dev/sample-data/createSampleData";
+import { SAMPLE_DAY_COUNTS } from "@two-skies/mobile-dev/sample-data/sampleSizes";
 import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { unwrapResult } from "../../dev/emulatorClient";
 import { createSignedInAccount } from "../../test/accounts";
@@ -40,6 +42,14 @@ describe("storage", () => {
       updatedAt: MONDAY,
       deviceId: "first-phone",
     });
+  });
+
+  it("restores 15 years of data identically", async () => {
+    const calendar = createSampleData({ today: "2027-01-15", dayCount: SAMPLE_DAY_COUNTS["15-years"] });
+
+    await putBackup({ payload: calendar });
+
+    expect(parseBackupPayload(await getBackup())).toStrictEqual({ ok: true, data: calendar });
   });
 
   it("answers 404 when there is no backup", async () => {
