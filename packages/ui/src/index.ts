@@ -2,6 +2,7 @@ export * from "./child/ChildCard";
 export * from "./child/ChildText";
 export * from "./fontAssets";
 export * from "./Icon";
+export * from "./isTabletSize";
 export * from "./motion/PopIn";
 export * from "./motion/ScalePressable";
 export * from "./motion/Sway";

@@ -6,3 +6,16 @@ test("not-found screen", async ({ page }) => {
   await openApp(page, { path: "/no-such-screen" });
   await captureScreen(page, "not-found");
 });
+
+test("failed write", async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("quota exceeded");
+    };
+  });
+  await page.getByRole("button", { name: "Feelings" }).click();
+  await page.getByLabel("Happy").click();
+  await page.getByText("is not saved yet").waitFor();
+  await captureScreen(page, "write-error");
+});
