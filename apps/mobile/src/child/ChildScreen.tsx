@@ -17,6 +17,8 @@ type Props = {
   /** Where the back button leads when the screen was opened by a link. */
   parentHref?: Href;
   maxContentWidth?: number;
+  /** The background's ground line, in points from the top of the window. */
+  horizonY?: number;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -28,6 +30,7 @@ export function ChildScreen({
   getSpeechText,
   parentHref = "/",
   maxContentWidth = 760,
+  horizonY,
   footer,
   children,
 }: Props): ReactNode {
@@ -38,7 +41,7 @@ export function ChildScreen({
   const columnStyle = [styles.column, { maxWidth: maxContentWidth, paddingHorizontal: margin, paddingBottom: margin }];
 
   return (
-    <SceneBackground>
+    <SceneBackground horizonY={horizonY}>
       <SafeAreaView style={styles.fill}>
         <View style={[styles.header, { paddingHorizontal: margin }]}>
           <RoundButton icon="chevron-back" label={t("common.back")} onPress={goBack} />
