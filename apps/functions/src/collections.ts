@@ -1,7 +1,6 @@
+import type { BackupMetadata } from "@two-skies/core";
 import { getFirestore, type DocumentReference, type Timestamp } from "firebase-admin/firestore";
 import { computeHmac } from "./computeHmac";
-
-export type BackupMetadata = { schemaVersion: number; updatedAt: string; deviceId: string | null };
 
 type BackupDocument = BackupMetadata & { gzippedPayload: Buffer };
 

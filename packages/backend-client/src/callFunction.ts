@@ -19,9 +19,10 @@ export async function callFunction<Name extends CallableName>(
   name: Name,
   input: unknown,
   signal: AbortSignal,
+  expectedUserId?: string,
 ): Promise<CallableResponses[Name]> {
   await auth.authStateReady();
-  const userId = auth.currentUser?.uid;
+  const userId = expectedUserId ?? auth.currentUser?.uid;
 
   async function sendRequest({ forceRefresh }: { forceRefresh: boolean }): Promise<CallableResponses[Name]> {
     await refreshIdToken(auth, forceRefresh);

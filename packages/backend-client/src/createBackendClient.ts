@@ -44,10 +44,11 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
     name: Name,
     input: CallableInput<Name>,
     signal: AbortSignal,
+    expectedUserId?: string,
   ): Promise<CallableResponses[Name]> {
     const parsedInput = CALLABLE_REQUEST_SCHEMAS[name].safeParse(input);
     if (!parsedInput.success) throw new ClientError(getValidationErrorReason(parsedInput.error));
-    return callFunction(getServices(), name, parsedInput.data, signal);
+    return callFunction(getServices(), name, parsedInput.data, signal, expectedUserId);
   }
 
   function requestCode(input: CallableInput<"requestCode">): Promise<BackendResult<null>> {
@@ -79,19 +80,22 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
     });
   }
 
-  function putBackup(input: CallableInput<"putBackup">): Promise<BackendResult<PutBackupResponse>> {
+  function putBackup(
+    input: CallableInput<"putBackup">,
+    expectedUserId?: string,
+  ): Promise<BackendResult<PutBackupResponse>> {
     return runWithDeadline(async (signal) => {
       const payloadJson = JSON.stringify(input.payload);
       if (countUtf8Bytes(payloadJson) > LIMITS.backupPayloadBytes) throw new ClientError("payloadTooLarge");
       // The JSON round trip drops undefined properties, which the SDK would send as null.
-      return validateAndCall("putBackup", { ...input, payload: JSON.parse(payloadJson) }, signal);
+      return validateAndCall("putBackup", { ...input, payload: JSON.parse(payloadJson) }, signal, expectedUserId);
     });
   }
 
-  function getBackup(): Promise<BackendResult<Backup | null>> {
+  function getBackup(expectedUserId?: string): Promise<BackendResult<Backup | null>> {
     return runWithDeadline(async (signal) => {
       try {
-        return await validateAndCall("getBackup", null, signal);
+        return await validateAndCall("getBackup", null, signal, expectedUserId);
       } catch (error) {
         if (getServerErrorDetails(error)?.reason === "backupNotFound") return null;
         throw error;

@@ -11,7 +11,10 @@ export type BackendResult<Data> = { ok: true; data: Data } | { ok: false; error:
 /** `email` is trimmed and in lower case. */
 export type SignedInUser = { userId: string; email: string };
 
-/** No method throws or rejects. `email` and `code` can be passed as the user typed them. */
+/**
+ * No method throws or rejects. `email` and `code` can be passed as the user typed them. Firebase persists its session
+ * separately from the app's data, so a call with `expectedUserId` fails with "signInRequired" in another user's session.
+ */
 export type BackendClient = {
   requestCode: (input: CallableInput<"requestCode">) => Promise<BackendResult<null>>;
   /** A sign-in that has failed, or was followed by `signOut` or another `signIn`, never takes effect later. */
@@ -19,9 +22,9 @@ export type BackendClient = {
   /** Works offline. It initializes Firebase to erase the persisted session, so a signed-out app must not call it. */
   signOut: () => Promise<BackendResult<null>>;
   /** A conflict is a successful call: check `data.conflict`. */
-  putBackup: (input: CallableInput<"putBackup">) => Promise<BackendResult<PutBackupResponse>>;
+  putBackup: (input: CallableInput<"putBackup">, expectedUserId?: string) => Promise<BackendResult<PutBackupResponse>>;
   /** `data` is null if the account has no backup. */
-  getBackup: () => Promise<BackendResult<Backup | null>>;
+  getBackup: (expectedUserId?: string) => Promise<BackendResult<Backup | null>>;
   /** Takes a code requested with the purpose "deleteAccount", and signs out on success. */
   deleteAccount: (input: CallableInput<"deleteAccount">) => Promise<BackendResult<null>>;
 };

@@ -1,3 +1,76 @@
-import type { AppStartListening } from "@/store/types";
+import { createAction, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { appBackgrounded, appForegrounded, storedDataLoaded } from "@/store/appEvents";
+import { createSerialRunner } from "@/store/createSerialRunner";
+import type { AppStartListening, RootState } from "@/store/types";
+import { cloudCopyFetched, uploadApproved } from "./accountEvents";
+import { calendarChanged, selectAccount } from "./accountSlice";
+import { selectNextRequest } from "./backupSelectors";
+import { selectBackupState, uploadRequested } from "./backupSlice";
+import { sendNextRequest } from "./sendNextRequest";
 
-export function registerAccountListeners(_startListening: AppStartListening): void {}
+const UPLOAD_DEBOUNCE_MS = 60_000;
+
+const debounceElapsed = createAction("backup/debounceElapsed");
+
+// Timers stop in the background and a child's visit is shorter than the debounce, so lifecycle events also send.
+const isRequestTrigger = isAnyOf(
+  debounceElapsed,
+  uploadRequested,
+  uploadApproved,
+  storedDataLoaded,
+  appForegrounded,
+  appBackgrounded,
+);
+
+export function registerAccountListeners(startListening: AppStartListening): void {
+  const runSerially = createSerialRunner();
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      state.calendar !== previousState.calendar && selectAccount(state) !== null && !storedDataLoaded.match(action),
+    // Synchronous, so that one write stores both the change and the flag.
+    effect: (_action, { dispatch }) => void dispatch(calendarChanged()),
+  });
+
+  startListening({
+    predicate: shouldRestartDebounce,
+    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      await delay(UPLOAD_DEBOUNCE_MS);
+      dispatch(debounceElapsed());
+    },
+  });
+
+  startListening({
+    predicate: shouldSendRequest,
+    effect: (_action, { dispatch }) => runSerially(() => dispatch(sendNextRequest())),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => selectReportsCrashes(state) !== selectReportsCrashes(previousState),
+    effect: (_action, { getState, extra: { crashReporter } }) => {
+      if (selectReportsCrashes(getState())) crashReporter.start();
+      else crashReporter.stop();
+    },
+  });
+}
+
+/** A cancelled restore also waits, so that a sheet closed by accident does not replace the backup at once. */
+function shouldRestartDebounce(action: UnknownAction, state: RootState, previousState: RootState): boolean {
+  const hasRestoreEnded = selectBackupState(previousState).isRestoring && !selectBackupState(state).isRestoring;
+  return calendarChanged.match(action) || hasRestoreEnded;
+}
+
+function shouldSendRequest(action: UnknownAction, state: RootState, previousState: RootState): boolean {
+  const hasResumed = cloudCopyFetched.match(action) && selectAccount(previousState)?.uploadState === "resuming";
+  return isRequestTrigger(action) || hasResumed || (selectIsFetchDue(state) && !selectIsFetchDue(previousState));
+}
+
+/** A failed fetch becomes due again when its error is cleared. */
+function selectIsFetchDue(state: RootState): boolean {
+  return selectNextRequest(state) === "fetch" && selectBackupState(state).error === null;
+}
+
+function selectReportsCrashes(state: RootState): boolean {
+  return selectAccount(state)?.isCrashReportingOn ?? false;
+}

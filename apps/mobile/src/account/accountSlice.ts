@@ -1,9 +1,92 @@
-import { createAction, createReducer } from "@reduxjs/toolkit";
-import { EMPTY_DEVICE_STATE } from "@two-skies/core";
+import { createReducer, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { SignedInUser } from "@two-skies/backend-client";
+import { EMPTY_DEVICE_STATE, type Account, type UploadState } from "@two-skies/core";
+import type { RootState } from "@/store/types";
+import {
+  cloudCopyFetched,
+  requestFailed,
+  signedIn,
+  signedOut,
+  uploadApproved,
+  uploadConflicted,
+  uploadStarted,
+  uploadSucceeded,
+} from "./accountEvents";
+import type { CloudCopy } from "./cloudCopy";
 
-export const signedOut = createAction("account/signedOut");
-
-export const accountReducer = createReducer(EMPTY_DEVICE_STATE.account, (builder) => {
-  builder.addCase(signedOut, () => null);
+const accountSlice = createSlice({
+  name: "account",
+  initialState: EMPTY_DEVICE_STATE.account,
+  reducers: {
+    calendarChanged(account) {
+      if (account) account.hasPendingChanges = true;
+    },
+    crashReportingToggled(account, action: PayloadAction<boolean>) {
+      if (account) account.isCrashReportingOn = action.payload;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(signedIn, (account, { payload: user }) => getAccountAfterSignIn(account, user))
+      .addCase(signedOut, () => null)
+      .addCase(requestFailed, (account, { payload: reason }) => {
+        if (account && reason === "signInRequired") account.isSessionExpired = true;
+      })
+      .addCase(cloudCopyFetched, (account, { payload: cloudCopy }) => {
+        if (account) account.uploadState = getUploadStateAfterFetch(account, cloudCopy);
+      })
+      .addCase(uploadApproved, (account, { payload }) => {
+        if (!account) return;
+        account.uploadState = "approved";
+        account.hasPendingChanges = true;
+        account.expectedUpdatedAt = payload.expectedUpdatedAt;
+      })
+      .addCase(uploadStarted, (account, { payload }) => {
+        // Recorded before the response, because an upload that times out can still reach the server.
+        if (account) account.lastSentUpdatedAt = payload.updatedAt;
+      })
+      .addCase(uploadSucceeded, (account, { payload }) => {
+        if (!account) return;
+        account.hasPendingChanges = payload.hasNewerChanges;
+        account.lastBackupAt = payload.finishedAt;
+        account.expectedUpdatedAt = null;
+      })
+      .addCase(uploadConflicted, (account) => {
+        if (account) account.uploadState = "conflict";
+      });
+  },
 });
-export const deviceIdReducer = createReducer(EMPTY_DEVICE_STATE.deviceId, () => {});
+
+function getAccountAfterSignIn(previous: Account | null, { userId, email }: SignedInUser): Account {
+  if (previous?.accountUserId === userId) {
+    const uploadState = previous.uploadState === "approved" ? "resuming" : previous.uploadState;
+    return { ...previous, email, isSessionExpired: false, uploadState };
+  }
+  return {
+    accountUserId: userId,
+    email,
+    isSessionExpired: false,
+    uploadState: "unapproved",
+    hasPendingChanges: true,
+    lastBackupAt: null,
+    lastSentUpdatedAt: null,
+    expectedUpdatedAt: null,
+    isCrashReportingOn: previous?.isCrashReportingOn ?? true,
+  };
+}
+
+function getUploadStateAfterFetch({ uploadState }: Account, cloudCopy: CloudCopy): UploadState {
+  if (uploadState === "approved") return "approved";
+  if (cloudCopy.status === "missing") return "unapproved";
+  return uploadState === "resuming" && cloudCopy.isFromThisDevice ? "approved" : "conflict";
+}
+
+export const { calendarChanged, crashReportingToggled } = accountSlice.actions;
+export const accountReducer = accountSlice.reducer;
+
+export const deviceIdReducer = createReducer(EMPTY_DEVICE_STATE.deviceId, (builder) => {
+  builder.addCase(uploadStarted, (_deviceId, action) => action.payload.deviceId);
+});
+
+export const selectAccount = (state: RootState): Account | null => state.device.account;
+export const selectDeviceId = (state: RootState): string | null => state.device.deviceId;

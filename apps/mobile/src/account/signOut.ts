@@ -1,11 +1,12 @@
 import type { AppThunk } from "@/store/types";
-import { signedOut } from "./accountSlice";
+import { signedOut } from "./accountEvents";
+import { selectAccount } from "./accountSlice";
 
-/** Never rejects, and does not touch Firebase when already signed out. */
+/** Also discards a sign-in that is in flight. It never rejects, and does not touch Firebase when already signed out. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { backend }) => {
-    if (!getState().device.account) return;
+    const wasSignedIn = selectAccount(getState()) !== null;
     dispatch(signedOut());
-    await backend?.signOut();
+    if (wasSignedIn) await backend?.signOut();
   };
 }

@@ -1,0 +1,62 @@
+import type { BackendClient } from "@two-skies/backend-client";
+import { getNextTimestamp, SCHEMA_VERSION, toTimestamp, type Account } from "@two-skies/core";
+import type { AppThunk } from "@/store/types";
+import { cloudCopyFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "./accountEvents";
+import { selectAccount, selectDeviceId } from "./accountSlice";
+import { selectNextRequest } from "./backupSelectors";
+import { fetchRequested, selectGeneration } from "./backupSlice";
+import { toCloudCopy } from "./cloudCopy";
+
+/** Sends the request that `selectNextRequest` names, if any. Calls must not overlap. */
+export function sendNextRequest(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { backend, network }) => {
+    if (!backend || !selectNextRequest(getState())) return;
+    const isOffline = await network.isOffline();
+
+    // A sign-out or a restore can have started during the network check.
+    const request = selectNextRequest(getState());
+    const account = selectAccount(getState());
+    if (!request || !account) return;
+
+    if (isOffline) dispatch(requestFailed("offline"));
+    else if (request === "fetch") await dispatch(fetchCloudCopy(backend, account));
+    else await dispatch(uploadCalendar(backend, account));
+  };
+}
+
+function fetchCloudCopy(backend: BackendClient, { accountUserId }: Account): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const generation = selectGeneration(getState());
+    dispatch(fetchRequested());
+    const result = await backend.getBackup(accountUserId);
+    if (selectGeneration(getState()) !== generation) return;
+
+    if (result.ok) dispatch(cloudCopyFetched(toCloudCopy(result.data, selectDeviceId(getState()))));
+    else dispatch(requestFailed(result.error.reason));
+  };
+}
+
+function uploadCalendar(backend: BackendClient, account: Account): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock, random }) => {
+    const { accountUserId, lastSentUpdatedAt, expectedUpdatedAt } = account;
+    const generation = selectGeneration(getState());
+    const payload = getState().calendar;
+    const deviceId = selectDeviceId(getState()) ?? random.createId();
+    const knownTimestamps = [lastSentUpdatedAt, expectedUpdatedAt].filter((timestamp) => timestamp !== null);
+    const updatedAt = getNextTimestamp(clock.getEpochMs(), knownTimestamps);
+
+    dispatch(uploadStarted({ deviceId, updatedAt }));
+    const upload = { schemaVersion: SCHEMA_VERSION, payload, updatedAt, deviceId, expectedUpdatedAt };
+    const result = await backend.putBackup(upload, accountUserId);
+    if (selectGeneration(getState()) !== generation) return;
+
+    if (!result.ok) {
+      dispatch(requestFailed(result.error.reason));
+    } else if (result.data.conflict) {
+      dispatch(uploadConflicted());
+    } else {
+      const hasNewerChanges = getState().calendar !== payload;
+      dispatch(uploadSucceeded({ finishedAt: toTimestamp(clock.getEpochMs()), hasNewerChanges }));
+    }
+  };
+}
