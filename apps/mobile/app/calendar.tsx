@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { CalendarScreen as default } from "@/calendar/CalendarScreen";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { DayDetailScreen as default } from "@/calendar/DayDetailScreen";

@@ -1,2 +1,3 @@
 export * from "./buildMonth";
+export * from "./listDayEvents";
 export * from "./monthDates";

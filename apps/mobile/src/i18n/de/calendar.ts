@@ -1,1 +1,39 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: "Voriger Monat",
+  nextMonth: "Nächster Monat",
+  previousDay: "Voriger Tag",
+  nextDay: "Nächster Tag",
+  events: "Termine",
+  specialDay: "Besonderer Tag",
+  eventDay: "Termin",
+  futureSwitch: "Wechsel um {{time}}",
+  pastSwitch: "Gewechselt um {{time}}",
+  dayLabel: { switchDay: "Wechseltag", eventCount_one: "{{count}} Termin", eventCount_other: "{{count}} Termine" },
+  homePrefix: { future: "Dann schläfst du hier:", past: "Du hast hier geschlafen:" },
+  offset: {
+    today: "Das ist heute",
+    tomorrow: "Morgen, noch 1-mal schlafen",
+    yesterday: "Das war gestern",
+    future_one: "Noch {{count}}-mal schlafen",
+    future_other: "Noch {{count}}-mal schlafen",
+    past_one: "Das war vor {{count}} Tag",
+    past_other: "Das war vor {{count}} Tagen",
+  },
+  pastMood: {
+    great: "Dir ging es super",
+    happy: "Du warst fröhlich",
+    okay: "Dir ging es okay",
+    sad: "Du warst traurig",
+    angry: "Du warst wütend",
+  },
+  speech: {
+    legend:
+      "Die Sonne bedeutet: {{homeA}}. Der Mond bedeutet: {{homeB}}. Ein Stern ist ein besonderer Tag, und bei einem Punkt ist etwas geplant.",
+    tapHint: "Tippe auf einen Tag, um mehr zu sehen.",
+    futureSwitch: "Um {{time}} wechselst du. Zuerst: {{previousHome}}. Danach: {{home}}.",
+    pastSwitch: "Um {{time}} hast du gewechselt. Zuerst: {{previousHome}}. Danach: {{home}}.",
+    eventCount_one: "Dieser Tag hat einen Termin.",
+    eventCount_other: "Dieser Tag hat {{count}} Termine.",
+    timedEvent: "{{title}} um {{time}}.",
+  },
+};

@@ -1,1 +1,39 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: "Mes anterior",
+  nextMonth: "Mes siguiente",
+  previousDay: "Día anterior",
+  nextDay: "Día siguiente",
+  events: "Eventos",
+  specialDay: "Día especial",
+  eventDay: "Evento",
+  futureSwitch: "Cambio de casa: {{time}}",
+  pastSwitch: "Hubo cambio: {{time}}",
+  dayLabel: { switchDay: "día de cambio", eventCount_one: "{{count}} evento", eventCount_other: "{{count}} eventos" },
+  homePrefix: { future: "Dormirás aquí:", past: "Dormiste aquí:" },
+  offset: {
+    today: "Es hoy",
+    tomorrow: "Mañana, falta 1 noche",
+    yesterday: "Fue ayer",
+    future_one: "Falta {{count}} noche",
+    future_other: "Faltan {{count}} noches",
+    past_one: "Fue hace {{count}} noche",
+    past_other: "Fue hace {{count}} noches",
+  },
+  pastMood: {
+    great: "Te sentiste genial",
+    happy: "Te sentiste feliz",
+    okay: "Te sentiste normal",
+    sad: "Te sentiste triste",
+    angry: "Sentiste enfado",
+  },
+  speech: {
+    legend:
+      "El sol significa: {{homeA}}. La luna significa: {{homeB}}. Una estrella es un día especial, y un punto quiere decir que hay un plan.",
+    tapHint: "Toca un día para ver más.",
+    futureSwitch: "Cambias de casa. Hora: {{time}}. Primero: {{previousHome}}. Después: {{home}}.",
+    pastSwitch: "Cambiaste de casa. Hora: {{time}}. Primero: {{previousHome}}. Después: {{home}}.",
+    eventCount_one: "Este día tiene un evento.",
+    eventCount_other: "Este día tiene {{count}} eventos.",
+    timedEvent: "{{title}}: {{time}}.",
+  },
+};

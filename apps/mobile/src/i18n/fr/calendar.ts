@@ -1,1 +1,43 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: "Mois précédent",
+  nextMonth: "Mois suivant",
+  previousDay: "Jour précédent",
+  nextDay: "Jour suivant",
+  events: "Événements",
+  specialDay: "Jour spécial",
+  eventDay: "Événement",
+  futureSwitch: "Changement à {{time}}",
+  pastSwitch: "Changement à {{time}}",
+  dayLabel: {
+    switchDay: "jour de changement",
+    eventCount_one: "{{count}} événement",
+    eventCount_other: "{{count}} événements",
+  },
+  homePrefix: { future: "Tu dormiras ici :", past: "Tu as dormi ici :" },
+  offset: {
+    today: "C’est aujourd’hui",
+    tomorrow: "Demain, dans 1 dodo",
+    yesterday: "C’était hier",
+    future_one: "Dans {{count}} dodo",
+    future_other: "Dans {{count}} dodos",
+    past_one: "C’était il y a {{count}} dodo",
+    past_other: "C’était il y a {{count}} dodos",
+  },
+  pastMood: {
+    great: "Tu te sentais super bien",
+    happy: "Tu étais de bonne humeur",
+    okay: "Ça allait",
+    sad: "Tu étais triste",
+    angry: "Tu étais en colère",
+  },
+  speech: {
+    legend:
+      "Le soleil veut dire : {{homeA}}. La lune veut dire : {{homeB}}. Une étoile, c’est un jour spécial, et un point, c’est quelque chose de prévu.",
+    tapHint: "Touche un jour pour en voir plus.",
+    futureSwitch: "À {{time}}, tu changes de maison. D’abord : {{previousHome}}. Ensuite : {{home}}.",
+    pastSwitch: "À {{time}}, tu as changé de maison. D’abord : {{previousHome}}. Ensuite : {{home}}.",
+    eventCount_one: "Cette journée a un événement.",
+    eventCount_other: "Cette journée a {{count}} événements.",
+    timedEvent: "{{title}} à {{time}}.",
+  },
+};

@@ -1,0 +1,50 @@
+import { HomeIcon, MARKER_COLORS, OverrideStar } from "@two-skies/artwork";
+import { ChildCard, ChildText, radius, spacing } from "@two-skies/ui";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useChildLayout } from "@/child/useChildLayout";
+import { selectHomeNames } from "@/profile/profileSelectors";
+import { useAppSelector } from "@/store/hooks";
+
+export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact, isTablet } = useChildLayout();
+  const homeNames = useAppSelector(selectHomeNames);
+  const iconSize = isCompact ? 22 : 32;
+  const entries = [
+    { label: homeNames.A, picture: <HomeIcon home="A" size={iconSize} /> },
+    { label: homeNames.B, picture: <HomeIcon home="B" size={iconSize} /> },
+    { label: t("calendar.specialDay"), picture: <OverrideStar size={iconSize * 0.6} /> },
+    { label: t("calendar.eventDay"), picture: <View style={styles.eventDot} /> },
+  ];
+
+  return (
+    <ChildCard style={[styles.card, isCompact && styles.compactCard]}>
+      {entries.map(({ label, picture }, index) => (
+        <View key={index} style={[styles.entry, !isTablet && styles.halfWidth]}>
+          <View style={[styles.picture, { width: iconSize }]}>{picture}</View>
+          <ChildText variant={isCompact ? "caption" : "label"} style={styles.label}>
+            {label}
+          </ChildText>
+        </View>
+      ))}
+    </ChildCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-evenly",
+    rowGap: spacing.xs,
+    paddingVertical: 10,
+  },
+  compactCard: { paddingVertical: 5, rowGap: 0 },
+  entry: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: spacing.xs },
+  halfWidth: { width: "50%" },
+  picture: { alignItems: "center" },
+  eventDot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: MARKER_COLORS.event },
+  label: { flexShrink: 1 },
+});

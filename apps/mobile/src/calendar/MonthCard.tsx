@@ -1,0 +1,50 @@
+import type { IsoDate, MonthDay } from "@two-skies/core";
+import { ChildCard } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useTapFeedback } from "@/child/useTapFeedback";
+import { selectToday } from "@/clock/clockSlice";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import { selectHomeNames } from "@/profile/profileSelectors";
+import { useAppSelector } from "@/store/hooks";
+import { describeDay } from "./describeDay";
+import { MonthGrid } from "./MonthGrid";
+import { useMonth } from "./useMonth";
+import type { MonthCardSize } from "./useMonthCardSize";
+
+type Props = { monthStart: IsoDate; size: MonthCardSize; selectedDate?: IsoDate; onDayPress: (date: IsoDate) => void };
+
+/** Connects `MonthGrid` to the store. */
+export function MonthCard({ monthStart, size, selectedDate, onDayPress }: Props): ReactNode {
+  const formatter = useDateFormatter();
+  const playTapFeedback = useTapFeedback();
+  const today = useAppSelector(selectToday);
+  const homeNames = useAppSelector(selectHomeNames);
+  const month = useMonth(monthStart);
+
+  function getDayLabel(day: MonthDay): string {
+    return describeDay({ ...day, eventCount: day.events.length }, homeNames, formatter);
+  }
+
+  function handleDayPress(date: IsoDate): void {
+    playTapFeedback("tap");
+    onDayPress(date);
+  }
+
+  return (
+    <ChildCard style={[styles.card, size]}>
+      <MonthGrid
+        month={month}
+        width={size.width - 2 * size.padding}
+        height={size.height - 2 * size.padding}
+        today={today}
+        selectedDate={selectedDate}
+        weekdayLabels={month.weekdays.map((weekday) => formatter.formatWeekday(weekday, "weekdayShort"))}
+        getDayLabel={getDayLabel}
+        onDayPress={handleDayPress}
+      />
+    </ChildCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignSelf: "center" } });

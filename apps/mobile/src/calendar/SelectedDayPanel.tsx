@@ -1,0 +1,37 @@
+import { HOME_COLORS } from "@two-skies/artwork";
+import { ChildCard, childColors, ChildText, spacing } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import type { DayDetails } from "./calendarSelectors";
+import { capitalizeText } from "./capitalizeText";
+import { DayCards } from "./DayCards";
+import { DayScene } from "./DayScene";
+
+const GAP = 12;
+const SCENE_HEIGHT = 200;
+
+type Props = { day: DayDetails; width: number; direction: "row" | "column" };
+
+/** The detail of a day as tablets show it, next to the month. */
+export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
+  const { formatDate } = useDateFormatter();
+  const columnWidth = direction === "row" ? (width - GAP) / 2 : width;
+
+  return (
+    <View style={[styles.panel, { width, flexDirection: direction }]}>
+      <ChildCard style={[styles.sceneCard, { width: columnWidth, backgroundColor: HOME_COLORS[day.home].tint }]}>
+        <ChildText variant="title" role="heading" isCentered>
+          {capitalizeText(formatDate(day.date, "long"))}
+        </ChildText>
+        <DayScene day={day} width={columnWidth - 2 * spacing.md} height={SCENE_HEIGHT} arrowColor={childColors.text} />
+      </ChildCard>
+      <DayCards day={day} width={columnWidth} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, gap: GAP },
+  sceneCard: { justifyContent: "center", gap: spacing.sm },
+});
