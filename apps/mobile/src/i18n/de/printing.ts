@@ -1,1 +1,20 @@
-export const printing = {};
+export const printing = {
+  title: "Kühlschrankkalender",
+  hubDetail: "1 bis 12 Monate drucken",
+  preview: "Vorschau der ersten Seite: {{month}}",
+  summary: "Auch in Schwarz-Weiß gut lesbar.",
+  pageCount_one: "{{count}} Seite",
+  pageCount_other: "{{count}} Seiten",
+  firstMonth: "Erster Monat",
+  months: "Anzahl der Monate",
+  monthCount_one: "{{count}} Monat",
+  monthCount_other: "{{count}} Monate",
+  singleSidedHint: "Schalte den beidseitigen Druck aus, damit jeder Monat ein eigenes Blatt bekommt.",
+  paper: "Papier",
+  papers: { a4: "A4", letter: "US-Letter" },
+  includeEvents: "Termine mitdrucken",
+  print_one: "{{count}} Seite drucken",
+  print_other: "{{count}} Seiten drucken",
+  failed: "Das Drucken hat nicht geklappt. Prüfe den Drucker und versuche es noch einmal.",
+  page: { switchTime: "Wechselzeit", moreEvents_one: "+{{count}} weiterer", moreEvents_other: "+{{count}} weitere" },
+};

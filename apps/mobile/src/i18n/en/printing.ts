@@ -1,1 +1,20 @@
-export const printing = { title: "Fridge calendar", hubDetail: "Print 1 to 12 months" } as const;
+export const printing = {
+  title: "Fridge calendar",
+  hubDetail: "Print 1 to 12 months",
+  preview: "Preview of the first page: {{month}}",
+  summary: "Easy to read in black and white too.",
+  pageCount_one: "{{count}} page",
+  pageCount_other: "{{count}} pages",
+  firstMonth: "First month",
+  months: "Months to print",
+  monthCount_one: "{{count}} month",
+  monthCount_other: "{{count}} months",
+  singleSidedHint: "Turn off double-sided printing to get a sheet for each month.",
+  paper: "Paper",
+  papers: { a4: "A4", letter: "US Letter" },
+  includeEvents: "Include events",
+  print_one: "Print {{count}} page",
+  print_other: "Print {{count}} pages",
+  failed: "Printing didn’t work. Check your printer and try again.",
+  page: { switchTime: "Switch time", moreEvents_one: "+{{count}} more", moreEvents_other: "+{{count}} more" },
+} as const;

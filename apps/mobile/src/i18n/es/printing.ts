@@ -1,1 +1,20 @@
-export const printing = {};
+export const printing = {
+  title: "Calendario de pared",
+  hubDetail: "Imprime de 1 a 12 meses",
+  preview: "Vista previa de la primera página: {{month}}",
+  summary: "También se lee bien en blanco y negro.",
+  pageCount_one: "{{count}} página",
+  pageCount_other: "{{count}} páginas",
+  firstMonth: "Primer mes",
+  months: "Meses para imprimir",
+  monthCount_one: "{{count}} mes",
+  monthCount_other: "{{count}} meses",
+  singleSidedHint: "Desactiva la impresión a doble cara para tener una hoja por mes.",
+  paper: "Papel",
+  papers: { a4: "A4", letter: "Carta" },
+  includeEvents: "Incluir eventos",
+  print_one: "Imprimir {{count}} página",
+  print_other: "Imprimir {{count}} páginas",
+  failed: "No se pudo imprimir. Revisa la impresora e inténtalo de nuevo.",
+  page: { switchTime: "Hora del cambio", moreEvents_one: "+{{count}} más", moreEvents_other: "+{{count}} más" },
+};

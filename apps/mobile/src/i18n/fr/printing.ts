@@ -1,1 +1,24 @@
-export const printing = {};
+export const printing = {
+  title: "Calendrier du frigo",
+  hubDetail: "Imprimer de 1 à 12 mois",
+  preview: "Aperçu de la première page : {{month}}",
+  summary: "Lisible aussi en noir et blanc.",
+  pageCount_one: "{{count}} page",
+  pageCount_other: "{{count}} pages",
+  firstMonth: "Premier mois",
+  months: "Mois à imprimer",
+  monthCount_one: "{{count}} mois",
+  monthCount_other: "{{count}} mois",
+  singleSidedHint: "Désactivez le recto verso pour avoir une feuille par mois.",
+  paper: "Papier",
+  papers: { a4: "A4", letter: "Lettre US" },
+  includeEvents: "Inclure les événements",
+  print_one: "Imprimer {{count}} page",
+  print_other: "Imprimer {{count}} pages",
+  failed: "L’impression a échoué. Vérifiez votre imprimante et réessayez.",
+  page: {
+    switchTime: "Heure du changement",
+    moreEvents_one: "+{{count}} autre",
+    moreEvents_other: "+{{count}} autres",
+  },
+};
