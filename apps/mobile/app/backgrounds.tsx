@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { BackgroundsScreen as default } from "@/backgrounds/BackgroundsScreen";

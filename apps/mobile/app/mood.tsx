@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { MoodPickerScreen as default } from "@/mood/MoodPickerScreen";

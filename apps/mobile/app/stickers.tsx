@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { StickerBookScreen as default } from "@/stickers/StickerBookScreen";

@@ -1,5 +1,7 @@
 import type { CalendarEvent, HolidayRule, Home, Override, Pattern, Schedule } from "../src";
 
+export * from "./stickerBuilders";
+
 const updatedAt = "2027-01-01T00:00:00.000Z";
 
 export const parseCycle = (letters: string) => [...letters] as Home[];

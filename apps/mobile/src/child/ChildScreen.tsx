@@ -1,4 +1,4 @@
-import { ChildText, spacing } from "@two-skies/ui";
+import { ChildText, spacing, touchTarget } from "@two-skies/ui";
 import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,7 @@ import { RoundButton } from "./RoundButton";
 import { SceneBackground, useSkyTextColor } from "./SceneBackground";
 import { TextToSpeechButton } from "./TextToSpeechButton";
 import { useChildLayout } from "./useChildLayout";
+import { CARD_GAP, DEFAULT_MAX_CONTENT_WIDTH, HEADER_HEIGHT } from "./useContentSize";
 import type { GetSpeechText } from "./useSpeech";
 
 type Props = {
@@ -29,8 +30,8 @@ export function ChildScreen({
   title,
   getSpeechText,
   parentHref = "/",
-  maxContentWidth = 760,
   horizonY,
+  maxContentWidth = DEFAULT_MAX_CONTENT_WIDTH,
   footer,
   children,
 }: Props): ReactNode {
@@ -52,7 +53,7 @@ export function ChildScreen({
               color={titleColor}
               isCentered
               maxFontSizeMultiplier={1.3}
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </ChildText>
@@ -75,9 +76,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingBottom: 12,
+    paddingVertical: spacing.sm,
+    minHeight: HEADER_HEIGHT - spacing.xs,
   },
+  // Two lines are as tall as the buttons.
+  title: { flex: 1, lineHeight: touchTarget.child / 2 },
   column: { width: "100%", alignSelf: "center" },
-  content: { flexGrow: 1, gap: 12 },
+  // The top padding keeps the ring of a selected card inside the scroll view, which clips.
+  content: { flexGrow: 1, gap: CARD_GAP, paddingTop: spacing.xs },
 });

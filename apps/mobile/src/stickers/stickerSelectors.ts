@@ -4,6 +4,7 @@ import {
   findDailyRecord,
   hasAllUnlockedStickers,
   listLockedPacks,
+  STICKER_PACKS,
   type StickerCollection,
   type StickerId,
   type StickerPack,
@@ -22,8 +23,17 @@ export const selectNextLockedPack = (state: RootState): StickerPack | undefined 
 
 export const selectStickerCounts = createSelector([selectStickerCollection], countStickers);
 
+export const selectEarnedCount = (state: RootState, pack: StickerPack): number =>
+  pack.stickerIds.filter((stickerId) => stickerId in selectStickerCounts(state)).length;
+
 export const selectTodayStickerId = (state: RootState): StickerId | undefined =>
   findDailyRecord(selectStickerCollection(state).checkIns, selectToday(state))?.stickerId;
+
+/** The first pack if today has no check-in. */
+export function selectTodayStickerPack(state: RootState): StickerPack {
+  const todayStickerId = selectTodayStickerId(state);
+  return STICKER_PACKS.find((pack) => pack.stickerIds.some((id) => id === todayStickerId)) ?? STICKER_PACKS[0];
+}
 
 /** A duplicate is "complete" until a pack unlocks later that day: then the child no longer has them all. */
 export const selectTodayStickerStatus = createSelector(

@@ -1,0 +1,97 @@
+import { childCardStyle, childColors, ChildText, Icon, PopIn, radius, spacing } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { SoundName } from "@/services/feedbackServices";
+import { ChildButton } from "./ChildButton";
+import { selectedCardStyle } from "./selectedCardStyle";
+import { CARD_GAP, type Size } from "./useContentSize";
+
+const BORDER_WIDTH = 4;
+const LARGE_LABEL = { variant: "heading", height: 38, minTileHeight: 160 } as const;
+const SMALL_LABEL = { variant: "label", height: 26 } as const;
+
+type Props<Value> = {
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value | undefined;
+  /** The area that the tiles fill. */
+  size: Size;
+  columnCount: number;
+  sound?: SoundName;
+  getLabel: (value: Value) => string;
+  renderPicture: (value: Value, size: Size) => ReactNode;
+  onSelect: (value: Value) => void;
+};
+
+/** Tiles with a picture and a word. The selected one has a frame and a check mark. */
+export function PictureChoiceGrid<Value extends string>({
+  label,
+  values,
+  selectedValue,
+  size,
+  columnCount,
+  sound,
+  getLabel,
+  renderPicture,
+  onSelect,
+}: Props<Value>): ReactNode {
+  const width = getTileLength(size.width, columnCount);
+  const height = getTileLength(size.height, Math.ceil(values.length / columnCount));
+  const labelStyle = height >= LARGE_LABEL.minTileHeight ? LARGE_LABEL : SMALL_LABEL;
+  const pictureSize = { width: width - 2 * BORDER_WIDTH, height: height - 2 * BORDER_WIDTH - labelStyle.height };
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <ChildButton
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            label={getLabel(value)}
+            sound={sound}
+            onPress={() => onSelect(value)}
+            style={[styles.tile, { width, minHeight: height }, isSelected && selectedCardStyle]}
+          >
+            <View style={[styles.picture, pictureSize]}>{renderPicture(value, pictureSize)}</View>
+            <ChildText variant={labelStyle.variant} isCentered maxFontSizeMultiplier={1.3}>
+              {getLabel(value)}
+            </ChildText>
+            {isSelected && (
+              <PopIn style={styles.checkMark}>
+                <Icon name="checkmark-sharp" color={childColors.textOnDark} size={20} />
+              </PopIn>
+            )}
+          </ChildButton>
+        );
+      })}
+    </View>
+  );
+}
+
+function getTileLength(totalLength: number, tileCount: number): number {
+  return Math.floor((totalLength - CARD_GAP * (tileCount - 1)) / tileCount);
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: CARD_GAP },
+  tile: { ...childCardStyle, gap: 3, borderWidth: BORDER_WIDTH, borderColor: childColors.card },
+  picture: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderTopLeftRadius: radius.child - BORDER_WIDTH,
+    borderTopRightRadius: radius.child - BORDER_WIDTH,
+  },
+  checkMark: {
+    position: "absolute",
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: childColors.card,
+    backgroundColor: childColors.success,
+  },
+});

@@ -1,0 +1,69 @@
+import type { StickerId, StickerPack } from "@two-skies/core";
+import { childCardStyle, childColors, ChildText, Icon, spacing } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useChildLayout } from "@/child/useChildLayout";
+import type { Size } from "@/child/useContentSize";
+import { useAppSelector } from "@/store/hooks";
+import { StickerCell } from "./StickerCell";
+import { selectEarnedCount } from "./stickerSelectors";
+
+const PADDING = spacing.sm;
+
+type Props = { pack: StickerPack; size: Size; onPressSticker: (stickerId: StickerId) => void };
+
+export function PackPage({ pack, size, onPressSticker }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useChildLayout();
+  const earnedCount = useAppSelector((state) => selectEarnedCount(state, pack));
+  const total = pack.stickerIds.length;
+  const headerHeight = isCompact ? 36 : 44;
+  const gridWidth = size.width - 2 * PADDING;
+  const gridHeight = size.height - 2 * PADDING - headerHeight;
+  const columnCount = gridWidth > gridHeight ? 4 : 3;
+  const cellSize = {
+    width: Math.floor(gridWidth / columnCount),
+    height: Math.floor(gridHeight / (total / columnCount)),
+  };
+
+  return (
+    <View style={styles.page}>
+      <View style={[styles.header, { minHeight: headerHeight }]}>
+        <ChildText variant={isCompact ? "heading" : "title"} role="heading" maxFontSizeMultiplier={1.6}>
+          {t(`stickers.packNames.${pack.id}`)}
+        </ChildText>
+        <View style={styles.count}>
+          {earnedCount === total && <Icon name="checkmark-circle" color={childColors.success} />}
+          <ChildText variant={isCompact ? "label" : "bodyBold"}>
+            {t("stickers.earnedCount", { earnedCount, total })}
+          </ChildText>
+        </View>
+      </View>
+      <View style={styles.grid}>
+        {pack.stickerIds.map((stickerId) => (
+          <StickerCell
+            key={stickerId}
+            stickerId={stickerId}
+            size={cellSize}
+            onPress={() => onPressSticker(stickerId)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...childCardStyle, flexGrow: 1, padding: PADDING, backgroundColor: childColors.cardTint },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.sm,
+  },
+  count: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+});

@@ -1,0 +1,68 @@
+import { LockedPackPicture, Sticker } from "@two-skies/artwork";
+import { STICKER_PACKS, type StickerPack } from "@two-skies/core";
+import { childCardStyle, childColors, ChildText, spacing } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ChildButton } from "@/child/ChildButton";
+import { selectedCardStyle } from "@/child/selectedCardStyle";
+import { useChildLayout } from "@/child/useChildLayout";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnlockedPackIds } from "./stickerSelectors";
+
+type Props = { selectedPack: StickerPack; height: number; onSelect: (pack: StickerPack) => void };
+
+export function PackTabs({ selectedPack, height, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact, isTablet } = useChildLayout();
+  const unlockedPackIds = useAppSelector(selectUnlockedPackIds);
+  const pictureSize = height * 0.56;
+
+  return (
+    <View role="tablist" style={[styles.tabs, { gap: isCompact ? spacing.xs : spacing.sm }]}>
+      {STICKER_PACKS.map((pack) => {
+        const isUnlocked = unlockedPackIds.includes(pack.id);
+        const isSelected = pack === selectedPack;
+        const name = t(`stickers.packNames.${pack.id}`);
+        const dayCount = pack.unlockStreak;
+        return (
+          <ChildButton
+            key={pack.id}
+            role="tab"
+            aria-selected={isSelected}
+            label={isUnlocked ? name : t("stickers.lockedTabLabel", { pack: name, dayCount })}
+            onPress={() => onSelect(pack)}
+            style={[styles.tab, { minHeight: height }, isSelected && selectedCardStyle]}
+          >
+            {isUnlocked ? (
+              <Sticker stickerId={pack.stickerIds[0]} size={pictureSize} />
+            ) : (
+              <LockedPackPicture size={pictureSize} />
+            )}
+            <ChildText
+              variant={isTablet ? "heading" : "caption"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {isUnlocked ? t(`stickers.shortPackNames.${pack.id}`) : t("stickers.lockedTab", { dayCount })}
+            </ChildText>
+          </ChildButton>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: "row" },
+  tab: {
+    ...childCardStyle,
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 18,
+    borderWidth: 3,
+    borderColor: childColors.card,
+  },
+});
