@@ -43,13 +43,13 @@ const backupSlice = createSlice({
     },
     accountScreenClosed: (state) => ({ ...state, isAccountScreenOpen: false, isRestoring: false, cloudCopy: null }),
     uploadRequested: (state) => ({ ...state, uploadStep: "requested", error: null }),
-    fetchRequested: (state) => ({ ...state, error: null }),
+    fetchRetryRequested: (state) => ({ ...state, error: null }),
     restoreStarted: (state) => ({ ...state, ...IDLE_STATE, isRestoring: true }),
     restoreCancelled: (state) => ({ ...state, isRestoring: false, error: null }),
   },
   extraReducers: (builder) => {
     builder
-      .addCase(cloudCopyFetched, (state, action) => ({ ...state, cloudCopy: action.payload }))
+      .addCase(cloudCopyFetched, (state, action) => ({ ...state, cloudCopy: action.payload, error: null }))
       .addCase(uploadApproved, (state) => ({ ...state, ...IDLE_STATE, uploadStep: "requested" }))
       .addCase(uploadStarted, (state) => ({ ...state, uploadStep: "running", cloudCopy: null, error: null }))
       .addCase(requestFailed, (state, { payload: reason }) => {
@@ -70,7 +70,7 @@ export const {
   accountScreenOpened,
   accountScreenClosed,
   uploadRequested,
-  fetchRequested,
+  fetchRetryRequested,
   restoreStarted,
   restoreCancelled,
 } = backupSlice.actions;

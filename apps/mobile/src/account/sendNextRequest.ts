@@ -4,7 +4,7 @@ import type { AppThunk } from "@/store/types";
 import { cloudCopyFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "./accountEvents";
 import { selectAccount, selectDeviceId } from "./accountSlice";
 import { selectNextRequest } from "./backupSelectors";
-import { fetchRequested, selectGeneration } from "./backupSlice";
+import { selectGeneration } from "./backupSlice";
 import { toCloudCopy } from "./cloudCopy";
 
 /** Sends the request that `selectNextRequest` names, if any. Calls must not overlap. */
@@ -27,7 +27,6 @@ export function sendNextRequest(): AppThunk<Promise<void>> {
 function fetchCloudCopy(backend: BackendClient, { accountUserId }: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const generation = selectGeneration(getState());
-    dispatch(fetchRequested());
     const result = await backend.getBackup(accountUserId);
     if (selectGeneration(getState()) !== generation) return;
 

@@ -1,0 +1,12 @@
+import { useEffect } from "react";
+import { useAppDispatch } from "@/store/hooks";
+import { accountScreenClosed, accountScreenOpened } from "./backupSlice";
+
+/** Has the store fetch a backup that awaits the parent's choice, and ends any restore when the screen closes. */
+export function useAccountScreenLifecycle(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(accountScreenOpened());
+    return () => void dispatch(accountScreenClosed());
+  }, [dispatch]);
+}
