@@ -27,6 +27,7 @@ export * from "./schemas/deviceState";
 export * from "./schemas/event";
 export * from "./schemas/mood";
 export * from "./schemas/packing";
+export * from "./schemas/patternPreset";
 export * from "./schemas/primitives";
 export * from "./schemas/profile";
 export * from "./schemas/schedule";

@@ -1,1 +1,10 @@
-export {};
+export * from "./buildPattern";
+export * from "./changedNights";
+export * from "./draftEdits";
+export * from "./patternChanges";
+export * from "./patternDraft";
+export * from "./patternPeriods";
+export * from "./patternPreview";
+export * from "./presetCycles";
+export * from "./toPatternDraft";
+export * from "./weekOffsets";

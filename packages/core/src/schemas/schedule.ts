@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { patternPresetSchema } from "./patternPreset";
 import { homeSchema, idSchema, isoDateSchema, isoWeekdaySchema, timeOfDaySchema, timestampSchema } from "./primitives";
 import { createTextSchema } from "./textFields";
 
@@ -9,6 +10,8 @@ const patternFields = {
   switchTime: timeOfDaySchema,
   /** Replaces `switchTime` for switches on the listed weekdays. */
   weekdaySwitchTimes: z.array(z.object({ weekday: isoWeekdaySchema, time: timeOfDaySchema })).optional(),
+  /** Names the pattern and restores the editor. The home of a night never depends on it. */
+  preset: patternPresetSchema.optional(),
   updatedAt: timestampSchema,
 };
 

@@ -1,0 +1,82 @@
+import { addDays, countDaysBetween, getStartOfWeek, listDates } from "../dates/isoDate";
+import { floorMod } from "../floorMod";
+import { getOtherHome } from "../schedule/getOtherHome";
+import { getPatternHome } from "../schedule/patternHome";
+import type { PresetId } from "../schemas/patternPreset";
+import type { Home, IsoDate, IsoWeekday, TimeOfDay } from "../schemas/primitives";
+import { buildPreviewPattern } from "./buildPattern";
+import { isPresetInGroup, type PatternDraft } from "./patternDraft";
+import { getPresetCycle } from "./presetCycles";
+
+/** Both custom presets start from the nights of the preset that was selected. */
+export function setPreset(draft: PatternDraft, presetId: PresetId): PatternDraft {
+  if (presetId === draft.presetId) return draft;
+  const home = isPresetInGroup(draft.presetId, "basic") ? getStartingHome(draft) : draft.home;
+  const nextDraft = { ...draft, presetId, home, anchorDate: getDefaultAnchorDate(presetId, draft.startDate) };
+  if (presetId === "custom") {
+    return { ...nextDraft, customCycle: listHomesFromStart(draft, getPresetCycle(draft).length) };
+  }
+  if (presetId === "parity_custom") {
+    const sourcePresetId = isPresetInGroup(draft.presetId, "weekParity") ? draft.presetId : "parity_weeks";
+    return { ...nextDraft, customCycle: getPresetCycle({ ...draft, presetId: sourcePresetId }) };
+  }
+  // The weeks of the weekend presets start on Monday.
+  return presetId === "parity_weekends" ? { ...nextDraft, startOffsetDays: 0 } : nextDraft;
+}
+
+/** A basic cycle restarts on `startDate`, and so do shifts without a date of their own. Other presets keep their nights. */
+export function setStartDate(draft: PatternDraft, startDate: IsoDate): PatternDraft {
+  if (startDate === draft.startDate) return draft;
+  const restartsCycle =
+    isPresetInGroup(draft.presetId, "basic") ||
+    (isPresetInGroup(draft.presetId, "shifts") && draft.anchorDate === draft.startDate);
+  return { ...draft, startDate, anchorDate: restartsCycle ? startDate : draft.anchorDate };
+}
+
+export function getStartingHome(draft: PatternDraft): Home {
+  return getPatternHome(buildPreviewPattern(draft), draft.startDate);
+}
+
+/** Inverts a basic cycle unless the night of `startDate` is already at `home`. */
+export function setStartingHome(draft: PatternDraft, home: Home): PatternDraft {
+  if (home === getStartingHome(draft)) return draft;
+  return { ...draft, home: getOtherHome(draft.home), customCycle: draft.customCycle.map(getOtherHome) };
+}
+
+/** A longer cycle repeats the nights that the draft has. */
+export function setCycleLength(draft: PatternDraft, dayCount: number): PatternDraft {
+  return { ...draft, customCycle: listHomesFromStart(draft, dayCount) };
+}
+
+export function toggleCycleDay(draft: PatternDraft, dayIndex: number): PatternDraft {
+  const customCycle = draft.customCycle.map((home, index) => (index === dayIndex ? getOtherHome(home) : home));
+  return { ...draft, customCycle };
+}
+
+/** A `time` equal to the draft's `switchTime` makes `weekday` follow `switchTime` again. */
+export function setWeekdaySwitchTime(draft: PatternDraft, weekday: IsoWeekday, time: TimeOfDay): PatternDraft {
+  const otherTimes = (draft.weekdaySwitchTimes ?? []).filter((entry) => entry.weekday !== weekday);
+  return { ...draft, weekdaySwitchTimes: time === draft.switchTime ? otherTimes : [...otherTimes, { weekday, time }] };
+}
+
+/** The two values of `anchorDate` for "alternate_weekends": the Mondays before the first two Saturdays. */
+export function listWeekendAnchorDates(startDate: IsoDate): [IsoDate, IsoDate] {
+  const firstMonday = getStartOfWeek(addDays(startDate, 1), 1);
+  return [firstMonday, addDays(firstMonday, 7)];
+}
+
+/** The entry of `listWeekendAnchorDates` that gives the same weekends as the draft's `anchorDate`. */
+export function getWeekendAnchorDate({ startDate, anchorDate }: PatternDraft): IsoDate {
+  const [firstMonday] = listWeekendAnchorDates(startDate);
+  return addDays(firstMonday, floorMod(countDaysBetween(firstMonday, anchorDate), 14));
+}
+
+function getDefaultAnchorDate(presetId: PresetId, startDate: IsoDate): IsoDate {
+  if (isPresetInGroup(presetId, "weekends")) return listWeekendAnchorDates(startDate)[0];
+  return isPresetInGroup(presetId, "cycles") ? getStartOfWeek(startDate, 1) : startDate;
+}
+
+function listHomesFromStart(draft: PatternDraft, dayCount: number): Home[] {
+  const pattern = buildPreviewPattern(draft);
+  return listDates(draft.startDate, dayCount).map((date) => getPatternHome(pattern, date));
+}
