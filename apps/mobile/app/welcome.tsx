@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { WelcomeScreen as default } from "@/setup/WelcomeScreen";

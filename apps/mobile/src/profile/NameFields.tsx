@@ -1,20 +1,41 @@
 import { HomeIcon } from "@two-skies/artwork";
-import type { NameErrors, NamesDraft } from "@two-skies/core";
-import { useRef, type ReactNode } from "react";
+import { validateNames, type NameErrors, type NamesDraft } from "@two-skies/core";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { RecordTextField } from "@/forms/RecordTextField";
 
-type Props = { names: NamesDraft; errors: NameErrors; onChange: (changes: Partial<NamesDraft>) => void };
+export type NameFieldsHandle = {
+  /** Focusing also scrolls the field into view on a small screen. */
+  focusFirstInvalidField: () => void;
+};
 
-export function NameFields({ names, errors, onChange }: Props): ReactNode {
+type Props = {
+  names: NamesDraft;
+  errors: NameErrors;
+  onChange: (changes: Partial<NamesDraft>) => void;
+  ref?: Ref<NameFieldsHandle>;
+};
+
+export function NameFields({ names, errors, onChange, ref }: Props): ReactNode {
   const { t } = useTranslation();
+  const childInputRef = useRef<TextInput>(null);
   const homeAInputRef = useRef<TextInput>(null);
   const homeBInputRef = useRef<TextInput>(null);
+
+  useImperativeHandle(ref, () => ({
+    focusFirstInvalidField(): void {
+      const { childName, homeAName, homeBName } = validateNames(names);
+      if (childName) childInputRef.current?.focus();
+      else if (homeAName) homeAInputRef.current?.focus();
+      else if (homeBName) homeBInputRef.current?.focus();
+    },
+  }));
 
   return (
     <>
       <RecordTextField
+        ref={childInputRef}
         fieldName="childName"
         label={t("setup.names.childName")}
         value={names.childName}

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { Pattern, Profile } from "@two-skies/core";
+import { backupRestored, dataReset } from "@/store/appEvents";
 import type { RootState } from "@/store/types";
 
 const setupSlice = createSlice({
@@ -13,6 +14,9 @@ const setupSlice = createSlice({
     setupFinished(state) {
       state.isReminderStepPending = false;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(isAnyOf(backupRestored, dataReset), () => ({ isReminderStepPending: false }));
   },
 });
 

@@ -1,4 +1,10 @@
 export const setup = {
+  title: "Welcome to Two Skies",
+  message: "Name each home the way your child says it.",
+  chooseSchedule: "Choose a schedule",
+  restore: "Restore from a backup",
+  progress: "Step {{step}} of {{total}}",
+  lastStep: "One last thing",
   names: {
     childName: "Child’s first name (optional)",
     homeAName: "Sun home",

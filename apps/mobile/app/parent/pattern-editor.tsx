@@ -1,0 +1,1 @@
+export { PatternEditorScreen as default } from "@/patterns/PatternEditorScreen";

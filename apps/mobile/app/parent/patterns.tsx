@@ -1,0 +1,1 @@
+export { PatternListScreen as default } from "@/patterns/PatternListScreen";

@@ -1,0 +1,27 @@
+import { setPreset, type Home, type PresetId } from "@two-skies/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CycleStrip } from "../CycleStrip";
+import { RadioCard } from "../RadioCard";
+import type { PatternFieldProps } from "./PatternFieldProps";
+
+/** The picture of a custom preset until it is selected. */
+const EXAMPLE_CYCLE: Home[] = ["A", "B", "A", "A", "B", "B", "B", "A", "A", "B", "A", "B", "B", "A"];
+
+type Props = PatternFieldProps & { presetId: PresetId; description?: string };
+
+export function PresetCard({ draft, presetId, description, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isChecked = presetId === draft.presetId;
+
+  return (
+    <RadioCard
+      title={t(`patterns.presets.${presetId}.name`)}
+      description={description}
+      isChecked={isChecked}
+      onPress={() => onChange(setPreset(draft, presetId))}
+    >
+      <CycleStrip draft={isChecked ? draft : { ...draft, presetId, customCycle: EXAMPLE_CYCLE }} />
+    </RadioCard>
+  );
+}

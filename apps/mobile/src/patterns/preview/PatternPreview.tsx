@@ -1,0 +1,84 @@
+import {
+  addDays,
+  getPatternForDate,
+  getStartOfWeek,
+  listPatternDays,
+  type IsoDate,
+  type Pattern,
+} from "@two-skies/core";
+import { Card, IconButton, ParentText, spacing, useAnnouncement } from "@two-skies/ui";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { selectFirstDayOfWeek } from "@/locale/localeSelectors";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import type { HomeNames } from "@/profile/profileSelectors";
+import { useAppSelector } from "@/store/hooks";
+import { NightCounts } from "./NightCounts";
+import { OddWeeksNotice } from "./OddWeeksNotice";
+import { PREVIEW_DAY_COUNT, PreviewGrid } from "./PreviewGrid";
+
+type Props = {
+  patterns: Pattern[];
+  homeNames: HomeNames;
+  /** The first page starts in the week of this date. */
+  initialDate: IsoDate;
+  /** Earlier dates show no home. */
+  minDate?: IsoDate;
+};
+
+/** Four weeks of `patterns` at a time, without overrides and holidays. */
+export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDateInContext } = useDateFormatter();
+  const firstDayOfWeek = useAppSelector(selectFirstDayOfWeek);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const hasWeekNumbers = getPatternForDate(patterns, initialDate).kind === "week_parity";
+  // Numbered weeks start on Monday in every locale.
+  const startDate = addDays(
+    getStartOfWeek(initialDate, hasWeekNumbers ? 1 : firstDayOfWeek),
+    pageIndex * PREVIEW_DAY_COUNT,
+  );
+  const endDate = addDays(startDate, PREVIEW_DAY_COUNT - 1);
+  const days = listPatternDays(patterns, startDate, PREVIEW_DAY_COUNT).filter(
+    ({ date }) => !minDate || date >= minDate,
+  );
+  const title = t("common.dateRange", {
+    start: formatDate(startDate, "monthDay"),
+    end: formatDateInContext(endDate, "monthDay"),
+  });
+  useAnnouncement(pageIndex === 0 ? undefined : title);
+
+  return (
+    <Card role="group" aria-label={t("patterns.preview.label")} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <ParentText variant="bodyBold">{title}</ParentText>
+          <NightCounts days={days} homeNames={homeNames} />
+        </View>
+        <IconButton
+          icon="chevron-back"
+          tone="primary"
+          label={t("patterns.preview.earlier")}
+          isDisabled={minDate !== undefined && startDate <= minDate}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          tone="primary"
+          label={t("patterns.preview.later")}
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+      </View>
+      <PreviewGrid startDate={startDate} days={days} homeNames={homeNames} hasWeekNumbers={hasWeekNumbers} />
+      {hasWeekNumbers && <OddWeeksNotice startDate={startDate} endDate={endDate} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: 12, paddingTop: spacing.sm },
+  header: { flexDirection: "row", alignItems: "center", marginRight: -12 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { createPatternDraft, validateNames } from "@two-skies/core";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RestoreScreen } from "@/account/RestoreScreen";
+import { selectToday } from "@/clock/clockSlice";
+import { useDraft } from "@/forms/useDraft";
+import { ReminderSetupStep } from "@/reminders/ReminderSetupStep";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { NamesStep } from "./NamesStep";
+import { PatternStep } from "./PatternStep";
+import { saveSetup, type SetupDraft } from "./saveSetup";
+import { SetupHeader } from "./SetupHeader";
+import type { SetupStep } from "./SetupProgress";
+import { setupFinished } from "./setupSlice";
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const [step, setStep] = useState<SetupStep | "restore">("names");
+  const { draft, updateDraft, errors, submitDraft } = useDraft(
+    (): SetupDraft => ({ childName: "", homeAName: "", homeBName: "", ...createPatternDraft(today) }),
+    validateNames,
+  );
+
+  function savePattern(): void {
+    dispatch(saveSetup(draft));
+    setStep("reminder");
+  }
+
+  switch (step) {
+    case "names":
+      return (
+        <NamesStep
+          names={draft}
+          errors={errors}
+          onChange={updateDraft}
+          onSubmit={() => submitDraft(() => setStep("pattern"))}
+          onRestore={() => setStep("restore")}
+        />
+      );
+    case "pattern":
+      return <PatternStep draft={draft} onChange={updateDraft} onSave={savePattern} onBack={() => setStep("names")} />;
+    case "reminder":
+      return (
+        <ReminderSetupStep
+          header={<SetupHeader step="reminder" title={t("setup.lastStep")} onBack={() => setStep("pattern")} />}
+          onDone={() => dispatch(setupFinished())}
+        />
+      );
+    case "restore":
+      return <RestoreScreen onBack={() => setStep("names")} />;
+  }
+}
