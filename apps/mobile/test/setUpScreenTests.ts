@@ -1,4 +1,4 @@
-import { Dimensions } from "react-native";
+import { Dimensions, View } from "react-native";
 
 beforeEach(() => {
   const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -7,6 +7,9 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.clearAllTimers());
+
+// React Native's mock of View lacks this method of the native element.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 240 });
 
 // FlashList measures native views to decide which rows to render.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
