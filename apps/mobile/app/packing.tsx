@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { PackingScreen as default } from "@/packing/PackingScreen";

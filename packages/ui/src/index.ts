@@ -1,3 +1,4 @@
+export * from "./child/CheckBadge";
 export * from "./child/ChildCard";
 export * from "./child/ChildText";
 export * from "./fontAssets";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { PackingListScreen as default } from "@/packing/PackingListScreen";

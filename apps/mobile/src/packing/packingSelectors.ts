@@ -7,7 +7,6 @@ import { selectUpcomingDays } from "@/today/todaySelectors";
 export type PackingChecklist = {
   switchDay: ScheduleDay;
   items: PackingItem[];
-  checkedItemIds: string[];
   uncheckedItems: PackingItem[];
 };
 
@@ -25,6 +24,6 @@ export const selectPackingChecklist = createSelector(
     if (switchDay === null || list.items.length === 0) return null;
     const checkedItemIds = getCheckedItemIds(list, switchDay.date);
     const uncheckedItems = list.items.filter(({ id }) => !checkedItemIds.includes(id));
-    return { switchDay, items: list.items, checkedItemIds, uncheckedItems };
+    return { switchDay, items: list.items, uncheckedItems };
   },
 );

@@ -1,11 +1,10 @@
 import { Bed, BED_ASPECT_RATIO, HOME_COLORS } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildText } from "@two-skies/ui";
+import { CheckBadge, ChildText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
-import { CheckBadge } from "./CheckBadge";
 import type { NightGroup } from "./groupNights";
 
 type Props = { group: NightGroup; home: Home; width: number; height: number; isCounted: boolean; onPress: () => void };

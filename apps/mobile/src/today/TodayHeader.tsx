@@ -2,7 +2,7 @@ import { ChildText, spacing, touchTarget } from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RoundButton } from "@/child/RoundButton";
 import { useSkyTextColor } from "@/child/SceneBackground";
 import { playSound } from "@/child/soundEffects";
@@ -11,6 +11,8 @@ import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectChildName, selectIsMuted } from "@/profile/profileSelectors";
 import { muteToggled } from "@/profile/profileSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { fitFontSize } from "./fitFontSize";
+import { useTodayMetrics } from "./useTodayMetrics";
 
 export function TodayHeader(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +22,10 @@ export function TodayHeader(): ReactNode {
   const today = useAppSelector(selectToday);
   const childName = useAppSelector(selectChildName);
   const isMuted = useAppSelector(selectIsMuted);
+  const { margin, bodyFontSize, titleFontSize } = useTodayMetrics();
+  const textWidth = useWindowDimensions().width - 2 * (margin + touchTarget.child);
+  const greeting = childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName");
+  const greetingFontSize = Math.max(fitFontSize(greeting, textWidth, titleFontSize), bodyFontSize);
 
   // The sound follows the toggle, so muting is silent and unmuting is audible.
   function toggleMute(): void {
@@ -36,10 +42,17 @@ export function TodayHeader(): ReactNode {
         onPress={toggleMute}
       />
       <View style={styles.text}>
-        <ChildText variant="title" role="heading" color={color} isCentered maxFontSizeMultiplier={1.3}>
-          {childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName")}
+        <ChildText
+          variant="title"
+          role="heading"
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={{ fontSize: greetingFontSize }}
+        >
+          {greeting}
         </ChildText>
-        <ChildText color={color} isCentered maxFontSizeMultiplier={1.3}>
+        <ChildText color={color} isCentered maxFontSizeMultiplier={1.3} style={{ fontSize: bodyFontSize }}>
           {formatDate(today, "long")}
         </ChildText>
       </View>

@@ -1,60 +1,61 @@
-import { House } from "@two-skies/artwork";
-import { ChildCard, childCardStyle, ChildText, spacing } from "@two-skies/ui";
-import { router } from "expo-router";
+import { spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
-import { ChildButton } from "@/child/ChildButton";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneBackground } from "@/child/SceneBackground";
-import { useDateFormatter } from "@/locale/useDateFormatter";
-import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
-import { describeCountdown } from "./describeToday";
+import { HomeHero } from "./HomeHero";
+import { TodayCards } from "./TodayCards";
 import { TodayHeader } from "./TodayHeader";
 import { selectTodayStatus } from "./todaySelectors";
+import { TodaySpeechButton } from "./TodaySpeechButton";
+import { useMeasuredFrame } from "./useMeasuredFrame";
+import { useTodayMetrics } from "./useTodayMetrics";
 
-const ROUTE_NAMES = ["mood", "stickers", "calendar", "backgrounds"] as const;
+/** How far the button rises above the answer card, whose corner it overlaps. */
+const SPEECH_BUTTON_OFFSET = 38;
 
+/** The hero takes the height that the cards leave, and the scene's horizon follows its lower edge. */
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime } = useDateFormatter();
   const status = useAppSelector(selectTodayStatus);
-  const homeNames = useAppSelector(selectHomeNames);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { margin, gap, columnWidth, minHeroRatio } = useTodayMetrics();
+  const minHeroHeight = height * minHeroRatio;
+  const { ref: heroRef, onLayout: measureHero, y: heroY, height: heroHeight } = useMeasuredFrame(minHeroHeight);
   if (status === null) return null;
 
+  const horizonY = heroY + heroHeight;
+  const speechButtonPosition = {
+    top: horizonY + gap - SPEECH_BUTTON_OFFSET,
+    right: width - margin - columnWidth + spacing.xs,
+  };
+
   return (
-    <SceneBackground>
-      <SafeAreaView style={styles.screen}>
+    <SceneBackground horizonY={horizonY}>
+      <View style={{ paddingTop: insets.top + margin / 2, paddingHorizontal: margin }}>
         <TodayHeader />
-        <House home={status.day.home} width={200} />
-        <ChildCard>
-          {status.pendingSwitchTime !== null && (
-            <ChildText>{t("today.switching", { time: formatTime(status.pendingSwitchTime) })}</ChildText>
-          )}
-          <ChildText>{t("today.tonight")}</ChildText>
-          <ChildText variant="display">{homeNames[status.day.home]}</ChildText>
-          <ChildText>{describeCountdown(t, status, homeNames)}</ChildText>
-        </ChildCard>
-        <View style={styles.buttons}>
-          {ROUTE_NAMES.map((name) => (
-            <ChildButton
-              key={name}
-              label={t(`today.navigation.${name}`)}
-              onPress={() => router.navigate(`/${name}`)}
-              style={styles.button}
-            >
-              <ChildText variant="label">{t(`today.navigation.${name}`)}</ChildText>
-            </ChildButton>
-          ))}
-        </View>
-      </SafeAreaView>
+      </View>
+      <View ref={heroRef} onLayout={measureHero} style={[styles.hero, { flexBasis: minHeroHeight }]}>
+        <HomeHero home={status.day.home} isSwitching={status.pendingSwitchTime !== null} height={heroHeight} />
+      </View>
+      <View
+        style={[
+          styles.cards,
+          { paddingTop: gap, paddingHorizontal: margin, paddingBottom: Math.max(insets.bottom + spacing.sm, margin) },
+        ]}
+      >
+        <TodayCards key={status.day.date} status={status} />
+      </View>
+      <View style={[styles.speechButton, speechButtonPosition]}>
+        <TodaySpeechButton status={status} />
+      </View>
     </SceneBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: "space-between", padding: spacing.md },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { ...childCardStyle, flex: 1, alignItems: "center", paddingVertical: spacing.lg },
+  hero: { flexGrow: 1, marginTop: 2 },
+  cards: { flexShrink: 1 },
+  speechButton: { position: "absolute" },
 });

@@ -1,11 +1,38 @@
-import type { TFunction } from "i18next";
+import type { CalendarEvent } from "@two-skies/core";
+import { describeEvents } from "@/calendar/describeDay";
+import type { SpeechContext } from "@/child/useSpeech";
+import { i18n } from "@/i18n/i18n";
+import type { DateFormatter } from "@/locale/createDateFormatter";
+import { describePackingStatus } from "@/packing/describePacking";
+import type { PackingChecklist } from "@/packing/packingSelectors";
 import type { HomeNames } from "@/profile/profileSelectors";
 import type { TodayStatus } from "./todaySelectors";
 
+type TodayContent = { status: TodayStatus; checklist: PackingChecklist | null; events: CalendarEvent[] };
+
 /** "3 sleeps until …", "Then 2 sleeps until …" or "Staying at …". */
-export function describeCountdown(t: TFunction, status: TodayStatus, homeNames: HomeNames): string {
-  const { day, nextSwitch, pendingSwitchTime } = status;
-  if (nextSwitch === null) return t("today.staying", { home: homeNames[day.home] });
+export function describeCountdown({ day, nextSwitch, pendingSwitchTime }: TodayStatus, homeNames: HomeNames): string {
+  if (nextSwitch === null) return i18n.t("today.staying", { home: homeNames[day.home] });
   const values = { count: nextSwitch.daysUntilSwitch, home: homeNames[nextSwitch.home] };
-  return t(pendingSwitchTime === null ? "today.sleepsUntil" : "today.thenSleepsUntil", values);
+  return i18n.t(pendingSwitchTime === null ? "today.countdown" : "today.countdownAfterSwitch", values);
+}
+
+/** The spoken form of Today, in the order of its cards. */
+export function describeToday(
+  { status, checklist, events }: TodayContent,
+  formatter: DateFormatter,
+  { homeNames, includesUserText }: SpeechContext,
+): string {
+  const { day, pendingSwitchTime } = status;
+  const exceptionLabel = (includesUserText && day.exception?.label) || i18n.t("calendar.specialDay");
+  return [
+    pendingSwitchTime && i18n.t("today.speech.switching", { time: formatter.formatTime(pendingSwitchTime) }),
+    i18n.t("today.speech.tonight", { home: homeNames[day.home] }),
+    day.exception && `${exceptionLabel}.`,
+    `${describeCountdown(status, homeNames)}.`,
+    checklist && describePackingStatus(checklist),
+    describeEvents(events, formatter, includesUserText),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }

@@ -1,13 +1,16 @@
 import { createSelector } from "@reduxjs/toolkit";
 import {
+  addDays,
   findNextSwitch,
   isSwitchPending,
+  listEventOccurrences,
   listScheduleDays,
   type NextSwitch,
   type ScheduleDay,
   type TimeOfDay,
 } from "@two-skies/core";
 import { selectTimeOfDay, selectToday } from "@/clock/clockSlice";
+import { selectEvents } from "@/events/eventsSlice";
 import { selectHasPattern, selectSchedule } from "@/schedule/scheduleSelectors";
 import type { RootState } from "@/store/types";
 
@@ -25,6 +28,10 @@ export const selectUpcomingDays = createSelector(
   [selectHasPattern, selectSchedule, selectToday],
   (hasPattern, schedule, today): ScheduleDay[] =>
     hasPattern ? listScheduleDays(schedule, today, UPCOMING_DAY_COUNT) : [],
+);
+
+export const selectUpcomingOccurrences = createSelector([selectEvents, selectToday], (events, today) =>
+  listEventOccurrences(events, { startDate: today, endDate: addDays(today, UPCOMING_DAY_COUNT - 1) }),
 );
 
 function selectPendingSwitchTime(state: RootState): TimeOfDay | null {

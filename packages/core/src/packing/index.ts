@@ -1,2 +1,3 @@
 export * from "./checkedItems";
 export * from "./pendingSwitch";
+export * from "./suggestPackingIcon";

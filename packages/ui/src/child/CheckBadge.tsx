@@ -1,6 +1,8 @@
-import { childColors, Icon, PopIn, radius } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { Icon } from "../Icon";
+import { PopIn } from "../motion/PopIn";
+import { childColors, radius } from "../theme";
 
 export function CheckBadge({ size, style }: { size: number; style?: StyleProp<ViewStyle> }): ReactNode {
   return (

@@ -1,0 +1,51 @@
+import { BagPicture, HomeIcon } from "@two-skies/artwork";
+import { ChildCard, childColors, ChildText, radius, useAnnouncement } from "@two-skies/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useChildLayout } from "@/child/useChildLayout";
+import { selectHomeNames } from "@/profile/profileSelectors";
+import { useAppSelector } from "@/store/hooks";
+import { formatPackingProgress } from "./describePacking";
+import { PackingCelebration } from "./PackingCelebration";
+import type { PackingChecklist } from "./packingSelectors";
+
+/** A bar that fills from the bag to the home that the child switches to. */
+export function PackingProgress({ checklist }: { checklist: PackingChecklist }): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useChildLayout();
+  const homeNames = useAppSelector(selectHomeNames);
+  const { switchDay, items, uncheckedItems } = checklist;
+  const isComplete = uncheckedItems.length === 0;
+  const pictureSize = isCompact ? 52 : 68;
+  useAnnouncement(isComplete ? t("packing.complete") : undefined);
+
+  return (
+    <ChildCard style={styles.card}>
+      {isComplete ? <PackingCelebration size={pictureSize} /> : <BagPicture size={pictureSize} />}
+      <View accessible style={styles.status}>
+        <ChildText
+          variant={isCompact ? "heading" : "title"}
+          color={isComplete ? childColors.success : childColors.text}
+          isCentered
+        >
+          {isComplete ? t("packing.complete") : formatPackingProgress(checklist)}
+        </ChildText>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${100 * (1 - uncheckedItems.length / items.length)}%` }]} />
+        </View>
+        <ChildText variant={isCompact ? "caption" : "label"} color={childColors.textMuted} isCentered>
+          {t("packing.destination", { home: homeNames[switchDay.home] })}
+        </ChildText>
+      </View>
+      <HomeIcon home={switchDay.home} size={pictureSize} />
+    </ChildCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 10, marginTop: 8, padding: 12 },
+  status: { flex: 1, gap: 4 },
+  track: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: childColors.success },
+  bar: { height: 8, borderRadius: radius.pill, backgroundColor: childColors.success },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ChildScreen } from "@/child/ChildScreen";
+import { useAppSelector } from "@/store/hooks";
+import { describeChecklist } from "./describePacking";
+import { PackingEmptyState } from "./PackingEmptyState";
+import { MAX_GRID_WIDTH, PackingGrid } from "./PackingGrid";
+import { PackingProgress } from "./PackingProgress";
+import { selectPackingChecklist, selectPackingItems } from "./packingSelectors";
+
+/** The child's checklist for the coming switch. */
+export function PackingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const checklist = useAppSelector(selectPackingChecklist);
+  const hasItems = useAppSelector(selectPackingItems).length > 0;
+
+  if (checklist === null) {
+    const title = t("packing.empty.title");
+    const message = t(hasItems ? "packing.empty.noSwitch" : "packing.empty.noItems");
+    return (
+      <ChildScreen getSpeechText={() => `${title}. ${message}`}>
+        <PackingEmptyState title={title} message={message} />
+      </ChildScreen>
+    );
+  }
+
+  return (
+    <ChildScreen
+      title={t("packing.title")}
+      maxContentWidth={MAX_GRID_WIDTH}
+      getSpeechText={(context) => describeChecklist(checklist, context)}
+      footer={<PackingProgress checklist={checklist} />}
+    >
+      <PackingGrid checklist={checklist} />
+    </ChildScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { BackgroundsPicture, CalendarPicture, Sticker } from "@two-skies/artwork";
+import { childCardStyle, ChildText } from "@two-skies/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ChildButton } from "@/child/ChildButton";
+import { selectTodayMood } from "@/mood/moodSelectors";
+import { selectTodayStickerId } from "@/stickers/stickerSelectors";
+import { useAppSelector } from "@/store/hooks";
+import { MoodPicture } from "./MoodPicture";
+import { useTodayMetrics } from "./useTodayMetrics";
+
+export function TodayNavigation(): ReactNode {
+  const { t } = useTranslation();
+  const mood = useAppSelector(selectTodayMood);
+  const stickerId = useAppSelector(selectTodayStickerId) ?? "fox";
+  const { gap, cardPadding, captionFontSize, buttonPictureSize: size } = useTodayMetrics();
+
+  const destinations = [
+    { routeName: "mood", picture: <MoodPicture mood={mood} size={size} /> },
+    { routeName: "stickers", picture: <Sticker stickerId={stickerId} size={size} /> },
+    { routeName: "calendar", picture: <CalendarPicture size={size} /> },
+    { routeName: "backgrounds", picture: <BackgroundsPicture size={size} /> },
+  ] as const;
+
+  return (
+    <View style={[styles.row, { gap }]}>
+      {destinations.map(({ routeName, picture }) => (
+        <ChildButton
+          key={routeName}
+          label={t(`today.navigation.${routeName}`)}
+          onPress={() => router.navigate(`/${routeName}`)}
+          style={[styles.button, { paddingVertical: cardPadding * 0.7 }]}
+        >
+          {picture}
+          <ChildText
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+            style={{ fontSize: captionFontSize + 2 }}
+          >
+            {t(`today.navigation.${routeName}`)}
+          </ChildText>
+        </ChildButton>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  button: { ...childCardStyle, flex: 1, alignItems: "center", gap: 1 },
+});

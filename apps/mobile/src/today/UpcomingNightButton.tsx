@@ -1,0 +1,70 @@
+import { HOME_COLORS, HomeIcon, MARKER_COLORS, OverrideStar } from "@two-skies/artwork";
+import type { ScheduleDay } from "@two-skies/core";
+import { childColors, ChildText, radius } from "@two-skies/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { describeDay } from "@/calendar/describeDay";
+import { ChildButton } from "@/child/ChildButton";
+import { useDateFormatter } from "@/locale/useDateFormatter";
+import { selectHomeNames } from "@/profile/profileSelectors";
+import { useAppSelector } from "@/store/hooks";
+import { useTodayMetrics } from "./useTodayMetrics";
+
+type Props = { day: ScheduleDay; isToday: boolean; eventCount: number };
+
+export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  const homeNames = useAppSelector(selectHomeNames);
+  const { captionFontSize, dayIconSize } = useTodayMetrics();
+
+  return (
+    <ChildButton
+      label={describeDay({ ...day, eventCount }, homeNames, formatter)}
+      onPress={() => router.navigate(`/day/${day.date}`)}
+      style={[styles.button, isToday && [styles.today, { backgroundColor: HOME_COLORS[day.home].tint }]]}
+    >
+      <ChildText
+        variant={isToday ? "label" : "caption"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={{ fontSize: captionFontSize }}
+      >
+        {isToday ? t("today.firstNightLabel") : formatter.formatDate(day.date, "weekdayShort")}
+      </ChildText>
+      <View>
+        <HomeIcon home={day.home} size={dayIconSize} />
+        {day.exception && (
+          <View style={styles.star}>
+            <OverrideStar size={dayIconSize * 0.32} />
+          </View>
+        )}
+        {eventCount > 0 && <View style={[styles.eventDot, { width: dayIconSize * 0.18 }]} />}
+      </View>
+    </ChildButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: "center",
+    paddingVertical: 3,
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  today: { borderColor: childColors.text },
+  star: { position: "absolute", top: 0, right: -1 },
+  eventDot: {
+    position: "absolute",
+    top: 3,
+    left: 1,
+    aspectRatio: 1,
+    borderRadius: radius.pill,
+    backgroundColor: MARKER_COLORS.event,
+  },
+});

@@ -1,0 +1,58 @@
+import { useWindowDimensions } from "react-native";
+import { useChildLayout } from "@/child/useChildLayout";
+
+const PHONE_METRICS = {
+  margin: 16,
+  gap: 10,
+  cardPadding: 12,
+  /** The fraction of the window's height that the house keeps when the cards need to scroll. */
+  minHeroRatio: 0.21,
+  captionFontSize: 13,
+  bodyFontSize: 17,
+  headingFontSize: 20,
+  titleFontSize: 26,
+  homeNameFontSize: 36,
+  dayIconSize: 38,
+  buttonPictureSize: 46,
+};
+
+type SizeMetrics = typeof PHONE_METRICS;
+
+/** The tallest answer card fits a 320 × 568 phone without scrolling, and seven day cells are 44 points wide each. */
+const COMPACT_METRICS: SizeMetrics = {
+  margin: 6,
+  gap: 8,
+  cardPadding: 8,
+  minHeroRatio: 0.22,
+  captionFontSize: 12,
+  bodyFontSize: 15,
+  headingFontSize: 17,
+  titleFontSize: 22,
+  homeNameFontSize: 30,
+  dayIconSize: 32,
+  buttonPictureSize: 36,
+};
+
+const TABLET_METRICS: SizeMetrics = {
+  margin: 24,
+  gap: 16,
+  cardPadding: 20,
+  minHeroRatio: 0.28,
+  captionFontSize: 18,
+  bodyFontSize: 22,
+  headingFontSize: 28,
+  titleFontSize: 38,
+  homeNameFontSize: 54,
+  dayIconSize: 58,
+  buttonPictureSize: 72,
+};
+
+export function useTodayMetrics(): SizeMetrics & { columnWidth: number; hasTwoColumns: boolean } {
+  const { width } = useWindowDimensions();
+  const { isCompact, isTablet, isLandscape } = useChildLayout();
+  const phoneMetrics = isCompact ? COMPACT_METRICS : PHONE_METRICS;
+  const metrics = isTablet ? TABLET_METRICS : phoneMetrics;
+  const hasTwoColumns = isTablet && isLandscape;
+  const contentWidth = width - 2 * metrics.margin;
+  return { ...metrics, hasTwoColumns, columnWidth: hasTwoColumns ? (contentWidth - metrics.gap) / 2 : contentWidth };
+}
