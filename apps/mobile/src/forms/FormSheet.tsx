@@ -1,4 +1,4 @@
-import { Button } from "@two-skies/ui";
+import { Banner, Button } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "./Confirmation";
@@ -9,6 +9,8 @@ type Props = {
   title: string;
   saveLabel: string;
   hasChanges: boolean;
+  /** Named above the save button, because a field with an error can be scrolled out of view. */
+  invalidFieldLabels?: string[];
   onSave: () => void;
   onClose: () => void;
   /** Present when the form edits a stored record. `title` and `message` are those of the confirmation. */
@@ -17,17 +19,31 @@ type Props = {
 };
 
 /** The sheet that adds or edits a record. It asks before discarding changes and before deleting. */
-export function FormSheet({ title, saveLabel, hasChanges, onSave, onClose, deletion, children }: Props): ReactNode {
+export function FormSheet({
+  title,
+  saveLabel,
+  hasChanges,
+  invalidFieldLabels = [],
+  onSave,
+  onClose,
+  deletion,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState<"discard" | "delete" | null>(null);
   const closeConfirmation = (): void => setConfirmation(null);
 
+  const footer = (
+    <>
+      {invalidFieldLabels.length > 0 && (
+        <Banner tone="danger" message={t("common.form.notSaved", { fields: invalidFieldLabels.join(", ") })} />
+      )}
+      <Button label={saveLabel} onPress={onSave} />
+    </>
+  );
+
   return (
-    <Sheet
-      title={title}
-      onClose={hasChanges ? () => setConfirmation("discard") : onClose}
-      footer={<Button label={saveLabel} onPress={onSave} />}
-    >
+    <Sheet title={title} onClose={hasChanges ? () => setConfirmation("discard") : onClose} footer={footer}>
       {children}
       {deletion && (
         <Button

@@ -1,1 +1,5 @@
 export * from "./groupOverrides";
+export * from "./nightRange";
+export * from "./overrideDraft";
+export * from "./previewOverride";
+export * from "./weekendNights";

@@ -18,10 +18,31 @@ export const common = {
     decrease: "{{label}}: weniger",
     increase: "{{label}}: mehr",
     clearValue: "{{label}}: entfernen",
+    notSaved: "Noch nicht gespeichert. Prüfe: {{fields}}",
     discardTitle: "Ohne Speichern verlassen?",
     discardMessage: "Deine Änderungen sind noch nicht gespeichert.",
     discard: "Änderungen verwerfen",
     keepEditing: "Weiter bearbeiten",
+  },
+  list: {
+    upcoming: "Demnächst",
+    past: "Vorbei",
+    fullTitle: "Diese Liste ist voll",
+    fullMessage:
+      "Es ist Platz für {{maxItemCount, number}} Einträge, und alle bleiben erhalten. Lösche zuerst einen, den du nicht mehr brauchst.",
+    backToList: "Zurück zur Liste",
+  },
+  nights: {
+    first: "Erste Nacht",
+    last: "Letzte Nacht",
+    home: "Schläft hier",
+    endsBeforeStart: "Das Datum liegt vor der ersten Nacht.",
+    tooManyNights: "Bitte wähle höchstens {{maxNightCount}} Nächte.",
+    startTime: "Beginn",
+    startTimeHint: "Vor der ersten Nacht",
+    endTime: "Ende",
+    endTimeHint: "Am Tag nach der letzten Nacht",
+    usualTime: "Wie üblich",
   },
   writeError: {
     unavailable:

@@ -1,4 +1,35 @@
 export const overrides = {
-  title: "Overrides",
-  hub: { none: "None coming up", next: "Next: {{summary}}", current: "Now: {{summary}}" },
-} as const;
+  title: "Ausnahmen",
+  hub: { none: "Keine geplant", next: "Nächste: {{summary}}", current: "Jetzt: {{summary}}" },
+  emptyTitle: "Pläne geändert?",
+  emptyMessage:
+    "Tausche ein Wochenende oder trage Ferien ein. Nur diese Nächte ändern sich, der Plan bleibt, wie er ist.",
+  add: "Ausnahme hinzufügen",
+  newTitle: "Neue Ausnahme",
+  editTitle: "Ausnahme bearbeiten",
+  shortcuts: "Wochenende tauschen",
+  thisWeekend: "Dieses",
+  nextWeekend: "Nächstes",
+  label: "Name (optional)",
+  labelHint: "Dein Kind sieht ihn an diesen Tagen.",
+  labelPlaceholder: "Zum Beispiel Winterferien",
+  preview: {
+    noChange: "Keine Nacht ändert sich",
+    changes_one: "{{count}} Nacht ändert sich",
+    changes_other: "{{count}} Nächte ändern sich",
+    homeChange: "{{home}} (bisher: {{previousHome}})",
+    showMore: "{{hiddenRowCount}} weitere anzeigen",
+  },
+  overlap: {
+    named: "„{{label}}“",
+    unnamed: "eine andere Ausnahme",
+    replaced: "{{dates}}: Das ersetzt {{name}}.",
+    kept: "{{dates}}: Hier gilt weiterhin {{name}}.",
+  },
+  save: "Ausnahme speichern",
+  saved: "Ausnahme gespeichert",
+  delete: "Ausnahme löschen",
+  deleteTitle: "Diese Ausnahme löschen?",
+  deleteMessage: "Für ihre Nächte gilt wieder der Plan, ein Feiertag oder eine andere Ausnahme.",
+  deleted: "Ausnahme gelöscht",
+};

@@ -22,10 +22,31 @@ export const common = {
     decrease: "{{label}}: menos",
     increase: "{{label}}: más",
     clearValue: "{{label}}: quitar",
+    notSaved: "Aún sin guardar. Revisa: {{fields}}",
     discardTitle: "¿Salir sin guardar?",
     discardMessage: "Tus cambios todavía no se han guardado.",
     discard: "Descartar cambios",
     keepEditing: "Seguir editando",
+  },
+  list: {
+    upcoming: "Próximamente",
+    past: "Anteriores",
+    fullTitle: "La lista está llena",
+    fullMessage:
+      "Caben {{maxItemCount, number}} entradas y todas están a salvo. Para añadir otra, elimina antes una que ya no necesites.",
+    backToList: "Volver a la lista",
+  },
+  nights: {
+    first: "Primera noche",
+    last: "Última noche",
+    home: "Dónde duerme",
+    endsBeforeStart: "Esa fecha es anterior a la primera noche.",
+    tooManyNights: "Elige {{maxNightCount}} noches como máximo.",
+    startTime: "Hora de inicio",
+    startTimeHint: "Antes de la primera noche",
+    endTime: "Hora de fin",
+    endTimeHint: "El día después de la última noche",
+    usualTime: "La habitual",
   },
   writeError: {
     unavailable:

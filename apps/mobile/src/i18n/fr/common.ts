@@ -22,10 +22,31 @@ export const common = {
     decrease: "{{label}} : moins",
     increase: "{{label}} : plus",
     clearValue: "{{label}} : retirer",
+    notSaved: "Pas encore enregistré. À vérifier : {{fields}}",
     discardTitle: "Quitter sans enregistrer ?",
     discardMessage: "Vos modifications ne sont pas enregistrées.",
     discard: "Abandonner les modifications",
     keepEditing: "Continuer à modifier",
+  },
+  list: {
+    upcoming: "À venir",
+    past: "Historique",
+    fullTitle: "Cette liste est pleine",
+    fullMessage:
+      "Elle peut contenir {{maxItemCount, number}} éléments, et tous sont conservés. Pour en ajouter un, supprimez d’abord un élément devenu inutile.",
+    backToList: "Revenir à la liste",
+  },
+  nights: {
+    first: "Première nuit",
+    last: "Dernière nuit",
+    home: "Où dort l’enfant",
+    endsBeforeStart: "Cette date précède la première nuit.",
+    tooManyNights: "Choisissez {{maxNightCount}} nuits au maximum.",
+    startTime: "Heure de début",
+    startTimeHint: "Avant la première nuit",
+    endTime: "Heure de fin",
+    endTimeHint: "Le lendemain de la dernière nuit",
+    usualTime: "Habituelle",
   },
   writeError: {
     unavailable:

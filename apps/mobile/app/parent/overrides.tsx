@@ -1,0 +1,1 @@
+export { OverridesScreen as default } from "@/overrides/OverridesScreen";

@@ -1,0 +1,66 @@
+import { Field, ParentText, PickerButton, spacing, type ChoiceOption, type FieldProps } from "@two-skies/ui";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { OptionGrid } from "./OptionGrid";
+import { Sheet } from "./Sheet";
+
+type Props<Value> = FieldProps & {
+  options: ChoiceOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** The columns of the sheet at the default text size. */
+  columnCount?: number;
+};
+
+/** One line in a form, whose options open in a sheet. */
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  columnCount = 1,
+  ...fieldProps
+}: Props<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label } = fieldProps;
+  const valueText = options.find((option) => option.value === value)?.label ?? "";
+
+  function selectValue(selectedValue: Value): void {
+    setIsOpen(false);
+    if (selectedValue !== value) onChange(selectedValue);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <PickerButton label={label} valueText={valueText} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <OptionGrid
+            label={label}
+            role="radio"
+            columnCount={Math.max(Math.round(columnCount / Math.max(fontScale, 1)), 1)}
+            options={options.map((option) => ({ ...option, content: <OptionContent option={option} /> }))}
+            checkedValues={[value]}
+            onPressOption={selectValue}
+          />
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+function OptionContent({ option }: { option: ChoiceOption<unknown> }): ReactNode {
+  return (
+    <View style={styles.content}>
+      {option.leading}
+      <ParentText variant="bodyBold" isCentered style={styles.label}>
+        {option.label}
+      </ParentText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: 2 },
+  label: { flexShrink: 1 },
+});

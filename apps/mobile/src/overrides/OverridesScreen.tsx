@@ -1,0 +1,68 @@
+import { CalendarPicture, HomeIcon } from "@two-skies/artwork";
+import { countNights, getWeekendNights, LIMITS, type Override, type OverrideDraft } from "@two-skies/core";
+import { MenuRow } from "@two-skies/ui";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { selectToday } from "@/clock/clockSlice";
+import { EmptyListPicture } from "@/forms/EmptyListPicture";
+import { RecordListScreen } from "@/forms/RecordListScreen";
+import { useDateRangeFormatter } from "@/forms/useDateRangeFormatter";
+import { selectPatterns } from "@/patterns/patternsSlice";
+import { selectHomeNames } from "@/profile/profileSelectors";
+import { useServices } from "@/services/ServicesContext";
+import { useAppSelector } from "@/store/hooks";
+import { OverrideForm } from "./OverrideForm";
+import { selectOverrideGroups } from "./overrideSelectors";
+
+const EMPTY_PICTURE = (
+  <EmptyListPicture
+    left={<HomeIcon home="A" size={52} />}
+    center={<CalendarPicture size={104} />}
+    right={<HomeIcon home="B" size={52} />}
+  />
+);
+
+export function OverridesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { random } = useServices();
+  const today = useAppSelector(selectToday);
+  const patterns = useAppSelector(selectPatterns);
+  const { upcoming, past } = useAppSelector(selectOverrideGroups);
+  const [initialDraft, setInitialDraft] = useState<OverrideDraft | null>(null);
+
+  return (
+    <>
+      <RecordListScreen
+        title={t("overrides.title")}
+        sections={[
+          { title: t("common.list.upcoming"), items: upcoming },
+          { title: t("common.list.past"), items: past },
+        ]}
+        getItemId={({ id }) => id}
+        renderRow={(override) => <OverrideRow override={override} onPress={() => setInitialDraft(override)} />}
+        addLabel={t("overrides.add")}
+        onAdd={() => setInitialDraft({ id: random.createId(), label: "", ...getWeekendNights(patterns, today, 0) })}
+        emptyState={{ picture: EMPTY_PICTURE, title: t("overrides.emptyTitle"), message: t("overrides.emptyMessage") }}
+        maxItemCount={LIMITS.overrideCount}
+      />
+      {initialDraft && <OverrideForm initialDraft={initialDraft} onClose={() => setInitialDraft(null)} />}
+    </>
+  );
+}
+
+function OverrideRow({ override, onPress }: { override: Override; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const formatDateRange = useDateRangeFormatter();
+  const homeNames = useAppSelector(selectHomeNames);
+  const dates = formatDateRange(override, "short");
+  const summary = `${homeNames[override.home]} · ${t("common.nightCount", { count: countNights(override) })}`;
+
+  return (
+    <MenuRow
+      leading={<HomeIcon home={override.home} size={40} />}
+      title={override.label || dates}
+      detail={override.label ? `${dates}\n${summary}` : summary}
+      onPress={onPress}
+    />
+  );
+}

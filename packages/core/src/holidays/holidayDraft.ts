@@ -1,0 +1,94 @@
+import type { DateRange } from "../dates/dateRange";
+import { addDays } from "../dates/isoDate";
+import { countNights, validateNightRange, type NightRangeError } from "../overrides/nightRange";
+import { getOtherHome } from "../schedule/getOtherHome";
+import type { Home, IsoDate } from "../schemas/primitives";
+import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
+import { validateText, type TextError } from "../schemas/textFields";
+import { areAnchorsEqual, createHolidayAnchor } from "./holidayAnchors";
+import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
+import { getNextHolidayNights, getOffsetFromAnchor, hasExtraLeapNight, type HolidayTiming } from "./holidayTiming";
+
+/** How the anchor is entered: not at all, as a month and day, as the first night, or with every field. */
+export type HolidayEntryMode = "preset" | "birthday" | "dateRange" | "custom";
+
+export type HolidayDraft = Omit<HolidayRule, "effectiveDate" | "updatedAt"> & {
+  entryMode: HolidayEntryMode;
+  /** The first and last night of one occurrence, through which the parent edits `startOffsetDays` and `nightCount`. */
+  nights: DateRange;
+  isAlternating: boolean;
+};
+
+export type YearHomeField = "evenYearHome" | "oddYearHome";
+
+type HolidayErrors = {
+  label: TextError | undefined;
+  nights: NightRangeError | undefined;
+  oddYearHome: "noHome" | undefined;
+};
+
+export function createHolidayDraft(
+  fields: Pick<HolidayDraft, "id" | "label" | "entryMode">,
+  timing: HolidayTiming,
+  today: IsoDate,
+): HolidayDraft {
+  const nights = getNextHolidayNights(timing, today);
+  return { ...fields, ...timing, nights, isAlternating: true, evenYearHome: "A", oddYearHome: "B" };
+}
+
+/** A rule does not record how it was entered. Several nights from a date that is no template's are a date range. */
+export function toHolidayDraft(rule: HolidayRule, today: IsoDate): HolidayDraft {
+  const hasTemplate = Object.values(HOLIDAY_TEMPLATES).some(({ anchor }) => areAnchorsEqual(anchor, rule.anchor));
+  const isDateRange =
+    rule.anchor.kind === "fixed_date" && rule.startOffsetDays === 0 && rule.nightCount > 1 && !hasTemplate;
+  const nights = getNextHolidayNights(rule, today);
+  // Restores the last night that was entered, from which `setHolidayNights` subtracted the leap night.
+  const endDate = isDateRange && hasExtraLeapNight(nights) ? addDays(nights.endDate, 1) : nights.endDate;
+  return {
+    ...rule,
+    entryMode: isDateRange ? "dateRange" : "preset",
+    nights: { ...nights, endDate },
+    isAlternating: rule.evenYearHome === null || rule.evenYearHome !== rule.oddYearHome,
+  };
+}
+
+export function setHolidayAnchor(draft: HolidayDraft, anchor: HolidayAnchor, today: IsoDate): HolidayDraft {
+  return { ...draft, anchor, nights: getNextHolidayNights({ ...draft, anchor }, today) };
+}
+
+/** A rule has one `nightCount` for all years, so a date range takes that of a common year: exact in three of four. */
+export function setHolidayNights(draft: HolidayDraft, nights: DateRange): HolidayDraft {
+  if (draft.entryMode !== "dateRange") {
+    const startOffsetDays = getOffsetFromAnchor(draft.anchor, nights.startDate);
+    return { ...draft, nights, startOffsetDays, nightCount: countNights(nights) };
+  }
+  // An anchor on February 29 is shown as the 28th in a common year, so an unchanged first night keeps the anchor.
+  const keepsAnchor = nights.startDate === draft.nights.startDate;
+  return {
+    ...draft,
+    nights,
+    anchor: keepsAnchor ? draft.anchor : createHolidayAnchor("fixed_date", nights.startDate),
+    nightCount: countNights(nights) - (hasExtraLeapNight(nights) ? 1 : 0),
+  };
+}
+
+export function setHolidayAlternation(draft: HolidayDraft, isAlternating: boolean): HolidayDraft {
+  if (isAlternating === draft.isAlternating) return draft;
+  const home = draft.evenYearHome ?? draft.oddYearHome ?? "A";
+  return { ...draft, isAlternating, evenYearHome: home, oddYearHome: isAlternating ? getOtherHome(home) : home };
+}
+
+/** Choosing the home that the other years have gives those years to the other home. */
+export function setAlternatingHome(draft: HolidayDraft, field: YearHomeField, home: Home | null): HolidayDraft {
+  const otherField = field === "evenYearHome" ? "oddYearHome" : "evenYearHome";
+  const otherHome = home !== null && draft[otherField] === home ? getOtherHome(home) : draft[otherField];
+  return { ...draft, [field]: home, [otherField]: otherHome };
+}
+
+export function validateHolidayDraft(draft: HolidayDraft): HolidayErrors {
+  return {
+    label: validateText("holidayLabel", draft.label),
+    nights: validateNightRange(draft.nights),
+    oddYearHome: draft.evenYearHome === null && draft.oddYearHome === null ? "noHome" : undefined,
+  };
+}
