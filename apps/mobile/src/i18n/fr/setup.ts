@@ -1,1 +1,16 @@
-export const setup = {};
+export const setup = {
+  title: "Bienvenue sur Two Skies",
+  message: "Nommez chaque maison comme le fait votre enfant.",
+  chooseSchedule: "Choisir un rythme",
+  restore: "Restaurer une sauvegarde",
+  progress: "Étape {{step}} sur {{total}}",
+  lastStep: "Une dernière chose",
+  names: {
+    childName: "Prénom de l’enfant (facultatif)",
+    homeAName: "Maison du soleil",
+    homeBName: "Maison de la lune",
+    homeAPlaceholder: "Par exemple, chez Maman",
+    homeBPlaceholder: "Par exemple, chez Papa",
+    duplicate: "Les deux maisons ont le même nom. Donnez à chacune le sien pour que votre enfant les distingue.",
+  },
+};
