@@ -16,7 +16,8 @@ export function toPatternDraft(pattern: Pattern): PatternDraft {
     home: getPatternHome(pattern, startDate),
     ...pattern.preset,
   };
-  if (presetDraft.presetId === "custom") return ruleDraft;
+  // The editor lists the days of a custom cycle from startDate.
+  if (presetDraft.presetId === "custom") presetDraft.anchorDate = startDate;
 
   const presetRuleFields = getRuleFields(buildPattern(presetDraft, pattern));
   return JSON.stringify(presetRuleFields) === JSON.stringify(ruleFields) ? presetDraft : ruleDraft;
