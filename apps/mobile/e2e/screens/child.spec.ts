@@ -11,7 +11,7 @@ const TWO_DAY_STREAK = {
 };
 
 async function pickMood(page: Page, name: string) {
-  await page.getByRole("radio", { name }).dblclick();
+  await page.getByRole("radio", { name }).click();
   await expect(page.getByRole("radiogroup")).toBeHidden();
 }
 
@@ -25,8 +25,13 @@ test("mood picker and a reward with a new pack", async ({ page }) => {
   await expect(page.getByRole("radio", { name: "Angry" })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "mood-picker");
 
+  const lastFaceBox = await page.getByRole("radio", { name: "Angry" }).boundingBox();
   await pickMood(page, "Angry");
   await page.getByText("New pack: Ocean pals!").waitFor();
+  const todayButtonBox = await page.getByRole("button", { name: "Today" }).boundingBox();
+  expect(todayButtonBox.y, "a double tap on a face must miss the Today button").toBeGreaterThan(
+    lastFaceBox.y + lastFaceBox.height,
+  );
   await captureScreen(page, "mood-reward-new-pack");
 });
 
@@ -55,12 +60,12 @@ test("sticker book", async ({ page }) => {
   await captureScreen(page, "stickers-pack");
 
   await page.getByRole("button", { name: "Fox" }).click();
-  await page.getByText("This one is yours!").waitFor();
+  await page.getByRole("button", { name: "Close" }).waitFor();
   await captureScreen(page, "stickers-earned");
   await page.getByRole("button", { name: "Close" }).click();
 
   await page.getByRole("button", { name: "Sticker still to find" }).first().click();
-  await page.getByText("What could this be?").waitFor();
+  await page.getByRole("button", { name: "Close" }).waitFor();
   await captureScreen(page, "stickers-unearned");
   await page.getByRole("button", { name: "Close" }).click();
 

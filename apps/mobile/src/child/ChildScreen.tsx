@@ -58,7 +58,7 @@ export function ChildScreen({
               {title}
             </ChildText>
           )}
-          <TextToSpeechButton getText={getSpeechText} />
+          <TextToSpeechButton getText={getSpeechText} hintPosition="below" />
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={[columnStyle, styles.content]}>
           {children}
@@ -72,6 +72,7 @@ export function ChildScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
+    zIndex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

@@ -9,7 +9,13 @@ import { useSpeech, type GetSpeechText } from "./useSpeech";
 
 const HINT_DURATION_MS = 2500;
 
-export function TextToSpeechButton({ getText }: { getText: GetSpeechText }): ReactNode {
+type Props = {
+  getText: GetSpeechText;
+  /** Where the hint that sound is off appears, relative to the button. */
+  hintPosition?: keyof typeof hintPositions;
+};
+
+export function TextToSpeechButton({ getText, hintPosition = "left" }: Props): ReactNode {
   const { t } = useTranslation();
   const speakText = useSpeech();
   const isMuted = useAppSelector(selectIsMuted);
@@ -37,7 +43,7 @@ export function TextToSpeechButton({ getText }: { getText: GetSpeechText }): Rea
         </View>
       )}
       {hint !== undefined && (
-        <View style={styles.hintAnchor}>
+        <View style={[styles.hintAnchor, hintPositions[hintPosition]]}>
           <PopIn style={styles.hint}>
             <Icon name="volume-mute" color={childColors.textOnDark} size={24} />
             <ChildText variant="label" color={childColors.textOnDark} maxFontSizeMultiplier={1.3}>
@@ -49,6 +55,11 @@ export function TextToSpeechButton({ getText }: { getText: GetSpeechText }): Rea
     </View>
   );
 }
+
+const hintPositions = StyleSheet.create({
+  left: { top: spacing.xs, right: touchTarget.child + spacing.sm },
+  below: { top: touchTarget.child + spacing.xs, right: 0 },
+});
 
 const styles = StyleSheet.create({
   mutedBadge: {
@@ -62,8 +73,6 @@ const styles = StyleSheet.create({
   },
   hintAnchor: {
     position: "absolute",
-    top: spacing.xs,
-    right: touchTarget.child + spacing.sm,
     width: 200,
     alignItems: "flex-end",
     pointerEvents: "none",

@@ -17,7 +17,10 @@ export function NextPackCard({ contentSize }: { contentSize: Size }): ReactNode 
 
   return (
     <View style={[styles.card, { minHeight: height }]}>
-      <StreakProgress lockedPack={nextPack} maxSize={{ width: contentSize.width - spacing.xl, height: height / 2 }} />
+      <StreakProgress
+        lockedPack={nextPack}
+        maxSize={{ width: contentSize.width - spacing.lg, height: height * 0.52 }}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Sticker } from "@two-skies/artwork";
 import type { StickerId } from "@two-skies/core";
-import { childCardStyle, childColors, ChildText, parentColors, spacing } from "@two-skies/ui";
-import type { ReactNode } from "react";
+import { childCardStyle, childColors, ChildText, parentColors, PopIn, spacing } from "@two-skies/ui";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
@@ -9,6 +9,8 @@ import { RoundButton } from "@/child/RoundButton";
 import { SparklingSticker } from "./SparklingSticker";
 
 const CLOSE_BUTTON_SIZE = 64;
+/** Until then no tap closes the dialog, so that a double tap on a sticker leaves it open. */
+const CLOSE_DELAY_MS = 400;
 
 type Props = { stickerId: StickerId; title: string; count: number; onPress: () => void; onClose: () => void };
 
@@ -18,6 +20,12 @@ export function StickerDialog({ stickerId, title, count, onPress, onClose }: Pro
   const { width, height } = useWindowDimensions();
   const pictureSize = Math.min(width * 0.72, height * 0.4);
   const caption = count > 0 ? t("stickers.ownedCount", { count }) : t("stickers.unearnedHint");
+  const [canClose, setCanClose] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanClose(true), CLOSE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <Modal
@@ -29,7 +37,7 @@ export function StickerDialog({ stickerId, title, count, onPress, onClose }: Pro
       onRequestClose={onClose}
     >
       <View onAccessibilityEscape={onClose} style={styles.dialog}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        {canClose && <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />}
         <ChildButton label={title} accessibilityHint={caption} onPress={onPress} style={styles.card}>
           {count > 0 ? (
             <SparklingSticker stickerId={stickerId} size={pictureSize} />
@@ -43,7 +51,13 @@ export function StickerDialog({ stickerId, title, count, onPress, onClose }: Pro
             {caption}
           </ChildText>
         </ChildButton>
-        <RoundButton icon="close" label={t("common.close")} size={CLOSE_BUTTON_SIZE} onPress={onClose} />
+        <View style={styles.closeButtonSlot}>
+          {canClose && (
+            <PopIn>
+              <RoundButton icon="close" label={t("common.close")} size={CLOSE_BUTTON_SIZE} onPress={onClose} />
+            </PopIn>
+          )}
+        </View>
       </View>
     </Modal>
   );
@@ -68,4 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     backgroundColor: childColors.cardTint,
   },
+  closeButtonSlot: { height: CLOSE_BUTTON_SIZE },
 });

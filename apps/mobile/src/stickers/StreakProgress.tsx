@@ -1,4 +1,4 @@
-import { MoodFace } from "@two-skies/artwork";
+import { LockedPackPicture, MoodFace } from "@two-skies/artwork";
 import type { StickerPack } from "@two-skies/core";
 import { childColors, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
@@ -19,33 +19,37 @@ type Props = {
   maxSize: Size;
 };
 
-/** One slot for each day that the pack needs: the child's face of that day, or a dashed circle. */
+/** One slot for each day that the pack needs: the child's face of that day, or a dashed circle. Then the pack. */
 export function StreakProgress({ lockedPack, maxSize }: Props): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useChildLayout();
   const entries = useAppSelector(selectStreakEntries);
   const progressText = useProgressText(lockedPack);
   const slotCount = lockedPack.unlockStreak;
-  const { columnCount, slotSize } = getSlotLayout(slotCount, maxSize);
+  const packPictureSize = Math.min(maxSize.height, maxSize.width * 0.2);
+  const { columnCount, slotSize } = getSlotLayout(slotCount, { ...maxSize, width: maxSize.width - packPictureSize });
   const faceSize = slotSize * FACE_SIZE_RATIO;
 
   return (
     <View style={styles.progress}>
-      <View
-        accessible
-        role="img"
-        aria-label={t("stickers.progressLabel", { dayCount: entries.length, total: slotCount })}
-        style={[styles.slots, { width: slotSize * columnCount }]}
-      >
-        {Array.from({ length: slotCount }, (_, index) => (
-          <View key={index} style={[styles.slot, { width: slotSize, height: slotSize }]}>
-            {entries[index] ? (
-              <MoodFace mood={entries[index].mood} size={faceSize} />
-            ) : (
-              <View style={[styles.emptySlot, { borderRadius: slotSize / 2 }]} />
-            )}
-          </View>
-        ))}
+      <View style={styles.pictures}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("stickers.progressLabel", { dayCount: entries.length, total: slotCount })}
+          style={[styles.slots, { width: slotSize * columnCount }]}
+        >
+          {Array.from({ length: slotCount }, (_, index) => (
+            <View key={index} style={[styles.slot, { width: slotSize, height: slotSize }]}>
+              {entries[index] ? (
+                <MoodFace mood={entries[index].mood} size={faceSize} />
+              ) : (
+                <View style={[styles.emptySlot, { borderRadius: slotSize / 2 }]} />
+              )}
+            </View>
+          ))}
+        </View>
+        <LockedPackPicture size={packPictureSize} />
       </View>
       <ChildText variant={isTablet ? "heading" : "label"} isCentered>
         {progressText}
@@ -66,6 +70,7 @@ function getSlotLayout(slotCount: number, { width, height }: Size): { columnCoun
 
 const styles = StyleSheet.create({
   progress: { alignItems: "center", gap: spacing.xs },
+  pictures: { flexDirection: "row", alignItems: "center" },
   slots: { flexDirection: "row", flexWrap: "wrap" },
   slot: { alignItems: "center", justifyContent: "center" },
   emptySlot: { width: "82%", height: "82%", borderWidth: 2, borderStyle: "dashed", borderColor: childColors.textMuted },

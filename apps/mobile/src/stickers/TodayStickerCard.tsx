@@ -8,20 +8,20 @@ import { useTodaySticker } from "./useTodaySticker";
 const STICKER_DELAY_MS = 350;
 
 export function TodayStickerCard({ pictureSize }: { pictureSize: number }): ReactNode {
-  const { isCompact, isTablet } = useChildLayout();
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const { isCompact, isLandscape } = useChildLayout();
+  const { fontScale } = useWindowDimensions();
   const sticker = useTodaySticker();
   if (!sticker) return null;
-  const phoneNameVariant = isCompact ? "heading" : "title";
+  const isRow = (isCompact || isLandscape) && fontScale <= 1;
 
   return (
-    <View style={[styles.card, !hasLargeText && styles.row]}>
+    <View style={[styles.card, isRow && styles.row]}>
       <SparklingSticker stickerId={sticker.stickerId} size={pictureSize} delayMs={STICKER_DELAY_MS} />
       <View style={styles.text}>
-        <ChildText variant={isTablet ? "title" : "bodyBold"} color={childColors.success} isCentered>
+        <ChildText variant={isCompact ? "bodyBold" : "heading"} color={childColors.success} isCentered>
           {sticker.headline}
         </ChildText>
-        <ChildText variant={isTablet ? "display" : phoneNameVariant} isCentered maxFontSizeMultiplier={1.6}>
+        <ChildText variant={isCompact ? "heading" : "display"} isCentered maxFontSizeMultiplier={isCompact ? 2 : 1.2}>
           {sticker.name}
         </ChildText>
         {sticker.nextPackText !== undefined && (
@@ -40,10 +40,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    columnGap: spacing.sm,
     padding: spacing.sm,
     backgroundColor: childColors.cardTint,
   },
-  row: { flexDirection: "row" },
-  text: { flexShrink: 1, gap: 2 },
+  row: { flexDirection: "row", justifyContent: "space-evenly" },
+  text: { flexShrink: 1 },
 });
