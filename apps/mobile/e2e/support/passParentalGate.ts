@@ -10,9 +10,9 @@ export async function submitGateAnswer(page: Page, answer: string) {
 
 /** Answers the question on the screen. */
 export async function passParentalGate(page: Page) {
-  const question = page.getByText(MATH_QUESTION_PATTERN);
+  const question = await page.getByText(MATH_QUESTION_PATTERN).filter({ visible: true }).elementHandle();
   await submitGateAnswer(page, solveMathQuestion(await question.innerText()));
-  await question.waitFor({ state: "detached" });
+  await question.waitForElementState("hidden");
 }
 
 /** Opens the app on a link to `path` and passes the gate. */

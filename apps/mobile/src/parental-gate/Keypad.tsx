@@ -1,8 +1,9 @@
-import { Icon, parentColors, ParentPressable, ParentText, radius } from "@two-skies/ui";
+import { Icon, parentColors, ParentPressable, ParentText, radius, touchTarget } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+const KEY_HEIGHT_RATIO = 0.088;
 const DIGIT_ROWS = [
   ["1", "2", "3"],
   ["4", "5", "6"],
@@ -10,16 +11,16 @@ const DIGIT_ROWS = [
 ];
 
 type Props = {
-  keyHeight: number;
   isDisabled: boolean;
   onDigit: (digit: string) => void;
   onDelete: () => void;
   onSubmit: () => void;
 };
 
-export function Keypad({ keyHeight, isDisabled, onDigit, onDelete, onSubmit }: Props): ReactNode {
+export function Keypad({ isDisabled, onDigit, onDelete, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
-  const keyStyle = [styles.key, { height: keyHeight }];
+  const { height: windowHeight } = useWindowDimensions();
+  const keyStyle = [styles.key, { height: Math.round(windowHeight * KEY_HEIGHT_RATIO) }];
 
   function renderDigitKey(digit: string): ReactNode {
     return (
@@ -62,10 +63,12 @@ export function Keypad({ keyHeight, isDisabled, onDigit, onDelete, onSubmit }: P
 }
 
 const styles = StyleSheet.create({
-  keypad: { width: "100%", maxWidth: 420, alignSelf: "center", gap: 10 },
+  keypad: { gap: 10 },
   row: { flexDirection: "row", gap: 10 },
   key: {
     flex: 1,
+    minHeight: touchTarget.parent,
+    maxHeight: 80,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.parent,

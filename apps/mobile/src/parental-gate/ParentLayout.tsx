@@ -1,13 +1,17 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { STACK_OPTIONS } from "@/navigation/stackOptions";
 import { useGoBack } from "@/navigation/useGoBack";
-import { useAppSelector } from "@/store/hooks";
-import { MathGate } from "./MathGate";
-import { selectIsUnlocked } from "./parentSessionSlice";
+import { ParentalGuard } from "./ParentalGuard";
 
+/** Every route under /parent renders inside this layout, so no link bypasses the gate. */
 export function ParentLayout(): ReactNode {
-  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const { t } = useTranslation();
   const goBack = useGoBack("/");
-  return isUnlocked ? <Stack screenOptions={STACK_OPTIONS} /> : <MathGate onBack={goBack} />;
+  return (
+    <ParentalGuard prompt={t("parentalGate.prompt")} onExit={goBack}>
+      <Stack screenOptions={STACK_OPTIONS} />
+    </ParentalGuard>
+  );
 }

@@ -1,10 +1,11 @@
+import { toTimestamp } from "../dates/timestamp";
 import { EMPTY_DEVICE_STATE, type GateAttempts } from "../schemas/deviceState";
 
 const MAX_WRONG_ANSWER_COUNT = 3;
 export const GATE_LOCKOUT_MS = 30_000;
 
 function startLockout(nowMs: number): GateAttempts {
-  return { wrongAnswerCount: 0, gateLockUntil: new Date(nowMs + GATE_LOCKOUT_MS).toISOString() };
+  return { wrongAnswerCount: 0, gateLockUntil: toTimestamp(nowMs + GATE_LOCKOUT_MS) };
 }
 
 export function recordWrongAnswer(attempts: GateAttempts, nowMs: number): GateAttempts {
