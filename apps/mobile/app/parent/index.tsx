@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { ParentHubScreen as default } from "@/parent-hub/ParentHubScreen";

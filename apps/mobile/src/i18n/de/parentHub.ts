@@ -1,1 +1,13 @@
-export const parentHub = {};
+export const parentHub = {
+  title: "Erwachsene",
+  lock: "Sperren",
+  calendarGroup: "Kalender",
+  deviceGroup: "Dieses Handy",
+  nextSwitch: {
+    title: "Nächster Wechsel",
+    dateWithTime: "{{date}} um {{time}}",
+    nextHome: "Danach hier: {{home}}",
+    none: "Keiner in den nächsten 12 Monaten",
+    currentHome: "Bleibt hier: {{home}}",
+  },
+};

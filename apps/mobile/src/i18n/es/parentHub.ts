@@ -1,1 +1,13 @@
-export const parentHub = {};
+export const parentHub = {
+  title: "Adultos",
+  lock: "Bloquear",
+  calendarGroup: "Calendario",
+  deviceGroup: "Este teléfono",
+  nextSwitch: {
+    title: "Próximo cambio",
+    dateWithTime: "{{date}}, {{time}}",
+    nextHome: "Destino: {{home}}",
+    none: "Ninguno en un año",
+    currentHome: "Se queda aquí: {{home}}",
+  },
+};
