@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { RecoveryScreen as default } from "@/storage/RecoveryScreen";
