@@ -17,7 +17,10 @@ export async function renderApp(options: FakeServicesOptions & { path?: string }
 /** Ends the process, with every pending timer, and launches again on the same device. */
 export async function relaunchApp(services: FakeServices, path?: string) {
   screen.unmount();
+  // clearAllTimers also rewinds the fake time.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   await launchApp(services, path);
 }
 

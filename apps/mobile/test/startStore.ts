@@ -23,7 +23,10 @@ async function launchStore(services: FakeServices) {
   /** Ends the process, with every pending timer, and launches again on the same device. */
   function relaunchStore() {
     stopApp();
+    // clearAllTimers also rewinds the fake time.
+    const nowMs = Date.now();
     vi.clearAllTimers();
+    vi.setSystemTime(nowMs);
     return launchStore(services);
   }
 
