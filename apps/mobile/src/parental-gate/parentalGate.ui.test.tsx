@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { readdirSync } from "node:fs";
 import { parse, resolve } from "node:path";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 const MINUTE_MS = 60_000;
 const PARENT_PATHS = readdirSync(resolve(__dirname, "../../app/parent"))
@@ -227,3 +228,31 @@ describe("inactivity", () => {
     expect(queryGate()).toBeVisible();
   });
 });
+
+if (Platform.OS === "android") {
+  describe("hardware back button", () => {
+    async function pressHardwareBack() {
+      act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+      await advanceTime();
+    }
+
+    it("goes to Today from above an unsaved form", async () => {
+      await renderParentScreen("/parent/settings");
+      await lockOverUnsavedName();
+
+      await pressHardwareBack();
+
+      expect(screen).toHavePathname("/");
+    });
+
+    it("does not reach a hidden screen", async () => {
+      await renderParentScreen("/parent");
+      await advanceTime(5 * MINUTE_MS);
+      await navigateTo("/parent/reset");
+
+      await pressHardwareBack();
+
+      expect(screen).toHavePathname("/");
+    });
+  });
+}
