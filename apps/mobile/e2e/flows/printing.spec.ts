@@ -31,7 +31,7 @@ test("a day with eight long events shows its count of further events in full", a
   const documentPage = await openPrintedDocument(page);
   await documentPage.setViewportSize({ width: 900, height: 1200 });
 
-  await expect(documentPage.getByText(/^\+\d more$/)).toBeInViewport({ ratio: 1 });
+  await expect(documentPage.getByText(/^\+\d events$/)).toBeInViewport({ ratio: 1 });
 });
 
 test("a home name with markup prints as typed", async ({ page }) => {

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ChildScreen } from "@/child/ChildScreen";
 import { useChildLayout } from "@/child/useChildLayout";
+import { CARD_GAP, useContentSize } from "@/child/useContentSize";
 import type { SpeechContext } from "@/child/useSpeech";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHasPattern } from "@/schedule/scheduleSelectors";
@@ -25,7 +26,8 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const window = useWindowDimensions();
-  const { isTablet, isLandscape, margin } = useChildLayout();
+  const { isTablet, isLandscape } = useChildLayout();
+  const { width: contentWidth } = useContentSize({ maxContentWidth: window.width });
   const cardSize = useMonthCardSize();
   const { selectedDate, monthStart, selectDate, pagination } = useCalendarSelection();
   const hasPattern = useAppSelector(selectHasPattern);
@@ -35,7 +37,6 @@ export function CalendarScreen(): ReactNode {
   if (!hasPattern) return null;
 
   const isSideBySide = isTablet && isLandscape;
-  const contentWidth = window.width - 2 * margin;
 
   function getSpeechText(context: SpeechContext): string {
     const { A: homeA, B: homeB } = context.homeNames;
@@ -81,7 +82,7 @@ export function CalendarScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 12 },
+  content: { flexGrow: 1, gap: CARD_GAP },
   sideBySide: { flexDirection: "row", gap: spacing.md },
   month: { gap: 10 },
 });

@@ -3,9 +3,10 @@ import { ChildCard, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
+import { fitFontSize } from "@/today/fitFontSize";
+import { useTodayMetrics } from "@/today/useTodayMetrics";
 import type { DayDetails } from "./calendarSelectors";
 import { DayBadges } from "./DayBadges";
 import { DayCountdown } from "./DayCountdown";
@@ -17,20 +18,28 @@ const CARD_PADDING = 12;
 /** The cards of a day: its home, its mood and its events. */
 export function DayCards({ day, width }: { day: DayDetails; width: number }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useChildLayout();
-  const homeNames = useAppSelector(selectHomeNames);
+  const { bodyFontSize, homeNameFontSize } = useTodayMetrics();
+  const homeName = useAppSelector(selectHomeNames)[day.home];
+  const contentWidth = width - 2 * CARD_PADDING;
 
   return (
     <View style={[styles.cards, { width }]}>
       <ChildCard style={styles.homeCard}>
         <View accessible>
-          <ChildText isCentered>{getHomePrefix(day.dayOffset)}</ChildText>
-          <ChildText variant={isCompact ? "title" : "display"} color={HOME_COLORS[day.home].text} isCentered>
-            {homeNames[day.home]}
+          <ChildText isCentered style={{ fontSize: bodyFontSize }}>
+            {getHomePrefix(day.dayOffset)}
+          </ChildText>
+          <ChildText
+            variant="display"
+            color={HOME_COLORS[day.home].text}
+            isCentered
+            style={{ fontSize: fitFontSize(homeName, contentWidth, homeNameFontSize) }}
+          >
+            {homeName}
           </ChildText>
         </View>
         <DayBadges day={day} />
-        <DayCountdown day={day} width={width - 2 * CARD_PADDING} />
+        <DayCountdown day={day} width={contentWidth} />
       </ChildCard>
       {day.mood && (
         <ChildCard style={styles.moodCard}>

@@ -3,15 +3,17 @@ import { useAnnouncement } from "@two-skies/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChildScreen } from "@/child/ChildScreen";
 import { useSkyTextColor } from "@/child/SceneBackground";
-import { useChildLayout } from "@/child/useChildLayout";
+import { CARD_GAP, HEADER_HEIGHT, useContentSize } from "@/child/useContentSize";
 import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { NotFoundScreen } from "@/navigation/NotFoundScreen";
 import { useAppSelector } from "@/store/hooks";
+import { getHeroGeometry } from "@/today/heroGeometry";
+import { useMeasuredFrame } from "@/today/useMeasuredFrame";
 import { selectCalendarRange, selectDayDetails, type DayDetails } from "./calendarSelectors";
 import { capitalizeText } from "./capitalizeText";
 import { DayCards } from "./DayCards";
@@ -20,10 +22,10 @@ import { describeDayDetails } from "./describeDayDetails";
 import { PaginationBar, type Pagination } from "./PaginationBar";
 import { SwipeArea } from "./SwipeArea";
 
-const MAX_CONTENT_WIDTH = 720;
-const HEADER_HEIGHT = 76;
-/** The scene's share of the window's height. */
-const SCENE_RATIOS = { compact: 0.26, regular: 0.32 };
+/** The scene takes the height that the cards leave, and at least this share of the window's. */
+const MIN_SCENE_RATIO = 0.22;
+/** The horizon's height above the foot of the house, in house widths. It keeps the landmarks behind the date sign. */
+const HORIZON_OFFSET_RATIO = 0.36;
 
 export function DayDetailScreen(): ReactNode {
   const range = useAppSelector(selectCalendarRange);
@@ -37,15 +39,15 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const formatter = useDateFormatter();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { isCompact, margin } = useChildLayout();
   const skyTextColor = useSkyTextColor();
   const today = useAppSelector(selectToday);
   const range = useAppSelector(selectCalendarRange);
   useAnnouncement(formatter.formatDateInContext(day.date, "long"));
 
-  const width = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * margin;
-  const safeHeight = window.height - insets.top - insets.bottom;
-  const sceneHeight = safeHeight * (isCompact ? SCENE_RATIOS.compact : SCENE_RATIOS.regular);
+  const { width } = useContentSize();
+  const minSceneHeight = window.height * MIN_SCENE_RATIO;
+  const { ref: sceneRef, onLayout: measureScene, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
+  const { houseWidth } = getHeroGeometry(width, sceneHeight);
   const pagination: Pagination = {
     canGoBack: day.date > range.startDate,
     canGoForward: day.date < range.endDate,
@@ -56,8 +58,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
     <ChildScreen
       title={capitalizeText(formatter.formatDate(day.date, "weekdayLong"))}
       parentHref="/calendar"
-      maxContentWidth={MAX_CONTENT_WIDTH}
-      horizonY={insets.top + HEADER_HEIGHT + sceneHeight * 0.95}
+      horizonY={insets.top + HEADER_HEIGHT + sceneHeight - houseWidth * HORIZON_OFFSET_RATIO}
       getSpeechText={(context) => describeDayDetails(day, formatter, context)}
       footer={
         <PaginationBar
@@ -69,11 +70,15 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
       }
     >
       <SwipeArea {...pagination} style={styles.content}>
-        <DayScene day={day} width={width} height={sceneHeight} arrowColor={skyTextColor} />
-        <DayCards day={day} width={width} />
+        <View ref={sceneRef} onLayout={measureScene} style={[styles.scene, { minHeight: minSceneHeight }]}>
+          <DayScene day={day} width={width} height={sceneHeight} arrowColor={skyTextColor} />
+        </View>
+        <View>
+          <DayCards day={day} width={width} />
+        </View>
       </SwipeArea>
     </ChildScreen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 12 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: CARD_GAP }, scene: { flexGrow: 1 } });

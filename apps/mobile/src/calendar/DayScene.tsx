@@ -1,45 +1,46 @@
-import { HomeIcon, HomeSymbol, House, HOUSE_ASPECT_RATIO, SwitchArrow } from "@two-skies/artwork";
+import { HomeIcon, HomeSymbol, House, SwitchArrow } from "@two-skies/artwork";
 import { getOtherHome, type ScheduleDay } from "@two-skies/core";
-import { spacing, Sway } from "@two-skies/ui";
+import { Sway } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { getHeroGeometry } from "@/today/heroGeometry";
 import { DateSign } from "./DateSign";
 
 type Props = { day: ScheduleDay; width: number; height: number; arrowColor: string };
 
-/** The day's house under its symbol, the date on its right and, on a switch day, the previous home on its left. */
+/**
+ * The day's house under its symbol, the date on its right and, on a switch day, the previous home on its left.
+ * It fills its parent, whose size is `width` × `height`.
+ */
 export function DayScene({ day, width, height, arrowColor }: Props): ReactNode {
-  const houseWidth = Math.min(width * 0.52, height * 0.82);
-  const sideWidth = Math.min((width - houseWidth) / 2 - spacing.xs, height * 0.5);
-  const symbolSize = Math.min((height - houseWidth / HOUSE_ASPECT_RATIO) * 1.1, houseWidth * 0.8);
+  const { houseWidth, sideWidth, symbolSize, symbolPosition } = getHeroGeometry(width, height);
+  const columnWidth = Math.min(sideWidth, houseWidth * 0.48);
 
   return (
-    <View style={[styles.scene, { height }]}>
-      <View style={{ width: sideWidth }}>
+    <View style={styles.scene}>
+      <Sway style={[styles.symbol, symbolPosition]}>
+        <HomeSymbol home={day.home} size={symbolSize} />
+      </Sway>
+      <View style={{ width: columnWidth }}>
         {day.switchTime !== null && (
           <>
             <View style={styles.arrow}>
-              <SwitchArrow width={sideWidth * 0.66} color={arrowColor} />
+              <SwitchArrow width={columnWidth * 0.6} color={arrowColor} />
             </View>
-            <HomeIcon home={getOtherHome(day.home)} size={sideWidth * 0.7} />
+            <HomeIcon home={getOtherHome(day.home)} size={columnWidth * 0.66} />
           </>
         )}
       </View>
-      <View style={styles.house}>
-        <Sway style={{ marginBottom: -symbolSize * 0.1 }}>
-          <HomeSymbol home={day.home} size={symbolSize} />
-        </Sway>
-        <View>
-          <House home={day.home} width={houseWidth} />
-        </View>
+      <View>
+        <House home={day.home} width={houseWidth} />
       </View>
-      <DateSign date={day.date} width={sideWidth} />
+      <DateSign date={day.date} width={columnWidth} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: spacing.xs },
-  arrow: { alignSelf: "flex-end" },
-  house: { alignItems: "center" },
+  scene: { position: "absolute", inset: 0, flexDirection: "row", alignItems: "flex-end", justifyContent: "center" },
+  symbol: { position: "absolute" },
+  arrow: { position: "absolute", top: "-20%", left: "58%" },
 });

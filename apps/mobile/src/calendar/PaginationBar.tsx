@@ -8,6 +8,8 @@ import { RoundButton } from "@/child/RoundButton";
 import { useAppSelector } from "@/store/hooks";
 import { selectTodayStatus } from "@/today/todaySelectors";
 
+export const PAGINATION_BAR_HEIGHT = touchTarget.child + spacing.sm;
+
 export type Pagination = { canGoBack: boolean; canGoForward: boolean; onStep: (direction: -1 | 1) => void };
 
 type Props = Pagination & { previousLabel: string; nextLabel: string; onTodayPress: () => void };
@@ -37,7 +39,7 @@ export function PaginationBar(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", justifyContent: "space-between" },
+  bar: { flexDirection: "row", justifyContent: "space-between", paddingTop: spacing.sm },
   todayButton: {
     ...childCardStyle,
     minWidth: 148,

@@ -2,21 +2,21 @@ import { HOME_COLORS } from "@two-skies/artwork";
 import { ChildCard, childColors, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { CARD_GAP } from "@/child/useContentSize";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { DayDetails } from "./calendarSelectors";
 import { capitalizeText } from "./capitalizeText";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 
-const GAP = 12;
-const SCENE_HEIGHT = 200;
+const SCENE_HEIGHT = 210;
 
 type Props = { day: DayDetails; width: number; direction: "row" | "column" };
 
 /** The detail of a day as tablets show it, next to the month. */
 export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
   const { formatDate } = useDateFormatter();
-  const columnWidth = direction === "row" ? (width - GAP) / 2 : width;
+  const columnWidth = direction === "row" ? (width - CARD_GAP) / 2 : width;
 
   return (
     <View style={[styles.panel, { width, flexDirection: direction }]}>
@@ -24,7 +24,14 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
         <ChildText variant="title" role="heading" isCentered>
           {capitalizeText(formatDate(day.date, "long"))}
         </ChildText>
-        <DayScene day={day} width={columnWidth - 2 * spacing.md} height={SCENE_HEIGHT} arrowColor={childColors.text} />
+        <View style={styles.scene}>
+          <DayScene
+            day={day}
+            width={columnWidth - 2 * spacing.md}
+            height={SCENE_HEIGHT}
+            arrowColor={childColors.text}
+          />
+        </View>
       </ChildCard>
       <DayCards day={day} width={columnWidth} />
     </View>
@@ -32,6 +39,7 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: GAP },
+  panel: { flexGrow: 1, gap: CARD_GAP },
+  scene: { height: SCENE_HEIGHT },
   sceneCard: { justifyContent: "center", gap: spacing.sm },
 });

@@ -38,7 +38,7 @@ export function getCellMetrics(width: number, height: number): CellMetrics {
     textTop,
     iconSize,
     iconTop,
-    starSize: 15 * scale,
+    starSize: 16 * scale,
     dotRadius,
     // In a short cell the dot overlaps the bottom edge of the icon.
     dotCenterY: Math.min(iconTop + iconSize + dotRadius * 1.4, height - inset - dotRadius * 1.6),
@@ -55,6 +55,7 @@ export function getDayNumberStyle(metrics: CellMetrics, position: GridPosition):
     width,
     height,
     paddingTop: textTop,
+    paddingBottom: height - textTop - Math.ceil(lineHeight + 1),
     borderRadius: cornerRadius,
     color: childColors.text,
     fontFamily: fontFamilies.childBold,

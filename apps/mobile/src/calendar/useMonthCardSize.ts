@@ -1,33 +1,38 @@
 import { spacing, touchTarget } from "@two-skies/ui";
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useChildLayout } from "@/child/useChildLayout";
+import { useContentSize, type Size } from "@/child/useContentSize";
 import { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
+import { PAGINATION_BAR_HEIGHT } from "./PaginationBar";
 
 const MIN_GRID_WIDTH = 7 * touchTarget.minimum;
 const MIN_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * touchTarget.minimum;
-/** The header, the legend, the pagination bar and the gaps between them, at the default text size. */
-const RESERVED_HEIGHTS = { compact: 208, regular: 252 };
+/** The legend and the gap above it, at the default text size. */
+const LEGEND_HEIGHTS = { compact: 64, phone: 98, tablet: 62 };
 /** On a tablet the selected day takes the rest of the width in landscape, and of the height in portrait. */
-const TABLET_MONTH_RATIO = 0.62;
+const TABLET_MONTH_RATIO = 0.61;
+const MAX_PHONE_HEIGHT_RATIO = 1.6;
 
-export type MonthCardSize = { width: number; height: number; padding: number };
+export type MonthCardSize = Size & { padding: number };
 
 /** The largest month card that leaves the whole calendar visible without scrolling. */
 export function useMonthCardSize(): MonthCardSize {
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const { isCompact, isTablet, isLandscape, margin } = useChildLayout();
+  const { width, height: contentHeight } = useContentSize({
+    maxContentWidth: Infinity,
+    footerHeight: PAGINATION_BAR_HEIGHT,
+  });
   const padding = spacing.sm;
-  const safeWidth = window.width - insets.left - insets.right;
-  const safeHeight = window.height - insets.top - insets.bottom;
-  const reservedHeight = isCompact ? RESERVED_HEIGHTS.compact : RESERVED_HEIGHTS.regular;
-  const width = safeWidth - 2 * margin;
-  const height = Math.max(safeHeight - reservedHeight, MIN_GRID_HEIGHT + 2 * padding);
 
-  if (isTablet && isLandscape) return { width: width * TABLET_MONTH_RATIO, height, padding };
-  if (isTablet) return { width, height: height * TABLET_MONTH_RATIO, padding };
+  if (isTablet) {
+    const height = contentHeight - LEGEND_HEIGHTS.tablet;
+    return isLandscape
+      ? { width: width * TABLET_MONTH_RATIO, height, padding }
+      : { width, height: height * TABLET_MONTH_RATIO, padding };
+  }
+
+  const freeHeight = contentHeight - (isCompact ? LEGEND_HEIGHTS.compact : LEGEND_HEIGHTS.phone);
+  const height = Math.max(Math.min(freeHeight, width * MAX_PHONE_HEIGHT_RATIO), MIN_GRID_HEIGHT + 2 * padding);
   // On the narrowest phones, seven touch targets fit only if the card also covers the margins.
-  if (width - 2 * padding < MIN_GRID_WIDTH) return { width: safeWidth, height, padding: 2 };
+  if (width - 2 * padding < MIN_GRID_WIDTH) return { width: width + 2 * margin, height, padding: spacing.xs };
   return { width, height, padding };
 }

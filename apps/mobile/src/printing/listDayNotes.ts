@@ -2,7 +2,7 @@ import type { CalendarEvent, MonthDay } from "@two-skies/core";
 import { i18n } from "@/i18n/i18n";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 
-/** A low estimate. Text that needs more lines than it gets ends in an ellipsis. */
+/** An estimate. Text that needs more lines than it gets ends in an ellipsis. */
 const CHARACTERS_PER_LINE = 14;
 
 export type DayNote = { kind: "switch" | "label" | "event" | "more"; text: string; maxLineCount: number };
@@ -15,7 +15,9 @@ export function listDayNotes(day: Day, lineCount: number, formatter: DateFormatt
   if (day.switchTime) notes.push({ kind: "switch", text: formatter.formatTime(day.switchTime), maxLineCount: 1 });
   if (day.exception?.label) {
     const text = day.exception.label;
-    notes.push({ kind: "label", text, maxLineCount: Math.ceil(Array.from(text).length / CHARACTERS_PER_LINE) });
+    const estimatedLineCount = Math.ceil(Array.from(text).length / CHARACTERS_PER_LINE);
+    const maxLineCount = day.events.length > 0 ? estimatedLineCount : lineCount - notes.length;
+    notes.push({ kind: "label", text, maxLineCount });
   }
   const usedLineCount = notes.reduce((sum, note) => sum + note.maxLineCount, 0);
   return [...notes, ...listEventNotes(day.events, lineCount - usedLineCount, formatter)];

@@ -22,7 +22,7 @@ export const calendar = {
   pastMood: {
     great: "Dir ging es super",
     happy: "Du warst fröhlich",
-    okay: "Dir ging es okay",
+    okay: "Dir ging es so lala",
     sad: "Du warst traurig",
     angry: "Du warst wütend",
   },

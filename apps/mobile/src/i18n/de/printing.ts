@@ -16,5 +16,5 @@ export const printing = {
   print_one: "{{count}} Seite drucken",
   print_other: "{{count}} Seiten drucken",
   failed: "Das Drucken hat nicht geklappt. Prüfe den Drucker und versuche es noch einmal.",
-  page: { switchTime: "Wechselzeit", moreEvents_one: "+{{count}} weiterer", moreEvents_other: "+{{count}} weitere" },
+  page: { switchTime: "Wechselzeit", moreEvents_one: "+{{count}} Termin", moreEvents_other: "+{{count}} Termine" },
 };

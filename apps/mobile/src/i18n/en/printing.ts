@@ -16,5 +16,5 @@ export const printing = {
   print_one: "Print {{count}} page",
   print_other: "Print {{count}} pages",
   failed: "Printing didn’t work. Check your printer and try again.",
-  page: { switchTime: "Switch time", moreEvents_one: "+{{count}} more", moreEvents_other: "+{{count}} more" },
+  page: { switchTime: "Switch time", moreEvents_one: "+{{count}} event", moreEvents_other: "+{{count}} events" },
 } as const;

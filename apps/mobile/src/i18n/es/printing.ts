@@ -16,5 +16,5 @@ export const printing = {
   print_one: "Imprimir {{count}} página",
   print_other: "Imprimir {{count}} páginas",
   failed: "No se pudo imprimir. Revisa la impresora e inténtalo de nuevo.",
-  page: { switchTime: "Hora del cambio", moreEvents_one: "+{{count}} más", moreEvents_other: "+{{count}} más" },
+  page: { switchTime: "Hora del cambio", moreEvents_one: "+{{count}} evento", moreEvents_other: "+{{count}} eventos" },
 };

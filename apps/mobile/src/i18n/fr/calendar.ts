@@ -25,8 +25,8 @@ export const calendar = {
   },
   pastMood: {
     great: "Tu te sentais super bien",
-    happy: "Tu étais de bonne humeur",
-    okay: "Ça allait",
+    happy: "Tu te sentais bien",
+    okay: "Ça allait moyen",
     sad: "Tu étais triste",
     angry: "Tu étais en colère",
   },

@@ -18,7 +18,7 @@ export const printing = {
   failed: "L’impression a échoué. Vérifiez votre imprimante et réessayez.",
   page: {
     switchTime: "Heure du changement",
-    moreEvents_one: "+{{count}} autre",
-    moreEvents_other: "+{{count}} autres",
+    moreEvents_one: "+{{count}} événement",
+    moreEvents_other: "+{{count}} événements",
   },
 };
