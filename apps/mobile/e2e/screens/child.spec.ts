@@ -42,9 +42,10 @@ test("changing the mood on a dark background with every sticker earned", async (
     stickers: createStickerCollection(STICKER_PACKS[0].stickerIds),
   };
   await openApp(page, { path: "/mood", calendar });
+  await captureScreen(page, "mood-picked");
   await page.getByRole("button", { name: "Read aloud" }).click();
   await page.getByText("Sound is off").waitFor();
-  await captureScreen(page, "mood-picked-muted");
+  await captureScreen(page, "mood-muted");
 
   await page.getByText("Sound is off").waitFor({ state: "hidden" });
   await pickMood(page, "Sad");

@@ -7,16 +7,17 @@ import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { selectedCardStyle } from "@/child/selectedCardStyle";
 import { useChildLayout } from "@/child/useChildLayout";
+import type { Size } from "@/child/useContentSize";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnlockedPackIds } from "./stickerSelectors";
 
-type Props = { selectedPack: StickerPack; height: number; onSelect: (pack: StickerPack) => void };
+type Props = { selectedPack: StickerPack; size: Size; onSelect: (pack: StickerPack) => void };
 
-export function PackTabs({ selectedPack, height, onSelect }: Props): ReactNode {
+export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useChildLayout();
   const unlockedPackIds = useAppSelector(selectUnlockedPackIds);
-  const pictureSize = height * 0.56;
+  const pictureSize = Math.min(size.height * 0.56, size.width * 0.14);
 
   return (
     <View role="tablist" style={[styles.tabs, { gap: isCompact ? spacing.xs : spacing.sm }]}>
@@ -32,7 +33,7 @@ export function PackTabs({ selectedPack, height, onSelect }: Props): ReactNode {
             aria-selected={isSelected}
             label={isUnlocked ? name : t("stickers.lockedTabLabel", { pack: name, dayCount })}
             onPress={() => onSelect(pack)}
-            style={[styles.tab, { minHeight: height }, isSelected && selectedCardStyle]}
+            style={[styles.tab, { minHeight: size.height }, isSelected && selectedCardStyle]}
           >
             {isUnlocked ? (
               <Sticker stickerId={pack.stickerIds[0]} size={pictureSize} />

@@ -55,7 +55,7 @@ export function StickerBookScreen(): ReactNode {
 
   return (
     <ChildScreen title={t("stickers.title")} getSpeechText={getSpeechText}>
-      <PackTabs selectedPack={pack} height={tabsHeight} onSelect={setPack} />
+      <PackTabs selectedPack={pack} size={{ ...size, height: tabsHeight }} onSelect={setPack} />
       {isUnlocked ? (
         <>
           <PackPage pack={pack} size={pageSize} onPressSticker={showSticker} />

@@ -1,17 +1,19 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import type { StickerPackId } from "@two-skies/core";
+import type { IsoDate, StickerPackId } from "@two-skies/core";
+import { selectToday } from "@/clock/clockSlice";
 import { backupRestored, dataReset } from "@/store/appEvents";
 import type { RootState } from "@/store/types";
 import { checkedIn, packsUnlocked } from "./stickersSlice";
 
 type CelebrationState = {
+  checkInDate: IsoDate | null;
   /** "pending" from a check-in until Today is focused, then "visible" until Today loses focus. */
   checkInStatus: "idle" | "pending" | "visible";
   /** Unlocked packs that the Mood Picker has not presented yet. */
   newPackIds: StickerPackId[];
 };
 
-const initialState: CelebrationState = { checkInStatus: "idle", newPackIds: [] };
+const initialState: CelebrationState = { checkInDate: null, checkInStatus: "idle", newPackIds: [] };
 
 const celebrationSlice = createSlice({
   name: "celebration",
@@ -29,7 +31,8 @@ const celebrationSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(checkedIn, (state) => {
+      .addCase(checkedIn, (state, action) => {
+        state.checkInDate = action.payload.checkIn.date;
         state.checkInStatus = "pending";
       })
       .addCase(packsUnlocked, (state, action) => {
@@ -42,7 +45,9 @@ const celebrationSlice = createSlice({
 export const { checkInCelebrationStarted, checkInCelebrationEnded, packCelebrationEnded } = celebrationSlice.actions;
 export const celebrationReducer = celebrationSlice.reducer;
 
-export const selectCheckInCelebrationStatus = (state: RootState): CelebrationState["checkInStatus"] =>
-  state.session.celebration.checkInStatus;
+export function selectCheckInCelebrationStatus(state: RootState): CelebrationState["checkInStatus"] {
+  const { checkInDate, checkInStatus } = state.session.celebration;
+  return checkInDate === selectToday(state) ? checkInStatus : "idle";
+}
 
 export const selectNewPackIds = (state: RootState): StickerPackId[] => state.session.celebration.newPackIds;

@@ -1,0 +1,39 @@
+import { pressControl, relaunchApp, renderApp } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
+import { StatusBar } from "react-native";
+
+async function selectSpace() {
+  const services = await renderApp({ path: "/backgrounds" });
+  await pressControl("Space", "radio");
+  return services;
+}
+
+it("offers ten backgrounds", async () => {
+  await renderApp({ path: "/backgrounds" });
+
+  expect(screen.getAllByRole("radio")).toHaveLength(10);
+});
+
+it("marks the tapped background", async () => {
+  await selectSpace();
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName("Space");
+});
+
+it("applies the tapped background at once", async () => {
+  await selectSpace();
+
+  expect(screen.getByTestId("background-space")).toBeOnTheScreen();
+});
+
+it("uses a light status bar on a dark background", async () => {
+  await selectSpace();
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe("light-content");
+});
+
+it("shows the background on Today after a relaunch", async () => {
+  await relaunchApp(await selectSpace());
+
+  expect(screen.getByTestId("background-space")).toBeOnTheScreen();
+});
