@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 import { createProfile, LONG_NAMES, type Scenario } from "@test/scenario";
 import { createLongStay, createPackingList } from "@test/todayScenarios";
-import { EMPTY_CALENDAR_DATA } from "@two-skies/core";
+import { EMPTY_CALENDAR_DATA, STICKER_PACKS } from "@two-skies/core";
 import { createEvent, createOverride, createPattern } from "@two-skies/core/test";
 import { captureScreen } from "../support/captureScreen";
 import { openApp } from "../support/openApp";
@@ -18,6 +18,11 @@ const EIGHT_EVENTS = [
   { title: "Pasta night", icon: "dinner", time: "18:30" },
   { title: "Call Dad", icon: "call", time: "19:15" },
 ].map((fields, index) => createEvent({ id: `event-${index}`, ...fields }));
+
+const COMPLETE_FIRST_PACK = {
+  ...EMPTY_CALENDAR_DATA.stickers,
+  earnedStickers: STICKER_PACKS[0].stickerIds.map((stickerId) => ({ stickerId, earnedAt: "2027-01-01T12:00:00.000Z" })),
+};
 
 const STATES: Record<string, Scenario & { countdown: string }> = {
   switching: {
@@ -67,7 +72,7 @@ const STATES: Record<string, Scenario & { countdown: string }> = {
     countdown: "Staying at Mom's house",
   },
   "8-events": {
-    calendar: { profile: createProfile({ backgroundId: "cars" }), events: EIGHT_EVENTS },
+    calendar: { profile: createProfile({ backgroundId: "cars" }), events: EIGHT_EVENTS, stickers: COMPLETE_FIRST_PACK },
     countdown: "3 sleeps until Dad's house",
   },
 };
@@ -79,6 +84,15 @@ for (const [name, { countdown, ...scenario }] of Object.entries(STATES)) {
     await captureScreen(page, `today-${name}`);
   });
 }
+
+test("the tallest answer fits the smallest phone under its status bar", async ({ page }) => {
+  const { countdown, ...scenario } = STATES["45-sleeps-long-names"];
+  await page.setViewportSize({ width: 320, height: 548 });
+  await openApp(page, scenario);
+
+  await expect(page.getByText(countdown)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Scenes" })).toBeInViewport({ ratio: 1 });
+});
 
 test("Today before and after counting the beds", async ({ page }) => {
   await openApp(page, { calendar: { events: [createEvent({ icon: "swim", time: "18:00" })] } });

@@ -1,14 +1,14 @@
 import { PackingIcon } from "@two-skies/artwork";
 import { PACKING_ICON_IDS, suggestPackingIcon, validateText, type PackingItem } from "@two-skies/core";
-import { useToast } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet } from "@/forms/FormSheet";
 import { IconChoiceField } from "@/forms/IconChoiceField";
 import { RecordTextField } from "@/forms/RecordTextField";
 import { useDraft } from "@/forms/useDraft";
+import { useFormCompletion } from "@/forms/useFormCompletion";
 import { useServices } from "@/services/ServicesContext";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAppSelector } from "@/store/hooks";
 import { getPackingItemName } from "./describePacking";
 import { selectPackingItems } from "./packingSelectors";
 import { packingItemDeleted, packingItemSaved } from "./packingSlice";
@@ -16,8 +16,7 @@ import { packingItemDeleted, packingItemSaved } from "./packingSlice";
 /** Edits `item`, or adds an item when there is none. */
 export function PackingItemSheet({ item, onClose }: { item?: PackingItem; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const completeForm = useFormCompletion(onClose);
   const { random } = useServices();
   const items = useAppSelector(selectPackingItems);
   const { draft, updateDraft, hasChanges, errors, submitDraft } = useDraft(
@@ -30,22 +29,14 @@ export function PackingItemSheet({ item, onClose }: { item?: PackingItem; onClos
   );
 
   function saveItem({ id, icon, name }: typeof draft): void {
-    dispatch(packingItemSaved({ id, icon, name: name.trim() || undefined }));
-    showToast(t("packing.form.saved"));
-    onClose();
-  }
-
-  function deleteItem(): void {
-    dispatch(packingItemDeleted(draft.id));
-    showToast(t("packing.form.deleted"));
-    onClose();
+    completeForm(packingItemSaved({ id, icon, name: name.trim() || undefined }), t("packing.form.saved"));
   }
 
   const deletion = item && {
     label: t("packing.form.delete"),
     title: t("packing.form.deleteTitle", { name: getPackingItemName(item) }),
     message: t("packing.form.deleteMessage"),
-    onDelete: deleteItem,
+    onDelete: () => completeForm(packingItemDeleted(item.id), t("packing.form.deleted")),
   };
 
   return (

@@ -1,13 +1,13 @@
 import { BagPicture, HomeIcon } from "@two-skies/artwork";
-import { ChildCard, childColors, ChildText, radius, useAnnouncement } from "@two-skies/ui";
+import { ChildCard, childColors, ChildText, PopIn, radius, Sway, useAnnouncement } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useChildLayout } from "@/child/useChildLayout";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
+import { Confetti } from "./Confetti";
 import { formatPackingProgress } from "./describePacking";
-import { PackingCelebration } from "./PackingCelebration";
 import type { PackingChecklist } from "./packingSelectors";
 
 /** A bar that fills from the bag to the home that the child switches to. */
@@ -18,11 +18,18 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
   const { switchDay, items, uncheckedItems } = checklist;
   const isComplete = uncheckedItems.length === 0;
   const pictureSize = isCompact ? 52 : 68;
+  const bag = <BagPicture size={pictureSize} />;
   useAnnouncement(isComplete ? t("packing.complete") : undefined);
 
   return (
     <ChildCard style={styles.card}>
-      {isComplete ? <PackingCelebration size={pictureSize} /> : <BagPicture size={pictureSize} />}
+      {isComplete ? (
+        <PopIn>
+          <Sway>{bag}</Sway>
+        </PopIn>
+      ) : (
+        bag
+      )}
       <View accessible style={styles.status}>
         <ChildText
           variant={isCompact ? "heading" : "title"}
@@ -39,6 +46,7 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
         </ChildText>
       </View>
       <HomeIcon home={switchDay.home} size={pictureSize} />
+      {isComplete && <Confetti />}
     </ChildCard>
   );
 }

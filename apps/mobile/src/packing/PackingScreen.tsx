@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChildScreen } from "@/child/ChildScreen";
+import { TodayButton } from "@/child/TodayButton";
+import { useGoBack } from "@/navigation/useGoBack";
 import { useAppSelector } from "@/store/hooks";
 import { describeChecklist } from "./describePacking";
 import { PackingEmptyState } from "./PackingEmptyState";
@@ -11,6 +13,7 @@ import { selectPackingChecklist, selectPackingItems } from "./packingSelectors";
 /** The child's checklist for the coming switch. */
 export function PackingScreen(): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack("/");
   const checklist = useAppSelector(selectPackingChecklist);
   const hasItems = useAppSelector(selectPackingItems).length > 0;
 
@@ -18,7 +21,7 @@ export function PackingScreen(): ReactNode {
     const title = t("packing.empty.title");
     const message = t(hasItems ? "packing.empty.noSwitch" : "packing.empty.noItems");
     return (
-      <ChildScreen getSpeechText={() => `${title}. ${message}`}>
+      <ChildScreen getSpeechText={() => `${title}. ${message}`} footer={<TodayButton height={64} onPress={goBack} />}>
         <PackingEmptyState title={title} message={message} />
       </ChildScreen>
     );

@@ -27,7 +27,7 @@ export function PackingTile({ item, isChecked, width, pictureSize }: Props): Rea
       style={[styles.tile, { width }, isChecked && styles.checkedTile]}
     >
       <PackingIcon iconId={item.icon} size={pictureSize} />
-      <ChildText variant={width < 160 ? "label" : "heading"} isCentered style={styles.name}>
+      <ChildText variant={pictureSize < 100 ? "label" : "heading"} isCentered style={styles.name}>
         {name}
       </ChildText>
       {isChecked ? (
@@ -52,6 +52,12 @@ const styles = StyleSheet.create({
   },
   checkedTile: { borderColor: childColors.success, backgroundColor: CHECKED_COLOR },
   name: { alignSelf: "stretch" },
-  mark: { position: "absolute", top: 5, right: 5 },
-  emptyMark: { borderRadius: radius.pill, borderWidth: 2, borderStyle: "dashed", borderColor: childColors.textMuted },
+  mark: { position: "absolute", top: 3, right: 3 },
+  emptyMark: {
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: childColors.textMuted,
+    backgroundColor: childColors.card,
+  },
 });

@@ -1,6 +1,6 @@
 import { Bed, HOME_COLORS, OverrideStar } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildCard, ChildText, radius, spacing } from "@two-skies/ui";
+import { ChildCard, childColors, ChildText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,14 +18,16 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
-  const { columnWidth, cardPadding, bodyFontSize, headingFontSize, homeNameFontSize } = useTodayMetrics();
+  const { columnWidth, cardPadding, captionFontSize, bodyFontSize, headingFontSize, homeNameFontSize } =
+    useTodayMetrics();
   const { day, nextSwitch, pendingSwitchTime } = status;
   const contentWidth = columnWidth - 2 * cardPadding;
   const homeName = homeNames[day.home];
   const homeColors = HOME_COLORS[day.home];
+  const countdown = describeCountdown(status, homeNames);
 
   return (
-    <ChildCard style={[styles.card, { padding: cardPadding }]}>
+    <ChildCard style={[styles.card, { padding: cardPadding, gap: cardPadding / 3 }]}>
       {pendingSwitchTime !== null && (
         <View style={[styles.switchBadge, { backgroundColor: homeColors.tint }]}>
           <ChildText variant="bodyBold" isCentered style={{ fontSize: bodyFontSize }}>
@@ -41,7 +43,7 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
           variant="display"
           color={homeColors.text}
           isCentered
-          style={{ fontSize: fitFontSize(homeName, contentWidth, homeNameFontSize) }}
+          style={{ fontSize: fitFontSize(homeName, contentWidth, { min: headingFontSize, max: homeNameFontSize }) }}
         >
           {homeName}
         </ChildText>
@@ -49,7 +51,7 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
       {day.exception && (
         <View style={styles.exception}>
           <OverrideStar size={bodyFontSize} />
-          <ChildText variant="bodyBold" isCentered style={[styles.exceptionLabel, { fontSize: bodyFontSize }]}>
+          <ChildText variant="bodyBold" style={[styles.exceptionLabel, { fontSize: captionFontSize + 2 }]}>
             {day.exception.label || t("calendar.specialDay")}
           </ChildText>
         </View>
@@ -67,15 +69,19 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
           <Bed home={day.home} width={homeNameFontSize * 2} />
         </View>
       )}
-      <ChildText variant="heading" isCentered style={{ fontSize: headingFontSize }}>
-        {describeCountdown(status, homeNames)}
+      <ChildText
+        variant="heading"
+        isCentered
+        style={{ fontSize: fitFontSize(countdown, contentWidth, { min: bodyFontSize, max: headingFontSize }) }}
+      >
+        {countdown}
       </ChildText>
     </ChildCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: "center", gap: 2 },
+  card: { flexGrow: 1, justifyContent: "center" },
   switchBadge: {
     alignSelf: "center",
     marginTop: spacing.sm,
@@ -84,7 +90,17 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.child,
   },
-  exception: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+  exception: {
+    alignSelf: "center",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: 14,
+    backgroundColor: childColors.cardTint,
+  },
   exceptionLabel: { flexShrink: 1 },
   bed: { alignItems: "center", paddingVertical: spacing.xs },
 });

@@ -7,14 +7,15 @@ import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import type { NightGroup } from "./groupNights";
 
+const SMALL_BED_RATIO = 0.42;
+
 type Props = { group: NightGroup; home: Home; width: number; height: number; isCounted: boolean; onPress: () => void };
 
-/** A numbered bed. A group of several nights has more beds behind it. */
+/** A numbered bed. A group of several nights has two small beds above it. */
 export function NightGroupButton({ group, home, width, height, isCounted, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const isSingleNight = group.firstNight === group.lastNight;
-  const bedWidth = width * (isSingleNight ? 0.88 : 0.8);
-  const stackOffset = isSingleNight ? 0 : bedWidth * 0.06;
+  const bedWidth = isSingleNight ? width * 0.88 : Math.min(width * 0.88, height);
 
   return (
     <ChildButton
@@ -25,27 +26,19 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
       onPress={onPress}
       style={[styles.button, { width, height }, isCounted && { backgroundColor: HOME_COLORS[home].tint }]}
     >
-      <View style={{ top: stackOffset * 1.5, right: stackOffset }}>
-        {!isSingleNight &&
-          [2, 1].map((depth) => (
-            <View
-              key={depth}
-              style={[
-                styles.rearBed,
-                { left: depth * stackOffset, bottom: depth * stackOffset * 1.5, opacity: 0.6 / depth },
-              ]}
-            >
-              <Bed home={home} width={bedWidth} />
-            </View>
-          ))}
-        <View>
-          <Bed home={home} width={bedWidth} />
+      {!isSingleNight && (
+        <View style={[styles.smallBeds, { marginBottom: -bedWidth * 0.08 }]}>
+          <Bed home={home} width={bedWidth * SMALL_BED_RATIO} />
+          <Bed home={home} width={bedWidth * SMALL_BED_RATIO} />
         </View>
+      )}
+      <View>
+        <Bed home={home} width={bedWidth} />
         <View style={[styles.numeral, { height: (bedWidth / BED_ASPECT_RATIO) * 0.9 }]}>
           <ChildText
             variant="label"
             allowFontScaling={false}
-            style={{ fontSize: bedWidth * (group.lastNight < 100 ? 0.31 : 0.26) }}
+            style={{ fontSize: bedWidth * (group.lastNight < 100 ? 0.33 : 0.29) }}
           >
             {group.lastNight}
           </ChildText>
@@ -58,7 +51,7 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", justifyContent: "center", borderRadius: 14 },
-  rearBed: { position: "absolute" },
+  smallBeds: { flexDirection: "row", gap: 1, marginLeft: "10%" },
   numeral: { position: "absolute", top: 0, left: "30%", right: 0, alignItems: "center", justifyContent: "center" },
   badge: { position: "absolute", top: 0, right: 0 },
 });

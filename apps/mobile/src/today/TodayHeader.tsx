@@ -22,10 +22,10 @@ export function TodayHeader(): ReactNode {
   const today = useAppSelector(selectToday);
   const childName = useAppSelector(selectChildName);
   const isMuted = useAppSelector(selectIsMuted);
-  const { margin, bodyFontSize, titleFontSize } = useTodayMetrics();
+  const { margin, captionFontSize, bodyFontSize, titleFontSize } = useTodayMetrics();
   const textWidth = useWindowDimensions().width - 2 * (margin + touchTarget.child);
   const greeting = childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName");
-  const greetingFontSize = Math.max(fitFontSize(greeting, textWidth, titleFontSize), bodyFontSize);
+  const greetingFontSize = fitFontSize(greeting, textWidth, { min: captionFontSize, max: titleFontSize });
 
   // The sound follows the toggle, so muting is silent and unmuting is audible.
   function toggleMute(): void {
@@ -52,7 +52,12 @@ export function TodayHeader(): ReactNode {
         >
           {greeting}
         </ChildText>
-        <ChildText color={color} isCentered maxFontSizeMultiplier={1.3} style={{ fontSize: bodyFontSize }}>
+        <ChildText
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={{ fontSize: Math.min(bodyFontSize, greetingFontSize) }}
+        >
           {formatDate(today, "long")}
         </ChildText>
       </View>

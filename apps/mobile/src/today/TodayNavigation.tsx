@@ -11,25 +11,28 @@ import { useAppSelector } from "@/store/hooks";
 import { MoodPicture } from "./MoodPicture";
 import { useTodayMetrics } from "./useTodayMetrics";
 
+type Destination = { routeName: "mood" | "stickers" | "calendar" | "backgrounds"; picture: ReactNode; hint?: string };
+
 export function TodayNavigation(): ReactNode {
   const { t } = useTranslation();
   const mood = useAppSelector(selectTodayMood);
   const stickerId = useAppSelector(selectTodayStickerId) ?? "fox";
   const { gap, cardPadding, captionFontSize, buttonPictureSize: size } = useTodayMetrics();
 
-  const destinations = [
-    { routeName: "mood", picture: <MoodPicture mood={mood} size={size} /> },
+  const destinations: Destination[] = [
+    { routeName: "mood", picture: <MoodPicture mood={mood} size={size} />, hint: mood && t(`mood.names.${mood}`) },
     { routeName: "stickers", picture: <Sticker stickerId={stickerId} size={size} /> },
     { routeName: "calendar", picture: <CalendarPicture size={size} /> },
     { routeName: "backgrounds", picture: <BackgroundsPicture size={size} /> },
-  ] as const;
+  ];
 
   return (
     <View style={[styles.row, { gap }]}>
-      {destinations.map(({ routeName, picture }) => (
+      {destinations.map(({ routeName, picture, hint }) => (
         <ChildButton
           key={routeName}
           label={t(`today.navigation.${routeName}`)}
+          accessibilityHint={hint}
           onPress={() => router.navigate(`/${routeName}`)}
           style={[styles.button, { paddingVertical: cardPadding * 0.7 }]}
         >

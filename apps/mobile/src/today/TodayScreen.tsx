@@ -12,22 +12,19 @@ import { TodaySpeechButton } from "./TodaySpeechButton";
 import { useMeasuredFrame } from "./useMeasuredFrame";
 import { useTodayMetrics } from "./useTodayMetrics";
 
-/** How far the button rises above the answer card, whose corner it overlaps. */
-const SPEECH_BUTTON_OFFSET = 38;
-
 /** The hero takes the height that the cards leave, and the scene's horizon follows its lower edge. */
 export function TodayScreen(): ReactNode {
   const status = useAppSelector(selectTodayStatus);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { margin, gap, columnWidth, minHeroRatio } = useTodayMetrics();
+  const { margin, gap, columnWidth, minHeroRatio, speechButtonOffset } = useTodayMetrics();
   const minHeroHeight = height * minHeroRatio;
   const { ref: heroRef, onLayout: measureHero, y: heroY, height: heroHeight } = useMeasuredFrame(minHeroHeight);
   if (status === null) return null;
 
   const horizonY = heroY + heroHeight;
   const speechButtonPosition = {
-    top: horizonY + gap - SPEECH_BUTTON_OFFSET,
+    top: horizonY + gap - speechButtonOffset,
     right: width - margin - columnWidth + spacing.xs,
   };
 

@@ -1,9 +1,9 @@
 /** Lengths are in house widths. `symbolX` is measured from the center and `symbolY` from the ground. */
 const ARRANGEMENTS = {
   /** The sun or moon stands on the peak of the roof. */
-  tall: { symbolSize: 0.78, symbolX: 0, symbolY: 0.59, sideWidth: 0.42 },
+  tall: { minSymbolSize: 0.78, maxSymbolSize: 0.96, symbolX: 0, symbolY: 0.59, minSideWidth: 0.46 },
   /** It rises behind the left slope, so that it and the house stay large under a low sky. */
-  low: { symbolSize: 0.6, symbolX: -0.38, symbolY: 0.37, sideWidth: 0.54 },
+  low: { minSymbolSize: 0.6, maxSymbolSize: 0.66, symbolX: -0.38, symbolY: 0.37, minSideWidth: 0.54 },
 };
 
 const MIN_TALL_HEIGHT = 200;
@@ -18,12 +18,15 @@ type HeroGeometry = {
 
 /** The largest house and symbol that fit `width` × `height`, in points. */
 export function getHeroGeometry(width: number, height: number): HeroGeometry {
-  const { symbolSize, symbolX, symbolY, sideWidth } = ARRANGEMENTS[height < MIN_TALL_HEIGHT ? "low" : "tall"];
-  const houseWidth = Math.min(height / (symbolY + symbolSize), width / (1 + 2 * sideWidth));
+  const arrangement = ARRANGEMENTS[height < MIN_TALL_HEIGHT ? "low" : "tall"];
+  const { minSymbolSize, maxSymbolSize, symbolX, symbolY, minSideWidth } = arrangement;
+  const houseWidth = Math.min(height / (symbolY + minSymbolSize), width / (1 + 2 * minSideWidth));
+  const symbolBottom = symbolY * houseWidth;
+  const symbolSize = Math.min(height - symbolBottom, maxSymbolSize * houseWidth);
   return {
     houseWidth,
     sideWidth: (width - houseWidth) / 2,
-    symbolSize: symbolSize * houseWidth,
-    symbolPosition: { left: width / 2 + (symbolX - symbolSize / 2) * houseWidth, bottom: symbolY * houseWidth },
+    symbolSize,
+    symbolPosition: { left: (width - symbolSize) / 2 + symbolX * houseWidth, bottom: symbolBottom },
   };
 }

@@ -14,6 +14,8 @@ const PHONE_METRICS = {
   homeNameFontSize: 36,
   dayIconSize: 38,
   buttonPictureSize: 46,
+  /** How far the text-to-speech button rises above the answer card, whose corner it overlaps. */
+  speechButtonOffset: 26,
 };
 
 type SizeMetrics = typeof PHONE_METRICS;
@@ -21,7 +23,7 @@ type SizeMetrics = typeof PHONE_METRICS;
 /** The tallest answer card fits a 320 × 568 phone without scrolling, and seven day cells are 44 points wide each. */
 const COMPACT_METRICS: SizeMetrics = {
   margin: 6,
-  gap: 8,
+  gap: 7,
   cardPadding: 8,
   minHeroRatio: 0.22,
   captionFontSize: 12,
@@ -30,7 +32,8 @@ const COMPACT_METRICS: SizeMetrics = {
   titleFontSize: 22,
   homeNameFontSize: 30,
   dayIconSize: 32,
-  buttonPictureSize: 36,
+  buttonPictureSize: 34,
+  speechButtonOffset: 34,
 };
 
 const TABLET_METRICS: SizeMetrics = {
@@ -45,6 +48,7 @@ const TABLET_METRICS: SizeMetrics = {
   homeNameFontSize: 54,
   dayIconSize: 58,
   buttonPictureSize: 72,
+  speechButtonOffset: 20,
 };
 
 export function useTodayMetrics(): SizeMetrics & { columnWidth: number; hasTwoColumns: boolean } {

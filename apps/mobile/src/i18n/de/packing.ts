@@ -19,10 +19,10 @@ export const packing = {
     emptyStatus: "Noch leer",
     itemCount_one: "{{count}} Sache",
     itemCount_other: "{{count}} Sachen",
+    sectionTitle: "Bei jedem Wechsel einpacken",
     emptyTitle: "Was kommt beim Wechsel mit?",
-    explanation: "Ab dem Tag vor jedem Wechsel sieht dein Kind diese Sachen als Bilder und hakt sie ab.",
+    emptyMessage: "Ab dem Tag vor jedem Wechsel sieht dein Kind diese Sachen als Bilder und hakt sie ab.",
     add: "Sache hinzufügen",
-    full: "Die Liste ist mit {{limit}} Sachen voll. Lösche eine, um eine neue hinzuzufügen.",
   },
   form: {
     editTitle: "Sache bearbeiten",

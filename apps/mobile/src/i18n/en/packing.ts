@@ -19,10 +19,10 @@ export const packing = {
     emptyStatus: "Nothing on it yet",
     itemCount_one: "{{count}} thing",
     itemCount_other: "{{count}} things",
+    sectionTitle: "To pack for each switch",
     emptyTitle: "What travels between homes?",
-    explanation: "From the day before each switch, your child sees these things as pictures and checks them off.",
+    emptyMessage: "From the day before each switch, your child sees these things as pictures and checks them off.",
     add: "Add something to pack",
-    full: "The list is full at {{limit}} things. Delete one to add another.",
   },
   form: {
     editTitle: "Edit item",

@@ -19,10 +19,10 @@ export const packing = {
     emptyStatus: "Todavía vacía",
     itemCount_one: "{{count}} cosa",
     itemCount_other: "{{count}} cosas",
+    sectionTitle: "Para llevar en cada cambio",
     emptyTitle: "¿Qué va de una casa a otra?",
-    explanation: "Desde el día antes de cada cambio, tu peque ve estas cosas en dibujos y las va marcando.",
+    emptyMessage: "Desde el día antes de cada cambio, tu peque ve estas cosas en dibujos y las va marcando.",
     add: "Añadir una cosa",
-    full: "La lista está llena con {{limit}} cosas. Elimina una para añadir otra.",
   },
   form: {
     editTitle: "Editar esta cosa",

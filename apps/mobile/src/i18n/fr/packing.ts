@@ -19,10 +19,10 @@ export const packing = {
     emptyStatus: "Encore vide",
     itemCount_one: "{{count}} objet",
     itemCount_other: "{{count}} objets",
+    sectionTitle: "À emporter à chaque changement",
     emptyTitle: "Qu’emporter d’une maison à l’autre ?",
-    explanation: "Dès la veille de chaque changement, votre enfant voit ces objets en images et les coche.",
+    emptyMessage: "Dès la veille de chaque changement, votre enfant voit ces objets en images et les coche.",
     add: "Ajouter un objet",
-    full: "La liste est pleine avec {{limit}} objets. Supprimez-en un pour en ajouter un autre.",
   },
   form: {
     editTitle: "Modifier l’objet",

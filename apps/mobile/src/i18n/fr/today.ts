@@ -18,7 +18,7 @@ export const today = {
   },
   navigation: {
     mood: "Émotions",
-    stickers: "Autocollants",
+    stickers: "Album",
     calendar: "Calendrier",
     backgrounds: "Décors",
   },

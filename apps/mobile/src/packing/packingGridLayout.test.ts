@@ -1,0 +1,20 @@
+import { expect, it } from "vitest";
+import { getPackingGridLayout } from "./packingGridLayout";
+
+const PHONE_AREA = { width: 358, height: 550 };
+
+it("gives a short list two large columns", () => {
+  expect(getPackingGridLayout(5, PHONE_AREA, 92)).toEqual({ tileWidth: 174, pictureSize: 118 });
+});
+
+it("shrinks the pictures so that a short list fits a low area", () => {
+  expect(getPackingGridLayout(5, { width: 304, height: 360 }, 92)).toEqual({ tileWidth: 147, pictureSize: 63 });
+});
+
+it("stops adding columns at minTileWidth", () => {
+  expect(getPackingGridLayout(30, PHONE_AREA, 92)).toEqual({ tileWidth: 112, pictureSize: 76 });
+});
+
+it("keeps two columns for large text", () => {
+  expect(getPackingGridLayout(30, PHONE_AREA, 184).tileWidth).toBe(174);
+});

@@ -1,0 +1,29 @@
+import type { Size } from "@/child/useContentSize";
+
+export const TILE_GAP = 10;
+const MIN_COLUMN_COUNT = 2;
+/** A tile may be this much wider than tall before another column is added. */
+const MAX_TILE_ASPECT_RATIO = 1.4;
+const PICTURE_WIDTH_RATIO = 0.68;
+/** The name, padding and border of a tile. */
+const TILE_CHROME_HEIGHT = 50;
+
+/** Uses the fewest columns with which `itemCount` tiles fit `area`. At `minTileWidth`, a longer list scrolls. */
+export function getPackingGridLayout(
+  itemCount: number,
+  area: Size,
+  minTileWidth: number,
+): { tileWidth: number; pictureSize: number } {
+  const getTileWidth = (columns: number): number => Math.floor((area.width + TILE_GAP) / columns) - TILE_GAP;
+  const getTileHeight = (columns: number): number =>
+    (area.height + TILE_GAP) / Math.ceil(itemCount / columns) - TILE_GAP;
+  const doTilesFit = (columns: number): boolean =>
+    getTileWidth(columns) <= getTileHeight(columns) * MAX_TILE_ASPECT_RATIO;
+
+  let columnCount = MIN_COLUMN_COUNT;
+  while (!doTilesFit(columnCount) && getTileWidth(columnCount + 1) >= minTileWidth) columnCount += 1;
+
+  const tileWidth = getTileWidth(columnCount);
+  const maxPictureHeight = doTilesFit(columnCount) ? getTileHeight(columnCount) - TILE_CHROME_HEIGHT : Infinity;
+  return { tileWidth, pictureSize: Math.floor(Math.min(tileWidth * PICTURE_WIDTH_RATIO, maxPictureHeight)) };
+}
