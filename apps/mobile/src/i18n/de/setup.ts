@@ -11,6 +11,6 @@ export const setup = {
     homeBName: "Mond-Zuhause",
     homeAPlaceholder: "Zum Beispiel: Bei Mama",
     homeBPlaceholder: "Zum Beispiel: Bei Papa",
-    duplicate: "Beide Zuhause heißen gleich. Gib jedem einen eigenen Namen, damit dein Kind sie unterscheiden kann.",
+    duplicate: "Jedes Zuhause braucht einen eigenen Namen.",
   },
 };

@@ -33,7 +33,7 @@ export const patterns = {
     },
     parity_weeks: {
       name: "Even and odd weeks",
-      description: "Even calendar weeks at one home, odd weeks at the other.",
+      description: "Even weeks at one home, odd weeks at the other.",
     },
     parity_weekends: {
       name: "Even or odd weekends",
@@ -90,8 +90,8 @@ export const patterns = {
     anchorWeekday: "How weekends are counted",
     countBy: "By the {{weekday}}",
     anchorWeekdayHint: {
-      "5": "The 1st weekend has the month’s first Friday, as in Texas.",
-      "6": "The 1st weekend has the month’s first Saturday, as is common in California.",
+      "5": "The 1st weekend has the first Friday, as in Texas.",
+      "6": "The 1st weekend has the first Saturday, as is common in California.",
     },
     parity: "Which weekends?",
     nights: "Nights of those weekends",
@@ -160,12 +160,12 @@ export const patterns = {
     past: {
       none: "No past night changes.",
       fullList: "In the past, only these nights change:",
-      partialList: "Past nights change. The latest ones become:",
+      partialList: "Past nights change, most recently:",
     },
     future: {
       none: "No night changes from today on.",
       fullList: "From today on, only these nights change:",
-      partialList: "Coming nights change. The first ones become:",
+      partialList: "Nights ahead change, starting with:",
     },
   },
   replacement: {
@@ -176,7 +176,7 @@ export const patterns = {
   },
   removal: {
     title: "Remove this pattern?",
-    message: "{{description}} will be removed, and the pattern next to it takes over its days.",
+    message: "“{{description}}” will be removed, and the pattern next to it takes over its days.",
     confirm: "Remove pattern",
     done: "Pattern removed",
   },

@@ -11,6 +11,6 @@ export const setup = {
     homeBName: "Moon home",
     homeAPlaceholder: "For example, Mom’s house",
     homeBPlaceholder: "For example, Dad’s house",
-    duplicate: "Both homes have the same name. Give each its own, so your child can tell them apart.",
+    duplicate: "The two homes need different names.",
   },
 } as const;

@@ -11,6 +11,6 @@ export const setup = {
     homeBName: "Casa de la luna",
     homeAPlaceholder: "Ej.: Casa de mamá",
     homeBPlaceholder: "Ej.: Casa de papá",
-    duplicate: "Las dos casas se llaman igual. Pon un nombre distinto a cada una para que tu peque las distinga.",
+    duplicate: "Cada casa necesita un nombre distinto.",
   },
 };

@@ -11,6 +11,6 @@ export const setup = {
     homeBName: "Maison de la lune",
     homeAPlaceholder: "Par exemple, chez Maman",
     homeBPlaceholder: "Par exemple, chez Papa",
-    duplicate: "Les deux maisons ont le même nom. Donnez à chacune le sien pour que votre enfant les distingue.",
+    duplicate: "Chaque maison doit avoir un nom différent.",
   },
 };

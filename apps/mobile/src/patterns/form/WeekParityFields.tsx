@@ -1,23 +1,14 @@
-import {
-  getDefaultWeekOffset,
-  getOffsetWeekday,
-  getOtherHome,
-  ISO_WEEKDAYS,
-  toggleCycleDay,
-  WEEK_PARITIES,
-} from "@two-skies/core";
-import { ChoiceField } from "@two-skies/ui";
+import { getDefaultWeekOffset, getOffsetWeekday, getOtherHome, toggleCycleDay, WEEK_PARITIES } from "@two-skies/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HomeField } from "@/forms/HomeField";
 import { CycleDayGrid } from "./CycleDayGrid";
 import type { PatternFieldProps } from "./PatternFieldProps";
-import { useWeekdayOptions } from "./useWeekdayOptions";
+import { WeekdayField } from "./WeekdayField";
 import { WeekOffsetField } from "./WeekOffsetField";
 
 export function WeekParityFields(fieldProps: PatternFieldProps): ReactNode {
   const { t } = useTranslation();
-  const weekdayOptions = useWeekdayOptions(ISO_WEEKDAYS);
   const { draft, homeNames, onChange } = fieldProps;
   const firstWeekday = getOffsetWeekday(draft.startOffsetDays);
   const isCustom = draft.presetId === "parity_custom";
@@ -33,9 +24,9 @@ export function WeekParityFields(fieldProps: PatternFieldProps): ReactNode {
           onChange={(home) => onChange({ ...draft, home })}
         />
       )}
-      <ChoiceField
+      <WeekdayField
         label={t(isCustom ? "patterns.weekParity.firstWeekday" : "patterns.weekParity.switchWeekday")}
-        options={weekdayOptions}
+
         value={firstWeekday}
         onChange={(weekday) => onChange({ ...draft, startOffsetDays: getDefaultWeekOffset(weekday) })}
       />

@@ -16,14 +16,16 @@ import type { HomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { NightCounts } from "./NightCounts";
 import { OddWeeksNotice } from "./OddWeeksNotice";
-import { PREVIEW_DAY_COUNT, PreviewGrid } from "./PreviewGrid";
+import { PreviewGrid } from "./PreviewGrid";
+
+const PAGE_DAY_COUNT = 28;
 
 type Props = {
   patterns: Pattern[];
   homeNames: HomeNames;
   /** The first page starts in the week of this date. */
   initialDate: IsoDate;
-  /** Earlier dates show no home. */
+  /** No page starts before this date. */
   minDate?: IsoDate;
 };
 
@@ -36,14 +38,12 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
 
   const hasWeekNumbers = getPatternForDate(patterns, initialDate).kind === "week_parity";
   // Numbered weeks start on Monday in every locale.
-  const startDate = addDays(
-    getStartOfWeek(initialDate, hasWeekNumbers ? 1 : firstDayOfWeek),
-    pageIndex * PREVIEW_DAY_COUNT,
-  );
-  const endDate = addDays(startDate, PREVIEW_DAY_COUNT - 1);
-  const days = listPatternDays(patterns, startDate, PREVIEW_DAY_COUNT).filter(
-    ({ date }) => !minDate || date >= minDate,
-  );
+  const firstColumnWeekday = hasWeekNumbers ? 1 : firstDayOfWeek;
+  const clampDate = (date: IsoDate): IsoDate => (minDate && date < minDate ? minDate : date);
+  const firstPageDate = clampDate(getStartOfWeek(initialDate, firstColumnWeekday));
+  const startDate = clampDate(addDays(firstPageDate, pageIndex * PAGE_DAY_COUNT));
+  const endDate = addDays(startDate, PAGE_DAY_COUNT - 1);
+  const days = listPatternDays(patterns, startDate, PAGE_DAY_COUNT);
   const title = t("common.dateRange", {
     start: formatDate(startDate, "monthDay"),
     end: formatDateInContext(endDate, "monthDay"),
@@ -61,7 +61,7 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
           icon="chevron-back"
           tone="primary"
           label={t("patterns.preview.earlier")}
-          isDisabled={minDate !== undefined && startDate <= minDate}
+          isDisabled={startDate === minDate}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
         <IconButton
@@ -71,7 +71,13 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
           onPress={() => setPageIndex(pageIndex + 1)}
         />
       </View>
-      <PreviewGrid startDate={startDate} days={days} homeNames={homeNames} hasWeekNumbers={hasWeekNumbers} />
+      <PreviewGrid
+        startDate={getStartOfWeek(startDate, firstColumnWeekday)}
+        endDate={endDate}
+        days={days}
+        homeNames={homeNames}
+        hasWeekNumbers={hasWeekNumbers}
+      />
       {hasWeekNumbers && <OddWeeksNotice startDate={startDate} endDate={endDate} />}
     </Card>
   );

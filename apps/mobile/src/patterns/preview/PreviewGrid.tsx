@@ -1,4 +1,13 @@
-import { addDays, getDateParts, getIsoWeekNumber, listDates, type IsoDate, type ScheduleDay } from "@two-skies/core";
+import {
+  addDays,
+  countDaysBetween,
+  getDateParts,
+  getIsoWeekNumber,
+  listDates,
+  type DateRange,
+  type IsoDate,
+  type ScheduleDay,
+} from "@two-skies/core";
 import { parentColors, ParentText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,16 +18,15 @@ import type { HomeNames } from "@/profile/profileSelectors";
 import { NightTile } from "@/schedule/NightTile";
 import { useAppSelector } from "@/store/hooks";
 
-export const PREVIEW_DAY_COUNT = 28;
+type Props = DateRange & { days: ScheduleDay[]; homeNames: HomeNames; hasWeekNumbers: boolean };
 
-type Props = { startDate: IsoDate; days: ScheduleDay[]; homeNames: HomeNames; hasWeekNumbers: boolean };
-
-/** A date that is missing from `days` gets an empty cell. */
-export function PreviewGrid({ startDate, days, homeNames, hasWeekNumbers }: Props): ReactNode {
+/** The weeks from `startDate` through `endDate`. A date that is missing from `days` gets an empty cell. */
+export function PreviewGrid({ startDate, endDate, days, homeNames, hasWeekNumbers }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const today = useAppSelector(selectToday);
-  const weekStartDates = Array.from({ length: PREVIEW_DAY_COUNT / 7 }, (_, index) => addDays(startDate, index * 7));
+  const rowCount = Math.floor(countDaysBetween(startDate, endDate) / 7) + 1;
+  const weekStartDates = Array.from({ length: rowCount }, (_, index) => addDays(startDate, index * 7));
 
   function renderCell(date: IsoDate, columnIndex: number): ReactNode {
     const home = days.find((day) => day.date === date)?.home;
