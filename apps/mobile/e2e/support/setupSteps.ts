@@ -20,3 +20,10 @@ export async function chooseExtendedPreset(page: Page, name: string) {
   await page.getByRole("dialog").getByRole("radio", { name, exact: true }).click();
   await page.getByRole("dialog").waitFor({ state: "detached" });
 }
+
+/** Saves the pattern, declines the reminder and waits for Today. */
+export async function finishSetup(page: Page) {
+  await clickControl(page, "Save pattern");
+  await clickControl(page, "Not now");
+  await page.getByText("Tonight you sleep at").waitFor();
+}
