@@ -6,6 +6,7 @@ import { selectToday } from "@/clock/clockSlice";
 import { useDraft } from "@/forms/useDraft";
 import { ReminderSetupStep } from "@/reminders/ReminderSetupStep";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { NamesStep } from "./NamesStep";
 import { PatternStep } from "./PatternStep";
 import { saveSetup, type SetupDraft } from "./saveSetup";
@@ -28,27 +29,38 @@ export function WelcomeScreen(): ReactNode {
     setStep("reminder");
   }
 
-  switch (step) {
-    case "names":
-      return (
-        <NamesStep
-          names={draft}
-          errors={errors}
-          onChange={updateDraft}
-          onSubmit={() => submitDraft(() => setStep("pattern"))}
-          onRestore={() => setStep("restore")}
-        />
-      );
-    case "pattern":
-      return <PatternStep draft={draft} onChange={updateDraft} onSave={savePattern} onBack={() => setStep("names")} />;
-    case "reminder":
-      return (
-        <ReminderSetupStep
-          header={<SetupHeader step="reminder" title={t("setup.lastStep")} onBack={() => setStep("pattern")} />}
-          onDone={() => dispatch(setupFinished())}
-        />
-      );
-    case "restore":
-      return <RestoreScreen onBack={() => setStep("names")} />;
+  function renderStep(): ReactNode {
+    switch (step) {
+      case "names":
+        return (
+          <NamesStep
+            names={draft}
+            errors={errors}
+            onChange={updateDraft}
+            onSubmit={() => submitDraft(() => setStep("pattern"))}
+            onRestore={() => setStep("restore")}
+          />
+        );
+      case "pattern":
+        return (
+          <PatternStep draft={draft} onChange={updateDraft} onSave={savePattern} onBack={() => setStep("names")} />
+        );
+      case "reminder":
+        return (
+          <ReminderSetupStep
+            header={<SetupHeader step="reminder" title={t("setup.lastStep")} onBack={() => setStep("pattern")} />}
+            onDone={() => dispatch(setupFinished())}
+          />
+        );
+      case "restore":
+        return <RestoreScreen onBack={() => setStep("names")} />;
+    }
   }
+
+  return (
+    <>
+      {renderStep()}
+      <DoubleTapGuard key={step} />
+    </>
+  );
 }

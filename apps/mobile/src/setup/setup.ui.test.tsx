@@ -96,6 +96,15 @@ describe("going back", () => {
     expect(screen.getByLabelText("Moon home")).toHaveDisplayValue("Dad's house");
   });
 
+  it("keeps the names after a visit to the restore screen", async () => {
+    await renderApp({ storedJson: null });
+    await fillField("Sun home", "Mom's house");
+    await pressControl("Restore from a backup");
+    await pressControl("Back");
+
+    expect(screen.getByLabelText("Sun home")).toHaveDisplayValue("Mom's house");
+  });
+
   it("keeps the pattern", async () => {
     await submitNames();
     await pressControl("2-2-5-5", "radio");
