@@ -44,6 +44,17 @@ it("stores the next upload after one that timed out but reached the server", asy
   expect(result).toEqual({ ok: true, data: { conflict: false, updatedAt: TUESDAY } });
 });
 
+it("refuses an upload that is meant for another user than the session's", async () => {
+  const result = await account.client.putBackup(createUpload(), "another-user");
+
+  expect(result).toEqual(createFailure("signInRequired"));
+  expect(await account.client.getBackup(account.userId)).toEqual({ ok: true, data: null });
+});
+
+it("refuses a fetch that is meant for another user than the session's", async () => {
+  expect(await account.client.getBackup("another-user")).toEqual(createFailure("signInRequired"));
+});
+
 it("requires a sign-in after signOut", async () => {
   unwrapResult(await account.client.signOut());
 

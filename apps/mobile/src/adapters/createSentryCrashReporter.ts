@@ -54,15 +54,17 @@ function redactEvent(event: ErrorEvent): ErrorEvent {
   return { type, event_id, timestamp, level, platform, release, exception: { values } };
 }
 
-function redactException({ type, stacktrace }: Exception): Exception {
-  const frames = stacktrace?.frames
-    // The stack parser can take a line of a multi-line message for a frame, which then has no position.
-    ?.filter(({ colno }) => colno !== undefined)
-    .map(({ filename, function: functionName, lineno, colno }) => ({
-      filename,
-      function: functionName,
-      lineno,
-      colno,
-    }));
+function redactException({ type, value: message = "", stacktrace }: Exception): Exception {
+  /** The stack parser can mistake a line of the message for a frame. */
+  function omitIfInMessage(text = ""): string | undefined {
+    return message.includes(text.replace("app:///", "")) ? undefined : text;
+  }
+
+  const frames = stacktrace?.frames?.map((frame) => ({
+    filename: omitIfInMessage(frame.filename),
+    function: omitIfInMessage(frame.function),
+    lineno: frame.lineno,
+    colno: frame.colno,
+  }));
   return { type, stacktrace: { frames } };
 }

@@ -1,1 +1,167 @@
-export const account = {};
+export const account = {
+  title: "Compte et sauvegarde",
+  time: { today: "aujourd’hui à {{time}}", otherDay: "le {{date}} à {{time}}" },
+  hub: {
+    unavailable: "Indisponible dans cette version",
+    signedOut: "Sauvegarde désactivée",
+    signInRequired: "En pause : reconnectez-vous",
+    unapproved: "Terminez l’activation de la sauvegarde",
+    conflict: "En pause : choisissez le calendrier à garder",
+    uploading: "Sauvegarde en cours…",
+    failed: "La dernière sauvegarde a échoué",
+    pending: "Modifications en attente de sauvegarde",
+    upToDate: "Sauvegardé {{time}}",
+  },
+  unavailable: {
+    title: "La sauvegarde n’est pas disponible",
+    message:
+      "Cette version de Two Skies n’a pas de sauvegarde en ligne. Tout le calendrier fonctionne sur ce téléphone.",
+  },
+  intro: {
+    title: "Mettez le calendrier à l’abri",
+    message: "Si ce téléphone est perdu ou réinitialisé, une sauvegarde permet de tout retrouver.",
+    contentsTitle: "Ce qui est sauvegardé",
+    contentsDetail: "Noms, rythme, événements, liste du sac, émotions, autocollants et réglages.",
+    optionalTitle: "Gratuit et facultatif",
+    optionalDetail: "L’app fonctionne entièrement sans compte. Rien n’est partagé avec qui que ce soit.",
+    crashReportsTitle: "Les rapports de plantage s’activent aussi",
+    crashReportsDetail: "Ils ne contiennent ni noms ni adresse e-mail, et vous pouvez les désactiver.",
+    signIn: "S’inscrire ou se connecter",
+  },
+  email: {
+    screenTitle: "Connexion",
+    title: "Quel est votre e-mail ?",
+    message: "Nous vous enverrons un code à 6 chiffres. Aucun mot de passe à retenir.",
+    restoreMessage: "Utilisez l’adresse de votre sauvegarde. Nous y enverrons un code à 6 chiffres.",
+    label: "Adresse e-mail",
+    send: "Recevoir un code",
+    haveCode: "J’ai déjà un code",
+  },
+  code: {
+    title: "Consultez vos e-mails",
+    message: "Saisissez le code envoyé à {{email}}.",
+    label: "Code à 6 chiffres",
+    hint: "Il est valable {{minutes}} minutes. Rien reçu ? Regardez dans les indésirables.",
+    signIn: "Se connecter",
+    resend: "Envoyer un nouveau code",
+    resendIn: "Nouveau code possible dans {{seconds}} s",
+    resent: "Un nouveau code est en route.",
+  },
+  errors: {
+    offline: "Pas de connexion, votre calendrier est en sécurité sur cet appareil.",
+    invalidEmail: "Saisissez une seule adresse e-mail, comme nom@example.com.",
+    invalidCode: "Ce code n’a pas fonctionné. Réessayez ou demandez-en un nouveau.",
+    mailNotSent: "Nous n’avons pas pu envoyer l’e-mail. Vérifiez l’adresse et réessayez.",
+    signInRequired: "Veuillez vous reconnecter.",
+    payloadTooLarge:
+      "Le calendrier est trop volumineux pour être sauvegardé. Toute sauvegarde précédente est conservée. Supprimez d’anciens événements pour faire de la place.",
+    olderSchemaVersion:
+      "La sauvegarde vient d’une version plus récente de Two Skies. Mettez l’app à jour pour continuer à sauvegarder.",
+    serverError: "Un problème est survenu de notre côté. Rien n’est perdu. Réessayez dans un instant.",
+  },
+  rateLimited: {
+    minutes_one: "Trop d’essais pour le moment. Patientez une minute.",
+    minutes_other: "Trop d’essais pour le moment. Patientez {{count}} minutes.",
+    hours_one: "Trop d’essais pour le moment. Patientez une heure.",
+    hours_other: "Trop d’essais pour le moment. Patientez {{count}} heures.",
+  },
+  status: {
+    uploading: "Sauvegarde en cours…",
+    failed: "La dernière sauvegarde a échoué",
+    pending: "Modifications en attente",
+    upToDate: "Tout est sauvegardé",
+    lastBackup: "Dernière sauvegarde : {{time}}",
+    noBackup: "Pas encore de sauvegarde depuis ce téléphone",
+    backUpNow: "Sauvegarder maintenant",
+    automatic: "Les modifications sont sauvegardées automatiquement, environ une minute après.",
+  },
+  checking: "Recherche de votre sauvegarde…",
+  checkFailed: {
+    title: "Impossible de chercher votre sauvegarde",
+    message: "En attendant, rien n’est sauvegardé ni remplacé.",
+  },
+  firstBackup: {
+    title: "Pas encore de sauvegarde",
+    message:
+      "Sauvegarder le calendrier de ce téléphone sur ce compte ? Ensuite, chaque modification sera sauvegardée automatiquement.",
+    start: "Lancer la sauvegarde",
+  },
+  expired: {
+    title: "Veuillez vous reconnecter",
+    message:
+      "D’ici là, la sauvegarde est en pause. Votre calendrier et ses dernières modifications sont en sécurité sur ce téléphone.",
+    signIn: "Se reconnecter",
+  },
+  conflict: {
+    title: "Quel calendrier garder ?",
+    message: "Ce compte a déjà une sauvegarde. Rien ne change avant votre choix.",
+    restore: "Restaurer la sauvegarde",
+    replace: "La remplacer par le calendrier de ce téléphone",
+    replaceTitle: "Remplacer la sauvegarde ?",
+    replaceMessage: "La sauvegarde sera définitivement effacée, et le calendrier de ce téléphone prendra sa place.",
+    replaceConfirm: "Remplacer la sauvegarde",
+  },
+  copy: {
+    cloud: "La sauvegarde",
+    device: "Ce téléphone",
+    savedAt: "Enregistrée {{time}}",
+    unknownDate: "Date inconnue",
+    lastEntryAt: "Dernier ajout {{time}}",
+    events_one: "événement",
+    events_other: "événements",
+    overrides_one: "exception",
+    overrides_other: "exceptions",
+    stickers_one: "autocollant",
+    stickers_other: "autocollants",
+  },
+  unusable: {
+    missing: {
+      title: "Aucune sauvegarde trouvée",
+      message: "Ce compte n’a pas de sauvegarde. Rien n’a changé sur ce téléphone.",
+    },
+    damaged: {
+      title: "Cette sauvegarde est illisible",
+      message: "La sauvegarde est endommagée et ne peut pas être restaurée. Rien n’a changé sur ce téléphone.",
+    },
+    newerVersion: {
+      title: "Mettez l’app à jour",
+      message:
+        "La sauvegarde vient d’une version plus récente de Two Skies. Mettez l’app à jour pour la restaurer. Rien n’a changé sur ce téléphone.",
+    },
+  },
+  restore: {
+    screenTitle: "Restaurer une sauvegarde",
+    start: "Restaurer la sauvegarde",
+    title: "Restaurer la sauvegarde ?",
+    message: "Elle remplace le calendrier de ce téléphone. Tout ce qui n’existe que sur ce téléphone sera effacé.",
+    confirm: "Restaurer ce calendrier",
+    foundTitle: "Nous avons trouvé votre calendrier",
+    foundMessage:
+      "La restauration remplace ce qui est enregistré dans cette app. Ensuite, ce téléphone tient la sauvegarde à jour.",
+    otherAddress: "Utiliser une autre adresse",
+    done: "Calendrier restauré",
+  },
+  settings: {
+    title: "Compte",
+    signedInAs: "Adresse du compte",
+    crashReports: "Envoyer les rapports de plantage",
+    crashReportsDetail: "Sans noms ni adresse e-mail",
+  },
+  signOut: {
+    action: "Se déconnecter",
+    title: "Se déconnecter ?",
+    message:
+      "Les sauvegardes s’arrêtent. Le calendrier reste sur ce téléphone, et toute sauvegarde reste sur votre compte.",
+    pendingWarning: "Les dernières modifications de ce téléphone ne sont pas sauvegardées.",
+    confirm: "Oui, me déconnecter",
+    done: "Déconnexion effectuée",
+  },
+  deletion: {
+    action: "Supprimer le compte",
+    title: "Supprimer votre compte ?",
+    message: "Le compte et sa sauvegarde seront définitivement effacés. Le calendrier reste sur ce téléphone.",
+    codeNotice: "Pour vérifier que c’est bien vous, nous enverrons un code à {{email}}.",
+    confirm: "Supprimer le compte et la sauvegarde",
+    done: "Compte supprimé",
+  },
+};
