@@ -32,7 +32,11 @@ export function createSentryCrashReporter(transport?: ReactNativeOptions["transp
         sendDefaultPii: false,
         maxBreadcrumbs: 0,
         defaultIntegrations: false,
-        integrations: [reactNativeErrorHandlersIntegration(), createReactNativeRewriteFrames()],
+        // Hermes tracks unhandled rejections itself, so the global Promise needs no replacement.
+        integrations: [
+          reactNativeErrorHandlersIntegration({ patchGlobalPromise: false }),
+          createReactNativeRewriteFrames(),
+        ],
         // close() disables the SDK only after an asynchronous flush.
         beforeSend: (event) => (isStarted ? redactEvent(event) : null),
       });

@@ -1,6 +1,7 @@
 // Loading the SDK starts an interval, which on real timers would keep Jest from exiting.
 jest.useFakeTimers();
-const { addBreadcrumb, getClient, setContext, setExtra, setTag, setUser } = jest.requireActual("@sentry/react-native");
+const { addBreadcrumb, captureException, getClient, setContext, setExtra, setTag, setUser } =
+  jest.requireActual("@sentry/react-native");
 const { createSentryCrashReporter } = jest.requireActual("./createSentryCrashReporter");
 
 const PERSONAL_TEXT = "Mia sleeps at Mom's house, says parent@example.com";
@@ -72,12 +73,12 @@ it.each([
   expect(JSON.stringify(envelopes)).not.toMatch(PERSONAL_DATA_PATTERN);
 });
 
-it("sends nothing once stopped", async () => {
+it("sends nothing that the SDK's own handlers capture once stopped", async () => {
   const { reporter, readEnvelopes } = createReporter();
   reporter.start();
 
   reporter.stop();
-  reporter.captureError(new Error("failed"));
+  captureException(new Error("failed"));
 
   expect(await readEnvelopes()).toEqual([]);
 });
