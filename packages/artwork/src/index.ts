@@ -1,5 +1,6 @@
 export { BackgroundScene } from "./backgrounds/BackgroundScene";
 export { BACKGROUND_THEMES } from "./backgrounds/backgroundThemes";
+export type { SceneClearance } from "./backgrounds/SceneMotifs";
 export { HOME_COLORS, MARKER_COLORS } from "./colors";
 export { Bed, BED_ASPECT_RATIO } from "./homes/Bed";
 export { HomeIcon, HomeIconPaths } from "./homes/HomeIcon";

@@ -1,4 +1,4 @@
-import { BACKGROUND_THEMES, BackgroundScene } from "@two-skies/artwork";
+import { BACKGROUND_THEMES, BackgroundScene, type SceneClearance } from "@two-skies/artwork";
 import { childColors } from "@two-skies/ui";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
@@ -8,14 +8,14 @@ import { useAppSelector } from "@/store/hooks";
 
 const DEFAULT_HORIZON_RATIO = 0.86;
 
-type Props = {
+type Props = SceneClearance & {
   /** The ground line, in points from the top of the window. */
   horizonY?: number;
   children: ReactNode;
 };
 
 /** Fills the window with the child's chosen background and sets the status bar to match. */
-export function SceneBackground({ horizonY, children }: Props): ReactNode {
+export function SceneBackground({ horizonY, children, ...clearance }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const backgroundId = useAppSelector(selectBackgroundId);
   const { isDark, groundColor } = BACKGROUND_THEMES[backgroundId];
@@ -29,6 +29,7 @@ export function SceneBackground({ horizonY, children }: Props): ReactNode {
           width={width}
           height={height}
           horizonY={horizonY ?? height * DEFAULT_HORIZON_RATIO}
+          {...clearance}
         />
       </View>
       {children}

@@ -7,7 +7,7 @@ import { buildForegroundPath } from "./buildLayerPath";
 import type { SceneDefinition } from "./sceneDefinition";
 import { SceneLayers } from "./SceneLayers";
 import { computeSceneLayout, type SceneSize } from "./sceneLayout";
-import { SceneMotifs } from "./SceneMotifs";
+import { type SceneClearance, SceneMotifs } from "./SceneMotifs";
 import { CANDY_SCENE } from "./scenes/candyScene";
 import { CARS_SCENE } from "./scenes/carsScene";
 import { CLOUDS_SCENE } from "./scenes/cloudsScene";
@@ -35,7 +35,7 @@ const SCENES: Record<BackgroundId, SceneDefinition> = {
 /** The ground starts this many scene units above the horizon, so that the house stands on it and not on its edge. */
 const GROUND_OVERLAP = 7;
 
-type BackgroundSceneProps = SceneSize & { backgroundId: BackgroundId };
+type BackgroundSceneProps = SceneSize & SceneClearance & { backgroundId: BackgroundId };
 
 /** Fills `width` x `height` with a scene whose ground runs from `horizonY` to the bottom. */
 export const BackgroundScene = memo(function BackgroundScene({
@@ -43,6 +43,7 @@ export const BackgroundScene = memo(function BackgroundScene({
   width,
   height,
   horizonY,
+  ...clearance
 }: BackgroundSceneProps): ReactElement {
   const gradientId = useId();
   const { skyColors, groundColor } = BACKGROUND_THEMES[backgroundId];
@@ -67,7 +68,7 @@ export const BackgroundScene = memo(function BackgroundScene({
           <Path d={buildForegroundPath({ halfWidth, edgeY: groundHeight })} fill="#1F3A6E" opacity={0.06} />
           <SceneLayers layers={scene.groundLayers} halfWidth={halfWidth} edgeY={groundHeight} />
         </G>
-        <SceneMotifs scene={scene} layout={layout} />
+        <SceneMotifs scene={scene} layout={layout} {...clearance} />
       </G>
     </Svg>
   );

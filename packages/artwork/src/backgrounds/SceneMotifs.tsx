@@ -5,13 +5,27 @@ import { getMotifPlacements, getThumbnailBaselineY } from "./motifPlacements";
 import type { SceneDefinition } from "./sceneDefinition";
 import type { SceneLayout } from "./sceneLayout";
 
-export function SceneMotifs({ scene, layout }: { scene: SceneDefinition; layout: SceneLayout }): ReactElement {
+/** Areas beside the house that stay free of motifs, because the screen draws something of its own there. */
+export type SceneClearance = { isLeftGroundClear?: boolean; isRightSkyClear?: boolean };
+
+type SceneMotifsProps = SceneClearance & { scene: SceneDefinition; layout: SceneLayout };
+
+export function SceneMotifs({ scene, layout, isLeftGroundClear, isRightSkyClear }: SceneMotifsProps): ReactElement {
+  const omittedLeftRoles = isLeftGroundClear ? ["landmark", "groundCharacter"] : [];
+  const omittedRightRoles = isRightSkyClear ? ["skyCharacter"] : [];
+
   return (
     <>
       {getMotifPlacements(layout).map(({ role, x, y, scale, rightOffsetY = 0 }, index) => (
         <Fragment key={index}>
-          <G transform={`translate(${-x} ${y}) scale(${scale})`}>{scene.motifs[role].left}</G>
-          <G transform={`translate(${x} ${y + rightOffsetY}) scale(${-scale} ${scale})`}>{scene.motifs[role].right}</G>
+          {!omittedLeftRoles.includes(role) && (
+            <G transform={`translate(${-x} ${y}) scale(${scale})`}>{scene.motifs[role].left}</G>
+          )}
+          {!omittedRightRoles.includes(role) && (
+            <G transform={`translate(${x} ${y + rightOffsetY}) scale(${-scale} ${scale})`}>
+              {scene.motifs[role].right}
+            </G>
+          )}
         </Fragment>
       ))}
       {layout.isThumbnail && <G transform={`translate(0 ${getThumbnailBaselineY(layout)})`}>{scene.thumbnailMotif}</G>}
