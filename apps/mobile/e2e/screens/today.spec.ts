@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 import { createProfile, LONG_NAMES, type Scenario } from "@test/scenario";
 import { createLongStay, createPackingList } from "@test/todayScenarios";
-import { EMPTY_CALENDAR_DATA, STICKER_PACKS } from "@two-skies/core";
+import { addDays, EMPTY_CALENDAR_DATA, STICKER_PACKS } from "@two-skies/core";
 import { createEvent, createOverride, createPattern } from "@two-skies/core/test";
 import { captureScreen } from "../support/captureScreen";
 import { openApp } from "../support/openApp";
@@ -21,6 +21,7 @@ const EIGHT_EVENTS = [
 
 const COMPLETE_FIRST_PACK = {
   ...EMPTY_CALENDAR_DATA.stickers,
+  checkIns: STICKER_PACKS[0].stickerIds.map((stickerId, index) => ({ date: addDays("2027-01-01", index), stickerId })),
   earnedStickers: STICKER_PACKS[0].stickerIds.map((stickerId) => ({ stickerId, earnedAt: "2027-01-01T12:00:00.000Z" })),
 };
 

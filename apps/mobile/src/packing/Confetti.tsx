@@ -4,17 +4,17 @@ import { StyleSheet, View } from "react-native";
 
 const PIECE_DELAY_MS = 50;
 const PIECES = [
-  { color: "#F2605C", offsetY: 4, rotate: "-50deg" },
-  { color: "#FFCB3D", offsetY: -18, rotate: "-25deg" },
-  { color: "#3D8BE0", offsetY: 0, rotate: "-60deg" },
-  { color: "#FF7FB2", offsetY: -28, rotate: "-20deg" },
-  { color: "#3CC7B0", offsetY: -8, rotate: "-35deg" },
-  { color: "#F2605C", offsetY: -36, rotate: "0deg" },
-  { color: "#FFCB3D", offsetY: -8, rotate: "35deg" },
-  { color: "#3D8BE0", offsetY: -28, rotate: "20deg" },
-  { color: "#FF7FB2", offsetY: 0, rotate: "60deg" },
-  { color: "#3CC7B0", offsetY: -18, rotate: "25deg" },
-  { color: "#F2605C", offsetY: 4, rotate: "50deg" },
+  { color: "#F2605C", offsetY: 8, rotate: "-50deg" },
+  { color: "#FFCB3D", offsetY: -6, rotate: "-25deg" },
+  { color: "#3D8BE0", offsetY: 5, rotate: "-60deg" },
+  { color: "#FF7FB2", offsetY: -10, rotate: "-20deg" },
+  { color: "#3CC7B0", offsetY: 0, rotate: "-35deg" },
+  { color: "#F2605C", offsetY: -12, rotate: "0deg" },
+  { color: "#FFCB3D", offsetY: 0, rotate: "35deg" },
+  { color: "#3D8BE0", offsetY: -10, rotate: "20deg" },
+  { color: "#FF7FB2", offsetY: 5, rotate: "60deg" },
+  { color: "#3CC7B0", offsetY: -6, rotate: "25deg" },
+  { color: "#F2605C", offsetY: 8, rotate: "50deg" },
 ];
 
 /** Pops in along the top edge of its parent. */
@@ -33,12 +33,12 @@ export function Confetti(): ReactNode {
 const styles = StyleSheet.create({
   row: {
     position: "absolute",
-    top: -22,
+    top: -16,
     left: spacing.md,
     right: spacing.md,
     flexDirection: "row",
     justifyContent: "space-between",
     pointerEvents: "none",
   },
-  piece: { width: 15, height: 28, borderRadius: radius.pill, borderWidth: 2, borderColor: childColors.card },
+  piece: { width: 14, height: 25, borderRadius: radius.pill, borderWidth: 2, borderColor: childColors.card },
 });

@@ -22,7 +22,11 @@ export function PackingButton(): ReactNode {
   const progress = formatPackingProgress(checklist);
 
   return (
-    <ChildButton label={`${title}, ${progress}`} onPress={() => router.navigate("/packing")} style={styles.button}>
+    <ChildButton
+      label={isComplete ? title : `${title}, ${progress}`}
+      onPress={() => router.navigate("/packing")}
+      style={styles.button}
+    >
       <BagPicture size={isTablet ? 56 : 40} />
       <ChildText variant={isTablet ? "heading" : "bodyBold"} style={styles.title}>
         {title}

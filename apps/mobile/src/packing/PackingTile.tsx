@@ -15,7 +15,7 @@ type Props = { item: PackingItem; isChecked: boolean; width: number; pictureSize
 export function PackingTile({ item, isChecked, width, pictureSize }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const name = getPackingItemName(item);
-  const markSize = Math.max(Math.round(pictureSize * 0.28), 24);
+  const markSize = Math.max(Math.round(pictureSize * 0.26), 24);
 
   return (
     <ChildButton

@@ -2,6 +2,7 @@ import type { Size } from "@/child/useContentSize";
 
 export const TILE_GAP = 10;
 const MIN_COLUMN_COUNT = 2;
+const MAX_TILE_WIDTH = 280;
 /** A tile may be this much wider than tall before another column is added. */
 const MAX_TILE_ASPECT_RATIO = 1.4;
 const PICTURE_WIDTH_RATIO = 0.68;
@@ -18,7 +19,7 @@ export function getPackingGridLayout(
   const getTileHeight = (columns: number): number =>
     (area.height + TILE_GAP) / Math.ceil(itemCount / columns) - TILE_GAP;
   const doTilesFit = (columns: number): boolean =>
-    getTileWidth(columns) <= getTileHeight(columns) * MAX_TILE_ASPECT_RATIO;
+    getTileWidth(columns) <= Math.min(getTileHeight(columns) * MAX_TILE_ASPECT_RATIO, MAX_TILE_WIDTH);
 
   let columnCount = MIN_COLUMN_COUNT;
   while (!doTilesFit(columnCount) && getTileWidth(columnCount + 1) >= minTileWidth) columnCount += 1;

@@ -18,10 +18,10 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
-  const { columnWidth, cardPadding, captionFontSize, bodyFontSize, headingFontSize, homeNameFontSize } =
+  const { answerWidth, cardPadding, labelFontSize, bodyFontSize, headingFontSize, homeNameFontSize } =
     useTodayMetrics();
   const { day, nextSwitch, pendingSwitchTime } = status;
-  const contentWidth = columnWidth - 2 * cardPadding;
+  const contentWidth = answerWidth - 2 * cardPadding;
   const homeName = homeNames[day.home];
   const homeColors = HOME_COLORS[day.home];
   const countdown = describeCountdown(status, homeNames);
@@ -51,7 +51,7 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
       {day.exception && (
         <View style={styles.exception}>
           <OverrideStar size={bodyFontSize} />
-          <ChildText variant="bodyBold" style={[styles.exceptionLabel, { fontSize: captionFontSize + 2 }]}>
+          <ChildText variant="bodyBold" style={[styles.exceptionLabel, { fontSize: labelFontSize }]}>
             {day.exception.label || t("calendar.specialDay")}
           </ChildText>
         </View>

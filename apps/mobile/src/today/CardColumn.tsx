@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useTodayMetrics } from "./useTodayMetrics";
 
@@ -7,8 +7,11 @@ const CARD_SHADOW_HEIGHT = 4;
 /** Cards that scroll when they lack height. A card that is cut off keeps round corners. */
 export function CardColumn({ children }: { children: ReactNode }): ReactNode {
   const { gap } = useTodayMetrics();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
       persistentScrollbar
       tabIndex={0}
       style={styles.viewport}

@@ -30,7 +30,7 @@ export function NightCounter({ nightHomes, destinationHome, width }: Props): Rea
   const groups = groupNights(nightCount);
 
   const cellCount = groups.length + 1;
-  const [minCellWidth, maxCellWidth] = isTablet ? [80, 108] : [touchTarget.child, 74];
+  const [minCellWidth, maxCellWidth] = isTablet ? [64, 108] : [touchTarget.child, 74];
   const getCellWidth = (columns: number): number => Math.floor((width + CELL_GAP) / columns) - CELL_GAP;
   const columnCount = getCellWidth(cellCount) >= minCellWidth ? cellCount : Math.ceil(cellCount / 2);
   const cellWidth = Math.min(getCellWidth(columnCount), maxCellWidth);

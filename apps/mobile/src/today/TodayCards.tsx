@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { DayEventList } from "@/calendar/DayEventList";
+import { useChildLayout } from "@/child/useChildLayout";
 import { PackingButton } from "@/packing/PackingButton";
 import { AnswerCard } from "./AnswerCard";
 import { CardColumn } from "./CardColumn";
@@ -9,35 +10,58 @@ import type { TodayStatus } from "./todaySelectors";
 import { UpcomingNights } from "./UpcomingNights";
 import { useTodayMetrics } from "./useTodayMetrics";
 
-/** Everything under the horizon. The navigation buttons never scroll, and a wide window gives the answer its own column. */
+/** Everything under the horizon. In each layout the answer and the navigation buttons show without scrolling. */
 export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
-  const { gap, hasTwoColumns } = useTodayMetrics();
+  const { isTablet, isLandscape } = useChildLayout();
+  const { gap, answerWidth } = useTodayMetrics();
   const answerCard = <AnswerCard status={status} />;
-  const mainColumn = (
+  const detailCards = (
     <>
-      <CardColumn>
-        {!hasTwoColumns && answerCard}
-        <PackingButton />
-        <DayEventList date={status.day.date} />
-        <UpcomingNights />
-      </CardColumn>
-      <TodayNavigation />
+      <PackingButton />
+      <DayEventList date={status.day.date} />
+      <UpcomingNights />
     </>
   );
 
-  if (!hasTwoColumns) return <View style={[styles.shrinkable, { gap }]}>{mainColumn}</View>;
-  return (
-    <View style={[styles.shrinkable, styles.row, { gap }]}>
-      <View style={styles.column}>
-        <CardColumn>{answerCard}</CardColumn>
+  if (!isTablet) {
+    return (
+      <View style={[styles.shrinkable, { gap }]}>
+        <CardColumn>
+          {answerCard}
+          {detailCards}
+        </CardColumn>
+        <TodayNavigation />
       </View>
-      <View style={[styles.column, { gap }]}>{mainColumn}</View>
-    </View>
+    );
+  }
+
+  if (isLandscape) {
+    return (
+      <View style={[styles.shrinkable, styles.row, { gap }]}>
+        <View style={{ width: answerWidth }}>
+          <CardColumn>{answerCard}</CardColumn>
+        </View>
+        <View style={[styles.fill, { gap }]}>
+          <CardColumn>{detailCards}</CardColumn>
+          <TodayNavigation />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <CardColumn>
+      <View style={[styles.row, { gap }]}>
+        <View style={{ width: answerWidth }}>{answerCard}</View>
+        <TodayNavigation isGrid />
+      </View>
+      {detailCards}
+    </CardColumn>
   );
 }
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   row: { flexDirection: "row" },
-  column: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -13,11 +13,12 @@ import { useTodayMetrics } from "./useTodayMetrics";
 
 type Destination = { routeName: "mood" | "stickers" | "calendar" | "backgrounds"; picture: ReactNode; hint?: string };
 
-export function TodayNavigation(): ReactNode {
+/** Four buttons in one row, or two by two. */
+export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): ReactNode {
   const { t } = useTranslation();
   const mood = useAppSelector(selectTodayMood);
   const stickerId = useAppSelector(selectTodayStickerId) ?? "fox";
-  const { gap, cardPadding, captionFontSize, buttonPictureSize: size } = useTodayMetrics();
+  const { gap, cardPadding, labelFontSize, buttonPictureSize: size } = useTodayMetrics();
 
   const destinations: Destination[] = [
     { routeName: "mood", picture: <MoodPicture mood={mood} size={size} />, hint: mood && t(`mood.names.${mood}`) },
@@ -27,14 +28,14 @@ export function TodayNavigation(): ReactNode {
   ];
 
   return (
-    <View style={[styles.row, { gap }]}>
+    <View style={[styles.row, isGrid && styles.grid, { gap }]}>
       {destinations.map(({ routeName, picture, hint }) => (
         <ChildButton
           key={routeName}
           label={t(`today.navigation.${routeName}`)}
           accessibilityHint={hint}
           onPress={() => router.navigate(`/${routeName}`)}
-          style={[styles.button, { paddingVertical: cardPadding * 0.7 }]}
+          style={[styles.button, isGrid && styles.gridButton, { paddingVertical: cardPadding * 0.7 }]}
         >
           {picture}
           <ChildText
@@ -42,7 +43,7 @@ export function TodayNavigation(): ReactNode {
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
-            style={{ fontSize: captionFontSize + 2 }}
+            style={{ fontSize: labelFontSize }}
           >
             {t(`today.navigation.${routeName}`)}
           </ChildText>
@@ -54,5 +55,7 @@ export function TodayNavigation(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  button: { ...childCardStyle, flex: 1, alignItems: "center", gap: 1 },
+  grid: { flex: 1, flexWrap: "wrap", alignContent: "stretch" },
+  button: { ...childCardStyle, flexGrow: 1, flexBasis: 0, alignItems: "center", justifyContent: "center", gap: 1 },
+  gridButton: { flexBasis: "40%" },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneBackground } from "@/child/SceneBackground";
+import { selectCheckInCelebrationStatus } from "@/stickers/celebrationSlice";
 import { useAppSelector } from "@/store/hooks";
 import { HomeHero } from "./HomeHero";
 import { TodayCards } from "./TodayCards";
@@ -15,26 +16,32 @@ import { useTodayMetrics } from "./useTodayMetrics";
 /** The hero takes the height that the cards leave, and the scene's horizon follows its lower edge. */
 export function TodayScreen(): ReactNode {
   const status = useAppSelector(selectTodayStatus);
+  const hasCelebration = useAppSelector((state) => selectCheckInCelebrationStatus(state) !== "idle");
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { margin, gap, columnWidth, minHeroRatio, speechButtonOffset } = useTodayMetrics();
+  const { margin, gap, answerWidth, minHeroRatio, speechButtonOffset } = useTodayMetrics();
   const minHeroHeight = height * minHeroRatio;
   const { ref: heroRef, onLayout: measureHero, y: heroY, height: heroHeight } = useMeasuredFrame(minHeroHeight);
   if (status === null) return null;
 
+  const isSwitching = status.pendingSwitchTime !== null;
   const horizonY = heroY + heroHeight;
   const speechButtonPosition = {
     top: horizonY + gap - speechButtonOffset,
-    right: width - margin - columnWidth + spacing.xs,
+    right: width - margin - answerWidth + spacing.xs,
   };
 
   return (
-    <SceneBackground horizonY={horizonY}>
+    <SceneBackground horizonY={horizonY} isLeftGroundClear={isSwitching} isRightSkyClear={hasCelebration}>
       <View style={{ paddingTop: insets.top + margin / 2, paddingHorizontal: margin }}>
         <TodayHeader />
       </View>
-      <View ref={heroRef} onLayout={measureHero} style={[styles.hero, { flexBasis: minHeroHeight }]}>
-        <HomeHero home={status.day.home} isSwitching={status.pendingSwitchTime !== null} height={heroHeight} />
+      <View
+        ref={heroRef}
+        onLayout={measureHero}
+        style={[styles.hero, { flexBasis: minHeroHeight, marginTop: margin / 3 }]}
+      >
+        <HomeHero home={status.day.home} isSwitching={isSwitching} height={heroHeight} />
       </View>
       <View
         style={[
@@ -52,7 +59,7 @@ export function TodayScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, marginTop: 2 },
+  hero: { flexGrow: 1 },
   cards: { flexShrink: 1 },
   speechButton: { position: "absolute" },
 });

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     alignItems: "center",
+    justifyContent: "center",
     paddingVertical: 3,
     borderRadius: 16,
     borderWidth: 2,

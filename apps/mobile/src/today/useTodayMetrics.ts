@@ -8,6 +8,7 @@ const PHONE_METRICS = {
   /** The fraction of the window's height that the house keeps when the cards need to scroll. */
   minHeroRatio: 0.21,
   captionFontSize: 13,
+  labelFontSize: 15,
   bodyFontSize: 17,
   headingFontSize: 20,
   titleFontSize: 26,
@@ -27,6 +28,7 @@ const COMPACT_METRICS: SizeMetrics = {
   cardPadding: 8,
   minHeroRatio: 0.22,
   captionFontSize: 12,
+  labelFontSize: 13,
   bodyFontSize: 15,
   headingFontSize: 17,
   titleFontSize: 22,
@@ -40,8 +42,9 @@ const TABLET_METRICS: SizeMetrics = {
   margin: 24,
   gap: 16,
   cardPadding: 20,
-  minHeroRatio: 0.28,
+  minHeroRatio: 0.35,
   captionFontSize: 18,
+  labelFontSize: 20,
   bodyFontSize: 22,
   headingFontSize: 28,
   titleFontSize: 38,
@@ -51,12 +54,16 @@ const TABLET_METRICS: SizeMetrics = {
   speechButtonOffset: 20,
 };
 
-export function useTodayMetrics(): SizeMetrics & { columnWidth: number; hasTwoColumns: boolean } {
-  const { width } = useWindowDimensions();
+/** A smaller tablet has the tablet layout with the phone's sizes. */
+const MIN_LARGE_TABLET_SIZE = 700;
+/** The answer card's share of the content width. */
+const TABLET_ANSWER_RATIO = { portrait: 0.62, landscape: 0.5 };
+
+export function useTodayMetrics(): SizeMetrics & { answerWidth: number } {
+  const { width, height } = useWindowDimensions();
   const { isCompact, isTablet, isLandscape } = useChildLayout();
   const phoneMetrics = isCompact ? COMPACT_METRICS : PHONE_METRICS;
-  const metrics = isTablet ? TABLET_METRICS : phoneMetrics;
-  const hasTwoColumns = isTablet && isLandscape;
-  const contentWidth = width - 2 * metrics.margin;
-  return { ...metrics, hasTwoColumns, columnWidth: hasTwoColumns ? (contentWidth - metrics.gap) / 2 : contentWidth };
+  const metrics = Math.min(width, height) >= MIN_LARGE_TABLET_SIZE ? TABLET_METRICS : phoneMetrics;
+  const answerRatio = isTablet ? TABLET_ANSWER_RATIO[isLandscape ? "landscape" : "portrait"] : 1;
+  return { ...metrics, answerWidth: Math.round((width - 2 * metrics.margin) * answerRatio) };
 }
