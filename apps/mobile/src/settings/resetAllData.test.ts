@@ -31,6 +31,14 @@ it("signs out", async () => {
   expect(services.backend.session).toBeNull();
 });
 
+it("signs out although the stored account is unreadable", async () => {
+  const { store, services } = await startStore({ ...createSignedInOptions(), storedJson: "{" });
+
+  await runReset(store);
+
+  expect(services.backend.session).toBeNull();
+});
+
 it("cancels all reminders", async () => {
   const { store, services } = await startStore();
   expect(await services.notifier.listScheduled()).toHaveLength(50);
