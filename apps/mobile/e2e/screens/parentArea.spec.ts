@@ -54,7 +54,7 @@ test("settings and privacy", async ({ page }) => {
   await clickButton(page, "Save names");
   await captureScreen(page, "settings-name-error");
   await clickButton(page, /^Privacy/);
-  await captureWithText(page, "Your calendar stays with you", "privacy");
+  await captureWithText(page, "Your calendar is yours", "privacy");
 });
 
 test("German with long names and no switch", async ({ page }) => {

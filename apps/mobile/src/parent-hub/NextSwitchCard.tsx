@@ -9,6 +9,8 @@ import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectUpcomingSwitchDay } from "./upcomingSwitchSelectors";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 export function NextSwitchCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateInContext, formatTime } = useDateFormatter();
@@ -29,7 +31,10 @@ export function NextSwitchCard(): ReactNode {
         </ParentText>
         <ParentText variant="heading">
           {switchTime
-            ? t("parentHub.nextSwitch.dateWithTime", { date, time: formatTime(switchTime) })
+            ? t("parentHub.nextSwitch.dateWithTime", {
+                date,
+                time: formatTime(switchTime).replaceAll(" ", NO_BREAK_SPACE),
+              })
             : t("parentHub.nextSwitch.none")}
         </ParentText>
         <ParentText variant="caption" tone="muted">

@@ -18,7 +18,7 @@ export function QuestionPanel({ prompt, question, answer, isRetry }: Props): Rea
 
   return (
     <View style={styles.panel}>
-      <ParentText tone={isRetry ? "primary" : "muted"} isCentered>
+      <ParentText tone={isRetry ? "primary" : "muted"} isCentered style={styles.message}>
         {message}
       </ParentText>
       <ParentText
@@ -46,6 +46,7 @@ export function QuestionPanel({ prompt, question, answer, isRetry }: Props): Rea
 
 const styles = StyleSheet.create({
   panel: { alignItems: "center", gap: spacing.xs },
+  message: { maxWidth: 288 },
   question: { fontSize: 52 },
   answerField: {
     minWidth: 132,

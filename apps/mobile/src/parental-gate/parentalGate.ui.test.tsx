@@ -132,6 +132,16 @@ describe("inactivity", () => {
     expect(queryGate()).toBeNull();
   });
 
+  it("does not re-render the screen on a touch", async () => {
+    await renderParentScreen("/parent");
+    const propsBeforeTouch = screen.getByText("Next switch").props;
+
+    touchElement(screen.getByText("Next switch"));
+    await advanceTime();
+
+    expect(screen.getByText("Next switch").props).toBe(propsBeforeTouch);
+  });
+
   it("restarts the timeout on a touch inside a sheet", async () => {
     await renderParentScreen("/parent/settings");
     await pressControl(/^Language/);

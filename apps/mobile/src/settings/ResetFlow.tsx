@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ParentScreen } from "@/navigation/ParentScreen";
 import { MathGate } from "@/parental-gate/MathGate";
 import { selectIsUnlocked } from "@/parental-gate/parentSessionSlice";
+import { WelcomePicture } from "@/setup/WelcomePicture";
 import { useAppSelector } from "@/store/hooks";
 import { ResetConfirmation } from "./ResetConfirmation";
 
@@ -24,6 +25,7 @@ export function ResetFlow({ title, onCancel }: { title: string; onCancel: () => 
   }
   return (
     <ParentScreen title={title} onBack={onCancel}>
+      <WelcomePicture houseWidth={140} />
       <ResetConfirmation onCancel={onCancel} />
     </ParentScreen>
   );

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { loadStoredData } from "./loadStoredData";
 import { selectReadError } from "./storageSlice";
 
-const PICTURE_HEIGHT_RATIO = 0.22;
+const PICTURE_HEIGHT_RATIO = 0.18;
 
 /** Shown while the stored data cannot be read. Only a completed restore or reset replaces the stored value. */
 export function RecoveryScreen(): ReactNode {

@@ -7,7 +7,7 @@ export const parentHub = {
     title: "Nächster Wechsel",
     dateWithTime: "{{date}} um {{time}}",
     nextHome: "Danach hier: {{home}}",
-    none: "Keiner in den nächsten 12 Monaten",
+    none: "Keiner in 12 Monaten",
     currentHome: "Bleibt hier: {{home}}",
   },
 };

@@ -1,7 +1,7 @@
 export const privacy = {
   title: "Datenschutz",
   summary: {
-    title: "Dein Kalender bleibt bei dir",
+    title: "Dein Kalender gehört dir",
     body: "Keine Werbung, kein Tracking. Two Skies kontaktiert keinen Server, bis du einen Anmeldecode anforderst. Hier steht alles, was dieses Handy verlassen kann.",
   },
   signIn: {
@@ -22,7 +22,7 @@ export const privacy = {
   },
   printing: {
     title: "Drucken",
-    body: "Die Seiten gehen über den Druckdialog des Handys an den Drucker oder Dienst deiner Wahl. Sie zeigen Namen, Nächte, Ausnahmen, Feiertage und auf Wunsch Termine. Niemals Gefühle.",
+    body: "Die Seiten gehen über den Druckdialog des Handys an den Drucker oder Dienst deiner Wahl. Sie zeigen die Namen beider Zuhause, Nächte, Wechselzeiten, Ausnahmen, Feiertage und auf Wunsch Termine. Niemals Gefühle.",
   },
   systemBackup: {
     title: "Die Sicherung des Handys",

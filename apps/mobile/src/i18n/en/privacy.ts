@@ -1,7 +1,7 @@
 export const privacy = {
   title: "Privacy",
   summary: {
-    title: "Your calendar stays with you",
+    title: "Your calendar is yours",
     body: "No ads, no tracking. Two Skies contacts no server until you ask for a sign-in code. Here is everything that can leave this phone.",
   },
   signIn: {
@@ -22,7 +22,7 @@ export const privacy = {
   },
   printing: {
     title: "Printing",
-    body: "The pages go through the phone’s print dialog to the printer or service that you pick. They show names, nights, override and holiday labels and, if you choose, events. Never feelings.",
+    body: "The pages go through the phone’s print dialog to the printer or service that you pick. They show the home names, nights, switch times, override and holiday labels and, if you choose, events. Never feelings.",
   },
   systemBackup: {
     title: "The phone’s own backup",

@@ -1,7 +1,7 @@
 export const privacy = {
   title: "Privacidad",
   summary: {
-    title: "Tu calendario se queda contigo",
+    title: "Tu calendario es tuyo",
     body: "Sin anuncios ni seguimiento. Two Skies no contacta con ningún servidor hasta que pides un código de acceso. Esto es todo lo que puede salir de este teléfono.",
   },
   signIn: {
@@ -22,7 +22,7 @@ export const privacy = {
   },
   printing: {
     title: "Impresión",
-    body: "Las páginas pasan por el diálogo de impresión del teléfono a la impresora o el servicio que elijas. Muestran nombres, noches, excepciones, festivos y, si quieres, eventos. Nunca emociones.",
+    body: "Las páginas pasan por el diálogo de impresión del teléfono a la impresora o el servicio que elijas. Muestran los nombres de las casas, noches, horas de cambio, excepciones, festivos y, si quieres, eventos. Nunca emociones.",
   },
   systemBackup: {
     title: "La copia del propio teléfono",

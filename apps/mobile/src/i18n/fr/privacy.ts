@@ -1,7 +1,7 @@
 export const privacy = {
   title: "Confidentialité",
   summary: {
-    title: "Votre calendrier reste avec vous",
+    title: "Votre calendrier est à vous",
     body: "Ni publicité, ni suivi. Two Skies ne contacte aucun serveur tant que vous ne demandez pas de code de connexion. Voici tout ce qui peut quitter ce téléphone.",
   },
   signIn: {
@@ -22,7 +22,7 @@ export const privacy = {
   },
   printing: {
     title: "Impression",
-    body: "Les pages passent par la fenêtre d’impression du téléphone vers l’imprimante ou le service de votre choix. Elles montrent les noms, les nuits, les exceptions, les fêtes et, si vous le souhaitez, les événements. Jamais les émotions.",
+    body: "Les pages passent par la fenêtre d’impression du téléphone vers l’imprimante ou le service de votre choix. Elles montrent les noms des maisons, les nuits, les heures de changement, les exceptions, les fêtes et, si vous le souhaitez, les événements. Jamais les émotions.",
   },
   systemBackup: {
     title: "La sauvegarde du téléphone",
