@@ -1,7 +1,7 @@
 import type { IsoDate, MonthDay } from "@two-skies/core";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, Text, TouchableWithoutFeedback } from "react-native";
-import { getDayNumberStyle, type CellMetrics } from "./cellMetrics";
+import { StyleSheet, Text, TouchableWithoutFeedback, View } from "react-native";
+import { getCellStyle, getDayNumberStyle, type CellMetrics } from "./cellMetrics";
 
 type Props = {
   day: MonthDay;
@@ -11,27 +11,23 @@ type Props = {
   onPress: (date: IsoDate) => void;
 };
 
-/** One native view: the day's number, stretched over the whole cell as its touch target. */
+/** A day's touch target and number, over `MonthArtwork`. It avoids `ChildButton`, which has an animation per instance. */
 export function DayCell({ day, metrics, label, isSelected, onPress }: Props): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
 
   return (
     <TouchableWithoutFeedback
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected}
       touchSoundDisabled
       onPress={() => onPress(day.date)}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
     >
-      <Text
-        role="button"
-        aria-label={label}
-        allowFontScaling={false}
-        suppressHighlighting
-        style={[getDayNumberStyle(metrics, day), isPressed && styles.pressed]}
-      >
-        {day.dayOfMonth}
-      </Text>
+      <View role="button" aria-label={label} style={[getCellStyle(metrics, day), isPressed && styles.pressed]}>
+        <Text allowFontScaling={false} style={getDayNumberStyle(metrics)}>
+          {day.dayOfMonth}
+        </Text>
+      </View>
     </TouchableWithoutFeedback>
   );
 }

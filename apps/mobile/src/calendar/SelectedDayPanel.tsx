@@ -9,13 +9,14 @@ import { capitalizeText } from "./capitalizeText";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 
-const SCENE_HEIGHT = 210;
+const SCENE_HEIGHTS = { row: 260, column: 210 };
 
 type Props = { day: DayDetails; width: number; direction: "row" | "column" };
 
 /** The detail of a day as tablets show it, next to the month. */
 export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
   const { formatDate } = useDateFormatter();
+  const sceneHeight = SCENE_HEIGHTS[direction];
   const columnWidth = direction === "row" ? (width - CARD_GAP) / 2 : width;
 
   return (
@@ -24,13 +25,8 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
         <ChildText variant="title" role="heading" isCentered>
           {capitalizeText(formatDate(day.date, "long"))}
         </ChildText>
-        <View style={styles.scene}>
-          <DayScene
-            day={day}
-            width={columnWidth - 2 * spacing.md}
-            height={SCENE_HEIGHT}
-            arrowColor={childColors.text}
-          />
+        <View style={{ height: sceneHeight }}>
+          <DayScene day={day} width={columnWidth - 2 * spacing.md} height={sceneHeight} arrowColor={childColors.text} />
         </View>
       </ChildCard>
       <DayCards day={day} width={columnWidth} />
@@ -40,6 +36,5 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: CARD_GAP },
-  scene: { height: SCENE_HEIGHT },
-  sceneCard: { justifyContent: "center", gap: spacing.sm },
+  sceneCard: { gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { GridPosition } from "@two-skies/core";
 import { childColors, fontFamilies } from "@two-skies/ui";
-import type { TextStyle } from "react-native";
+import type { TextStyle, ViewStyle } from "react-native";
 
 export type CellMetrics = {
   width: number;
@@ -45,9 +45,7 @@ export function getCellMetrics(width: number, height: number): CellMetrics {
   };
 }
 
-/** The style of a text that covers the cell at `position`. */
-export function getDayNumberStyle(metrics: CellMetrics, position: GridPosition): TextStyle {
-  const { width, height, cornerRadius, fontSize, lineHeight, textTop } = metrics;
+export function getCellStyle({ width, height, cornerRadius, textTop }: CellMetrics, position: GridPosition): ViewStyle {
   return {
     position: "absolute",
     left: position.columnIndex * width,
@@ -55,12 +53,10 @@ export function getDayNumberStyle(metrics: CellMetrics, position: GridPosition):
     width,
     height,
     paddingTop: textTop,
-    paddingBottom: height - textTop - Math.ceil(lineHeight + 1),
     borderRadius: cornerRadius,
-    color: childColors.text,
-    fontFamily: fontFamilies.childBold,
-    fontSize,
-    lineHeight,
-    textAlign: "center",
   };
+}
+
+export function getDayNumberStyle({ fontSize, lineHeight }: CellMetrics): TextStyle {
+  return { color: childColors.text, fontFamily: fontFamilies.childBold, fontSize, lineHeight, textAlign: "center" };
 }

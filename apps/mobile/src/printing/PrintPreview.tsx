@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { capitalizeText } from "@/calendar/capitalizeText";
-import { getCellMetrics, getDayNumberStyle } from "@/calendar/cellMetrics";
+import { getCellMetrics, getCellStyle, getDayNumberStyle } from "@/calendar/cellMetrics";
 import { MonthArtwork } from "@/calendar/MonthArtwork";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { PAPER_SIZES } from "./paperSizes";
@@ -57,9 +57,11 @@ function PageThumbnail({ job, title }: { job: PrintJob; title: string }): ReactN
       <View>
         <MonthArtwork month={month} metrics={metrics} />
         {month.days.map((day) => (
-          <Text key={day.dayOfMonth} allowFontScaling={false} style={getDayNumberStyle(metrics, day)}>
-            {day.dayOfMonth}
-          </Text>
+          <View key={day.dayOfMonth} style={getCellStyle(metrics, day)}>
+            <Text allowFontScaling={false} style={getDayNumberStyle(metrics)}>
+              {day.dayOfMonth}
+            </Text>
+          </View>
         ))}
       </View>
     </View>
