@@ -1,0 +1,111 @@
+import { describe, expect, it } from "vitest";
+import { createHolidayRule } from "../../test/builders";
+import { createHolidayAnchor } from "./holidayAnchors";
+import {
+  setAlternatingHome,
+  setHolidayAlternation,
+  setHolidayAnchor,
+  setHolidayNights,
+  toHolidayDraft,
+  validateHolidayDraft,
+} from "./holidayDraft";
+import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
+
+const TODAY = "2027-01-15";
+
+const createDraft = (fields = {}) => toHolidayDraft(createHolidayRule(fields), TODAY);
+const createFixedAnchor = (month: number, day: number) => ({ kind: "fixed_date", month, day }) as const;
+
+describe("nights", () => {
+  it("derives the offset and the count from the first and last night", () => {
+    const draft = setHolidayNights(createDraft(HOLIDAY_TEMPLATES.thanksgivingUs), {
+      startDate: "2027-11-24",
+      endDate: "2027-11-27",
+    });
+
+    expect(draft).toMatchObject({ startOffsetDays: -1, nightCount: 4 });
+  });
+
+  it("counts a first night in December from the following January 1", () => {
+    const draft = setHolidayNights(createDraft({ anchor: createFixedAnchor(1, 1) }), {
+      startDate: "2027-12-30",
+      endDate: "2028-01-01",
+    });
+
+    expect(draft.startOffsetDays).toBe(-2);
+  });
+
+  it("moves the nights with the anchor", () => {
+    const draft = setHolidayAnchor(
+      createDraft({ startOffsetDays: -1, nightCount: 2 }),
+      createFixedAnchor(3, 10),
+      TODAY,
+    );
+
+    expect(draft.nights).toEqual({ startDate: "2027-03-09", endDate: "2027-03-10" });
+  });
+
+  it("turns a fifth weekday into the last of its month", () => {
+    expect(createHolidayAnchor("nth_weekday", "2027-01-29")).toEqual({
+      kind: "nth_weekday",
+      month: 1,
+      weekday: 5,
+      ordinal: -1,
+    });
+  });
+});
+
+describe("toHolidayDraft", () => {
+  it("opens July 1 to 31 as a date range", () => {
+    expect(createDraft({ anchor: createFixedAnchor(7, 1), nightCount: 31 })).toMatchObject({
+      entryMode: "dateRange",
+      nights: { startDate: "2027-07-01", endDate: "2027-07-31" },
+    });
+  });
+
+  it("opens Christmas Eve and Day as a preset", () => {
+    expect(createDraft(HOLIDAY_TEMPLATES.christmasEveAndDay).entryMode).toBe("preset");
+  });
+
+  it("opens a date range with its entered last night in a leap year", () => {
+    const rule = createHolidayRule({ anchor: createFixedAnchor(2, 20), nightCount: 14 });
+
+    expect(toHolidayDraft(rule, "2028-01-15").nights).toEqual({ startDate: "2028-02-20", endDate: "2028-03-05" });
+  });
+
+  it("keeps an anchor on February 29 when only the last night changes in a common year", () => {
+    const draft = createDraft({ anchor: createFixedAnchor(2, 29), nightCount: 2 });
+
+    expect(setHolidayNights(draft, { startDate: "2027-02-28", endDate: "2027-03-02" }).anchor).toMatchObject({
+      day: 29,
+    });
+  });
+});
+
+describe("homes", () => {
+  it("gives the odd years to the other home when alternation is turned on", () => {
+    expect(setHolidayAlternation(createDraft(), true)).toMatchObject({ evenYearHome: "B", oddYearHome: "A" });
+  });
+
+  it("uses the only chosen home when alternation is turned off", () => {
+    expect(setHolidayAlternation(createDraft({ evenYearHome: null }), false)).toMatchObject({
+      evenYearHome: "B",
+      oddYearHome: "B",
+    });
+  });
+
+  it("swaps the homes when the even years get the home of the odd years", () => {
+    expect(setAlternatingHome(createDraft({ evenYearHome: "A" }), "evenYearHome", "B")).toMatchObject({
+      evenYearHome: "B",
+      oddYearHome: "A",
+    });
+  });
+
+  it("keeps the other years on the pattern", () => {
+    expect(setAlternatingHome(createDraft({ oddYearHome: null }), "evenYearHome", "A").oddYearHome).toBeNull();
+  });
+
+  it("refuses a draft that leaves every year to the pattern", () => {
+    expect(validateHolidayDraft(createDraft({ evenYearHome: null, oddYearHome: null })).oddYearHome).toBe("noHome");
+  });
+});
