@@ -4,7 +4,7 @@ import type { IsoDate } from "../schemas/primitives";
 import { validateText, type TextError } from "../schemas/textFields";
 import { findSeriesIndex, getSeriesDate } from "./eventSeries";
 
-/** The fields of the recurrence stay in the draft while `frequency` is undefined, so turning it off and on loses none. */
+/** `endDate` and `skippedDates` are kept while `frequency` is undefined, so setting it again restores them. */
 export type EventDraft = Omit<CalendarEvent, "recurrence" | "updatedAt"> & {
   frequency?: RecurrenceFrequency;
   endDate?: IsoDate;

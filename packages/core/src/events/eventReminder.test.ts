@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { hasReminderPassed, listReminderMinutes, toLargestTimeUnit } from "./eventReminder";
 
-it("keeps the reminder of an untimed event on offer after a time is set", () => {
+it("keeps the reminder of an untimed event as an option after a time is set", () => {
   expect(listReminderMinutes({ time: "18:00", remindMinutesBefore: 900 })).toEqual([
     0, 15, 30, 60, 120, 900, 1440, 2880, 10080,
   ]);

@@ -11,7 +11,7 @@ const TIMED_REMINDER_MINUTES = [0, 15, 30, HOUR, 2 * HOUR, DAY, 2 * DAY, WEEK];
 // 15 hours before `UNTIMED_EVENT_TIME` is the previous evening.
 const UNTIMED_REMINDER_MINUTES = [0, 2 * HOUR, 15 * HOUR, DAY, 2 * DAY, WEEK];
 
-/** The values of `remindMinutesBefore` on offer. The event's own value stays on offer when its time is set or cleared. */
+/** The options for `remindMinutesBefore`. The current value remains one when `time` is set or cleared. */
 export function listReminderMinutes({
   time,
   remindMinutesBefore,

@@ -31,7 +31,7 @@ it("orders past events latest first", () => {
   expect(groupEvents(events, TODAY).past.map(({ date }) => date)).toEqual(["2027-01-14", "2026-05-01"]);
 });
 
-it("passes over skipped occurrences", () => {
+it("ignores skipped occurrences", () => {
   expect(groupSeries("2027-01-07", { skippedDates: ["2027-01-21", "2027-01-28"] }).upcoming).toMatchObject([
     { date: "2027-02-04" },
   ]);

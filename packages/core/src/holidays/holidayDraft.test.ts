@@ -35,6 +35,24 @@ describe("nights", () => {
     expect(draft.startOffsetDays).toBe(-2);
   });
 
+  it("moves a custom anchor to the first night when the nights exclude it", () => {
+    const customDraft = { ...createDraft({ anchor: createFixedAnchor(1, 15) }), entryMode: "custom" as const };
+
+    expect(setHolidayNights(customDraft, { startDate: "2027-12-28", endDate: "2027-12-28" })).toMatchObject({
+      anchor: { month: 12, day: 28 },
+      startOffsetDays: 0,
+    });
+  });
+
+  it("keeps a birthday when its nights start the evening before", () => {
+    const birthdayDraft = { ...createDraft({ anchor: createFixedAnchor(3, 1) }), entryMode: "birthday" as const };
+
+    expect(setHolidayNights(birthdayDraft, { startDate: "2027-02-28", endDate: "2027-03-01" })).toMatchObject({
+      anchor: { month: 3, day: 1 },
+      startOffsetDays: -1,
+    });
+  });
+
   it("moves the nights with the anchor", () => {
     const draft = setHolidayAnchor(
       createDraft({ startOffsetDays: -1, nightCount: 2 }),

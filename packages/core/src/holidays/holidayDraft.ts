@@ -56,20 +56,23 @@ export function setHolidayAnchor(draft: HolidayDraft, anchor: HolidayAnchor, tod
   return { ...draft, anchor, nights: getNextHolidayNights({ ...draft, anchor }, today) };
 }
 
-/** A rule has one `nightCount` for all years, so a date range takes that of a common year: exact in three of four. */
 export function setHolidayNights(draft: HolidayDraft, nights: DateRange): HolidayDraft {
-  if (draft.entryMode !== "dateRange") {
-    const startOffsetDays = getOffsetFromAnchor(draft.anchor, nights.startDate);
-    return { ...draft, nights, startOffsetDays, nightCount: countNights(nights) };
+  // A rule has one `nightCount` for all years, so a date range takes that of a common year: exact in three of four.
+  const leapNightCount = draft.entryMode === "dateRange" && hasExtraLeapNight(nights) ? 1 : 0;
+  const updatedDraft = { ...draft, nights, nightCount: countNights(nights) - leapNightCount };
+  return nights.startDate === draft.nights.startDate ? updatedDraft : anchorFirstNight(updatedDraft);
+}
+
+/** The parent's own fixed date follows nights that no longer include it, because its year decides even or odd. */
+function anchorFirstNight(draft: HolidayDraft): HolidayDraft {
+  const { anchor, entryMode, nights, nightCount } = draft;
+  const startOffsetDays = getOffsetFromAnchor(anchor, nights.startDate);
+  const includesAnchor = startOffsetDays <= 0 && startOffsetDays + nightCount > 0;
+  const isOwnFixedDate = anchor.kind === "fixed_date" && entryMode !== "preset";
+  if (entryMode === "dateRange" || (isOwnFixedDate && !includesAnchor)) {
+    return { ...draft, anchor: createHolidayAnchor("fixed_date", nights.startDate), startOffsetDays: 0 };
   }
-  // An anchor on February 29 is shown as the 28th in a common year, so an unchanged first night keeps the anchor.
-  const keepsAnchor = nights.startDate === draft.nights.startDate;
-  return {
-    ...draft,
-    nights,
-    anchor: keepsAnchor ? draft.anchor : createHolidayAnchor("fixed_date", nights.startDate),
-    nightCount: countNights(nights) - (hasExtraLeapNight(nights) ? 1 : 0),
-  };
+  return { ...draft, startOffsetDays };
 }
 
 export function setHolidayAlternation(draft: HolidayDraft, isAlternating: boolean): HolidayDraft {
