@@ -1,4 +1,4 @@
-import { Field, IconButton, PickerButton, type FieldProps } from "@two-skies/ui";
+import { Field, Icon, parentColors, ParentPressable, PickerButton, touchTarget, type FieldProps } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,17 +17,14 @@ export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }:
 
   return (
     <Field {...fieldProps}>
-      <View style={styles.row}>
-        <View style={styles.input}>
-          <DateTimeInput mode={mode} label={label} value={value} valueText={valueText} onChange={onChange} />
-        </View>
+      <View>
+        <DateTimeInput mode={mode} label={label} value={value} valueText={valueText} onChange={onChange} />
         {onClear && (
-          <IconButton
-            icon="close-circle"
-            tone="muted"
-            label={t("common.form.clearValue", { label })}
-            onPress={onClear}
-          />
+          <ParentPressable label={t("common.form.clearValue", { label })} onPress={onClear} style={styles.clearButton}>
+            <View style={styles.clearIcon}>
+              <Icon name="close-circle" color={parentColors.muted} />
+            </View>
+          </ParentPressable>
         )}
       </View>
     </Field>
@@ -70,4 +67,17 @@ export function OptionalDateTimeField({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, input: { flex: 1 } });
+const styles = StyleSheet.create({
+  // The button covers the picker's chevron, because half of a small phone has no room for both beside the value.
+  clearButton: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: touchTarget.parent,
+    alignItems: "flex-end",
+    justifyContent: "center",
+    paddingRight: 9,
+  },
+  clearIcon: { backgroundColor: parentColors.surface },
+});

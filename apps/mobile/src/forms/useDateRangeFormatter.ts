@@ -12,6 +12,10 @@ export function useDateRangeFormatter(): (range: DateRange, style: "short" | "mo
     if (startDate === endDate) return end;
     const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
     const start = isWithinOneYear ? formatDate(startDate, style) : formatDateInContext(startDate, style);
-    return t("common.dateRange", { start, end });
+    return t("common.dateRange", { start: preventLineBreaks(start), end: preventLineBreaks(end) });
   };
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, "\u00A0");
 }

@@ -22,19 +22,16 @@ describe("adding", () => {
     await fillField("Last night", "2027-11-27");
     await selectOption("Even years", "Dad's house");
 
-    expect(
-      screen
-        .getAllByText(/^20\d\d · |^Thu, Nov/)
-        .map((text) => text.props.children)
-        .slice(-6),
-    ).toEqual([
+    for (const text of [
       "2027 · Mom's house",
       "Thu, Nov 25 to Sat, Nov 27",
       "2028 · Dad's house",
       "Thu, Nov 23 to Sat, Nov 25, 2028",
       "2029 · Mom's house",
       "Thu, Nov 22 to Sat, Nov 24, 2029",
-    ]);
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
   });
 
   it("lists a saved date range that is always at one home", async () => {

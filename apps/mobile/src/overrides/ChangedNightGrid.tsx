@@ -1,4 +1,4 @@
-import { OverrideStar } from "@two-skies/artwork";
+import { HomeSymbol } from "@two-skies/artwork";
 import {
   addDays,
   countNights,
@@ -6,9 +6,10 @@ import {
   isDateInRange,
   listScheduleDays,
   type DateRange,
+  type Home,
   type Schedule,
 } from "@two-skies/core";
-import { ParentText } from "@two-skies/ui";
+import { parentColors, ParentText, radius } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDateFormatter } from "@/locale/useDateFormatter";
@@ -20,7 +21,7 @@ const MAX_ROW_COUNT = 5;
 type Props = { schedule: Schedule; range: DateRange; changedRanges: DateRange[] };
 
 /**
- * `range` centered among its neighboring nights, with the unchanged nights dimmed. It repeats the text of the preview,
+ * `range` centered among its neighboring nights, with the changed nights in color. It repeats the text of the preview,
  * so it is hidden from the screen reader and left out for a range of more than about a month.
  */
 export function ChangedNightGrid({ schedule, range, changedRanges }: Props): ReactNode {
@@ -50,17 +51,13 @@ export function ChangedNightGrid({ schedule, range, changedRanges }: Props): Rea
           {formatDate(date, "weekdayNarrow")}
         </ParentText>
       ))}
-      {days.map(({ date, home, exception }) => {
-        const isChanged = changedRanges.some((changedRange) => isDateInRange(date, changedRange));
+      {days.map(({ date, home }) => {
+        const Tile = changedRanges.some((changedRange) => isDateInRange(date, changedRange))
+          ? NightTile
+          : UnchangedTile;
         return (
-          <View key={date} style={[styles.cell, !isChanged && styles.unchanged]}>
-            <NightTile home={home} text={String(getDateParts(date).day)}>
-              {exception && (
-                <View style={styles.star}>
-                  <OverrideStar size={9} />
-                </View>
-              )}
-            </NightTile>
+          <View key={date} style={styles.cell}>
+            <Tile home={home} text={String(getDateParts(date).day)} />
           </View>
         );
       })}
@@ -68,9 +65,28 @@ export function ChangedNightGrid({ schedule, range, changedRanges }: Props): Rea
   );
 }
 
+function UnchangedTile({ home, text }: { home: Home; text: string }): ReactNode {
+  return (
+    <View style={styles.unchangedTile}>
+      <ParentText tone="muted" maxFontSizeMultiplier={1.3} style={styles.unchangedText}>
+        {text}
+      </ParentText>
+      <HomeSymbol home={home} size={18} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
   cell: { width: "14.28%", padding: 2 },
-  unchanged: { opacity: 0.6 },
-  star: { position: "absolute", top: 2, right: 2 },
+  unchangedTile: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 1,
+    paddingTop: 2,
+    paddingBottom: 5,
+    borderRadius: radius.small,
+    backgroundColor: parentColors.background,
+  },
+  unchangedText: { fontSize: 13 },
 });

@@ -55,7 +55,7 @@ function OverrideRow({ override, onPress }: { override: Override; onPress: () =>
   const formatDateRange = useDateRangeFormatter();
   const homeNames = useAppSelector(selectHomeNames);
   const dates = formatDateRange(override, "short");
-  const summary = `${homeNames[override.home]} · ${t("common.nightCount", { count: countNights(override) })}`;
+  const summary = `${t("common.nightCount", { count: countNights(override) })} · ${homeNames[override.home]}`;
 
   return (
     <MenuRow

@@ -5,7 +5,7 @@ export const holidays = {
   emptyMessage:
     "Weihnachten, Geburtstage, der Sommer: Wähle ein Zuhause oder wechselt euch ab. Der Kalender trägt es jedes Jahr ein.",
   add: "Feiertag hinzufügen",
-  years: { every: "jedes Jahr", alternating: "jährlich im Wechsel", even: "gerade Jahre", odd: "ungerade Jahre" },
+  years: { every: "jedes Jahr", alternating: "im Wechsel", even: "gerade Jahre", odd: "ungerade Jahre" },
   picker: {
     title: "Feiertag wählen",
     ownGroup: "Eigene Tage",

@@ -2,9 +2,10 @@ export const holidays = {
   title: "Holidays",
   hubEmpty: "Set once, repeats every year",
   emptyTitle: "Set each holiday once",
-  emptyMessage: "Christmas, birthdays, the summer: choose a home or take turns, and the calendar fills in every year.",
+  emptyMessage:
+    "Christmas, birthdays, the summer: choose a home or take turns. The calendar then fills it in for you every year.",
   add: "Add holiday",
-  years: { every: "every year", alternating: "alternates yearly", even: "even years", odd: "odd years" },
+  years: { every: "every year", alternating: "alternates", even: "even years", odd: "odd years" },
   picker: {
     title: "Choose a holiday",
     ownGroup: "Your own dates",

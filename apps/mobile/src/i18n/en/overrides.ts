@@ -25,6 +25,8 @@ export const overrides = {
     replaced: "{{dates}}: this replaces {{name}}.",
     kept: "{{dates}}: {{name}} is newer and still applies.",
   },
+  swapTitle: "Swap this weekend?",
+  swap: "Swap weekend",
   save: "Save override",
   saved: "Override saved",
   delete: "Delete override",

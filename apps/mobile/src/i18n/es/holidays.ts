@@ -4,7 +4,7 @@ export const holidays = {
   emptyTitle: "Cada festivo, una sola vez",
   emptyMessage: "Navidad, cumpleaños, el verano: elige una casa o alterna los años, y el calendario hace el resto.",
   add: "Añadir festivo",
-  years: { every: "cada año", alternating: "alterna cada año", even: "años pares", odd: "años impares" },
+  years: { every: "cada año", alternating: "por turnos", even: "años pares", odd: "años impares" },
   picker: {
     title: "Elige un festivo",
     ownGroup: "Tus propias fechas",
