@@ -18,7 +18,7 @@ const CARD_PADDING = 12;
 /** The cards of a day: its home, its mood and its events. */
 export function DayCards({ day, width }: { day: DayDetails; width: number }): ReactNode {
   const { t } = useTranslation();
-  const { bodyFontSize, homeNameFontSize } = useTodayMetrics();
+  const { bodyFontSize, headingFontSize, homeNameFontSize } = useTodayMetrics();
   const homeName = useAppSelector(selectHomeNames)[day.home];
   const contentWidth = width - 2 * CARD_PADDING;
 
@@ -33,7 +33,7 @@ export function DayCards({ day, width }: { day: DayDetails; width: number }): Re
             variant="display"
             color={HOME_COLORS[day.home].text}
             isCentered
-            style={{ fontSize: fitFontSize(homeName, contentWidth, homeNameFontSize) }}
+            style={{ fontSize: fitFontSize(homeName, contentWidth, { min: headingFontSize, max: homeNameFontSize }) }}
           >
             {homeName}
           </ChildText>
