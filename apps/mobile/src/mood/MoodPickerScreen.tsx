@@ -1,6 +1,7 @@
 import { MoodFace } from "@two-skies/artwork";
 import { MOODS, type IsoDate, type Mood } from "@two-skies/core";
 import { childCardStyle, ChildText, radius, spacing, useAnnouncement } from "@two-skies/ui";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,6 @@ import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize } from "@/child/useContentSize";
 import { useSpeech } from "@/child/useSpeech";
 import { selectToday } from "@/clock/clockSlice";
-import { useGoBack } from "@/navigation/useGoBack";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { logMood } from "./moodEntriesSlice";
 import { MoodReward } from "./MoodReward";
@@ -24,7 +24,6 @@ export function MoodPickerScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const speakText = useSpeech();
-  const goBack = useGoBack("/");
   const today = useAppSelector(selectToday);
   const todayMood = useAppSelector(selectTodayMood);
   const [loggedDate, setLoggedDate] = useState<IsoDate | null>(null);
@@ -47,7 +46,7 @@ export function MoodPickerScreen(): ReactNode {
 
   // Both footers have the same height, so the second tap of a double tap on a face cannot land on the Today button.
   const footer = rewardMood ? (
-    <TodayButton height={footerHeight} onPress={goBack} />
+    <TodayButton height={footerHeight} onPress={() => router.dismissTo("/")} />
   ) : (
     <View style={[styles.footer, { minHeight: footerHeight }]}>
       <View style={styles.note}>

@@ -1,5 +1,5 @@
 export const mood = {
-  title: "Comment te sens-tu ?",
+  title: "Comment ça va ?",
   note: "Chaque émotion a sa place.",
   rewardTitle: "Merci !",
   names: {
