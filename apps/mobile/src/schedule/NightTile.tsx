@@ -8,16 +8,17 @@ type Props = ViewProps & {
   home: Home;
   /** Shown above the symbol, such as the day of the month. */
   text: string;
+  symbolSize?: number;
 };
 
 /** One night on a parent screen. The caller sets its width and its accessibility props. */
-export function NightTile({ home, text, style, children, ...viewProps }: Props): ReactNode {
+export function NightTile({ home, text, symbolSize = 21, style, children, ...viewProps }: Props): ReactNode {
   return (
     <View style={[styles.tile, { backgroundColor: HOME_COLORS[home].tint }, style]} {...viewProps}>
       <ParentText variant="label" tone="onPrimary" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.text}>
         {text}
       </ParentText>
-      <HomeSymbol home={home} size={21} />
+      <HomeSymbol home={home} size={symbolSize} />
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import { addDays, getIsoWeekday, getIsoWeekNumber, getStartOfWeek, listDates } from "../dates/isoDate";
+import { addDays, getIsoWeekday, getIsoWeekNumber, getStartOfWeek } from "../dates/isoDate";
 import { listScheduleDays, type ScheduleDay } from "../schedule/scheduleDays";
 import { ISO_WEEKDAYS, type IsoDate, type IsoWeekday } from "../schemas/primitives";
 import type { Pattern } from "../schemas/schedule";

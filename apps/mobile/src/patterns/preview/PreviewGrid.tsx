@@ -11,12 +11,14 @@ import {
 import { parentColors, ParentText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
 import { NightTile } from "@/schedule/NightTile";
 import { useAppSelector } from "@/store/hooks";
+
+const TALL_WINDOW_HEIGHT = 1050;
 
 type Props = DateRange & { days: ScheduleDay[]; homeNames: HomeNames; hasWeekNumbers: boolean };
 
@@ -25,6 +27,7 @@ export function PreviewGrid({ startDate, endDate, days, homeNames, hasWeekNumber
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const today = useAppSelector(selectToday);
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const rowCount = Math.floor(countDaysBetween(startDate, endDate) / 7) + 1;
   const weekStartDates = Array.from({ length: rowCount }, (_, index) => addDays(startDate, index * 7));
 
@@ -40,7 +43,16 @@ export function PreviewGrid({ startDate, endDate, days, homeNames, hasWeekNumber
     }
     const label = `${formatDate(date, "short")}: ${homeNames[home]}`;
     return (
-      <NightTile key={columnIndex} accessible role="img" aria-label={label} home={home} text={text} style={styles.cell}>
+      <NightTile
+        key={columnIndex}
+        accessible
+        role="img"
+        aria-label={label}
+        home={home}
+        text={text}
+        symbolSize={isTallWindow ? 48 : undefined}
+        style={[styles.cell, isTallWindow && styles.tallCell]}
+      >
         {date === today && <View style={styles.todayRing} />}
       </NightTile>
     );
@@ -90,6 +102,7 @@ function GridText({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.xs },
   cell: { flex: 1 },
+  tallCell: { minHeight: 88 },
   emptyCell: { justifyContent: "center", borderRadius: radius.small, backgroundColor: parentColors.backgroundEnd },
   weekNumber: { width: 30, justifyContent: "center" },
   todayRing: {

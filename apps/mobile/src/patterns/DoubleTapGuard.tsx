@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
-/** Absorbs touches briefly after it mounts, so that a double tap does not also press a button of the next step. */
+/** Covers its parent briefly after it mounts, so that a double tap does not press a button that has just appeared. */
 export function DoubleTapGuard(): ReactNode {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
