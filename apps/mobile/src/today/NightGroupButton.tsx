@@ -50,7 +50,7 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center", borderRadius: 14 },
+  button: { alignItems: "center", justifyContent: "flex-end", paddingBottom: 4, borderRadius: 14 },
   smallBeds: { flexDirection: "row", gap: 1, marginLeft: "10%" },
   numeral: { position: "absolute", top: 0, left: "30%", right: 0, alignItems: "center", justifyContent: "center" },
   badge: { position: "absolute", top: 0, right: 0 },
