@@ -4,7 +4,7 @@ import type { Services } from "@/services/Services";
 import { createEmulatorBackend } from "./createEmulatorBackend";
 import { createHostNotifier } from "./createHostNotifier";
 import { createSampleStorage } from "./sample-data/createSampleStorage";
-import { browserStandIns } from "./stand-ins/browserStandIns";
+import { withBrowserStandIns } from "./stand-ins/browserStandIns";
 import { createShiftedClock } from "./stand-ins/createShiftedClock";
 
 // scripts/start.ts sets these from its command-line options.
@@ -12,7 +12,8 @@ const sampleName = process.env.EXPO_PUBLIC_SAMPLE;
 const startTime = process.env.EXPO_PUBLIC_START_TIME;
 
 export async function createDevServices(): Promise<Services> {
-  const hostServices = { ...createCommonServices(), ...(Platform.OS === "web" && browserStandIns) };
+  const commonServices = createCommonServices();
+  const hostServices = Platform.OS === "web" ? withBrowserStandIns(commonServices) : commonServices;
   const clock = startTime ? createShiftedClock(hostServices.clock, new Date(startTime).getTime()) : hostServices.clock;
 
   return {

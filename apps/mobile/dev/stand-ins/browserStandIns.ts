@@ -1,5 +1,6 @@
 import type { IsoWeekday } from "@two-skies/core";
 import type { DeviceLocale, Printer } from "@/services/deviceServices";
+import type { SoundName } from "@/services/feedbackServices";
 import type { Services } from "@/services/Services";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 
@@ -25,8 +26,19 @@ const browserPrinter: Printer = {
   },
 };
 
-export const browserStandIns = {
-  getDeviceLocale: getBrowserLocale,
-  printer: browserPrinter,
-  DateTimeInput: BrowserDateTimeInput,
-} satisfies Partial<Services>;
+export function withBrowserStandIns<HostServices extends Pick<Services, "soundPlayer">>(
+  services: HostServices,
+): HostServices {
+  // A browser refuses to play a sound before the first interaction.
+  function playSound(name: SoundName): void {
+    if (navigator.userActivation.hasBeenActive) services.soundPlayer.playSound(name);
+  }
+
+  return {
+    ...services,
+    getDeviceLocale: getBrowserLocale,
+    soundPlayer: { ...services.soundPlayer, playSound },
+    printer: browserPrinter,
+    DateTimeInput: BrowserDateTimeInput,
+  };
+}

@@ -30,7 +30,7 @@ it.each([
   ["Pacific/Auckland", "2027-01-11T00:15+13:00"],
 ])("stores the 11th when it is picked in %s at %s", async (timeZone, timestamp) => {
   const device = await renderParentScreen("/parent/events", { timeZone, services });
-  await pressControl("Add an event");
+  await pressControl("Add event");
   await fillField("Title", "Swim lesson");
 
   await pickInstant(/^Date, /, timestamp);

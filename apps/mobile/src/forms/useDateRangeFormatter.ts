@@ -1,5 +1,6 @@
 import type { DateRange } from "@two-skies/core";
 import { useTranslation } from "react-i18next";
+import { preventLineBreaks } from "@/locale/preventLineBreaks";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 
 /** Returns a function that writes a range as "Jan 30 to Jan 31", or as one date if it holds one day. */
@@ -14,8 +15,4 @@ export function useDateRangeFormatter(): (range: DateRange, style: "short" | "mo
     const start = isWithinOneYear ? formatDate(startDate, style) : formatDateInContext(startDate, style);
     return t("common.dateRange", { start: preventLineBreaks(start), end: preventLineBreaks(end) });
   };
-}
-
-function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, "\u00A0");
 }

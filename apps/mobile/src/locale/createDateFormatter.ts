@@ -1,4 +1,5 @@
 import { addDays, type IsoDate, type IsoWeekday, type TimeOfDay } from "@two-skies/core";
+import { preventLineBreaks } from "./preventLineBreaks";
 
 const DATE_STYLES = {
   /** Friday, January 15 */
@@ -62,6 +63,6 @@ export function createDateFormatter(
     formatDateInContext: (date, style) =>
       formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : `${style}WithYear`),
     formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
-    formatTime: (time) => timeFormat.format(Date.parse(`${REFERENCE_SUNDAY}T${time}:00Z`)),
+    formatTime: (time) => preventLineBreaks(timeFormat.format(Date.parse(`${REFERENCE_SUNDAY}T${time}:00Z`))),
   };
 }

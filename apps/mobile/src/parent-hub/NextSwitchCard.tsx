@@ -9,8 +9,6 @@ import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectUpcomingSwitchDay } from "./upcomingSwitchSelectors";
 
-const NO_BREAK_SPACE = "\u00A0";
-
 export function NextSwitchCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateInContext, formatTime } = useDateFormatter();
@@ -33,7 +31,7 @@ export function NextSwitchCard(): ReactNode {
           {switchTime
             ? t("parentHub.nextSwitch.dateWithTime", {
                 date,
-                time: formatTime(switchTime).replaceAll(" ", NO_BREAK_SPACE),
+                time: formatTime(switchTime),
               })
             : t("parentHub.nextSwitch.none")}
         </ParentText>

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { LockContext } from "./LockContext";
 
 type Props = Omit<PressableProps, "style" | "onPress"> & {
   label: string;
@@ -9,12 +10,19 @@ type Props = Omit<PressableProps, "style" | "onPress"> & {
 
 /** The base of every parent control: it dims while pressed or disabled. */
 export function ParentPressable({ label, onPress, style, disabled, ...pressableProps }: Props): ReactNode {
+  const { reportActivity } = use(LockContext);
+
+  function handlePress(): void {
+    reportActivity();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />
