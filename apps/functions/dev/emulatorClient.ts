@@ -22,7 +22,7 @@ export function createEmulatorClient(appName: string = randomUUID()): BackendCli
 
 /** Limits are counted per address, so a unique address isolates a test from all others. */
 export function createUniqueEmail(): string {
-  return `parent-${randomUUID()}@example.com`;
+  return `parent-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export function unwrapResult<Data>(result: BackendResult<Data>): Data {

@@ -82,7 +82,7 @@ test("signed in", async ({ page }) => {
 
 test("conflict", async ({ page }) => {
   await signInToAccount(page, await createAccountWithBackup(sampleData));
-  await captureState(page, "account-conflict", "Which calendar should we keep?");
+  await captureState(page, "account-conflict", "Which calendar stays?");
 
   await pressButton(page, "Restore the backup");
   await captureState(page, "account-restore", "Restore this calendar");
@@ -103,7 +103,7 @@ test("long names and German", async ({ page }) => {
     settings: { ...sampleData.settings, language: "de" },
   });
   await signInToAccount(page, email, { calendar: { profile } });
-  await captureState(page, "account-conflict-long-names", "Which calendar should we keep?");
+  await captureState(page, "account-conflict-long-names", "Which calendar stays?");
 
   await pressButton(page, "Restore the backup");
   await pressButton(page, "Restore this calendar");

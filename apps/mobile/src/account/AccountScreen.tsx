@@ -40,7 +40,10 @@ export function AccountScreen(): ReactNode {
   return (
     <ParentScreen title={t("account.title")}>
       <BackupPanel onSignIn={openSignIn} />
-      <AccountSettings account={account} onDelete={() => setFlow("deleteAccount")} />
+      <AccountSettings
+        account={account}
+        onDelete={() => setFlow(account.isSessionExpired ? "signIn" : "deleteAccount")}
+      />
       <RestoreSheet />
     </ParentScreen>
   );

@@ -1,7 +1,8 @@
 import { RESEND_COOLDOWN_SECONDS } from "@two-skies/core";
-import { Button } from "@two-skies/ui";
+import { Button, ParentText, spacing } from "@two-skies/ui";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useServices } from "@/services/ServicesContext";
 
 type Props = { sentAtMs: number | null; isLoading: boolean; onPress: () => void };
@@ -22,6 +23,12 @@ export function ResendButton({ sentAtMs, ...buttonProps }: Props): ReactNode {
     return () => clearInterval(intervalId);
   }, [clock, isCoolingDown]);
 
-  const label = isCoolingDown ? t("account.code.resendIn", { seconds }) : t("account.code.resend");
-  return <Button label={label} variant="text" isDisabled={isCoolingDown} {...buttonProps} />;
+  if (!isCoolingDown) return <Button label={t("account.code.resend")} variant="text" {...buttonProps} />;
+  return (
+    <ParentText variant="bodyBold" tone="muted" isCentered style={styles.countdown}>
+      {t("account.code.resendIn", { seconds })}
+    </ParentText>
+  );
 }
+
+const styles = StyleSheet.create({ countdown: { padding: spacing.md } });

@@ -1,5 +1,7 @@
+import type { BackendError } from "@two-skies/backend-client";
 import { SIGN_IN_CODE_LENGTH } from "@two-skies/core";
 import { useReducer } from "react";
+import { Keyboard } from "react-native";
 import { useServices } from "@/services/ServicesContext";
 import type { RequestResult } from "./accountThunks";
 import { codeFlowReducer, INITIAL_CODE_FLOW_STATE, isRequestPending, type CodeFlowState } from "./codeFlow";
@@ -23,12 +25,18 @@ export function useCodeFlow({ onSend, onVerify, onVerified, verifiesAutomaticall
   const { clock } = useServices();
   const [state, dispatch] = useReducer(codeFlowReducer, INITIAL_CODE_FLOW_STATE);
 
+  function showError(error: BackendError): void {
+    // Any other error appears in a banner, which the keyboard would cover on a small phone.
+    if (error.reason !== "invalidEmail" && error.reason !== "invalidCode") Keyboard.dismiss();
+    dispatch({ type: "requestFailed", error });
+  }
+
   async function sendCode(): Promise<void> {
     if (isRequestPending(state)) return;
     dispatch({ type: "sendStarted" });
     const result = await onSend();
     if (result.ok) dispatch({ type: "sendSucceeded", sentAtMs: clock.getEpochMs() });
-    else dispatch({ type: "requestFailed", error: result.error });
+    else showError(result.error);
   }
 
   async function verifyCode(code: string): Promise<void> {
@@ -36,7 +44,7 @@ export function useCodeFlow({ onSend, onVerify, onVerified, verifiesAutomaticall
     dispatch({ type: "verificationStarted" });
     const result = await onVerify(code);
     if (result.ok) onVerified?.();
-    else dispatch({ type: "requestFailed", error: result.error });
+    else showError(result.error);
   }
 
   function changeCode(text: string): void {

@@ -73,7 +73,7 @@ export const account = {
     lastBackup: "Letzte Sicherung: {{time}}",
     noBackup: "Noch keine Sicherung von diesem Handy",
     backUpNow: "Jetzt sichern",
-    automatic: "Änderungen werden nach etwa einer Minute automatisch gesichert.",
+    automatic: "Änderungen werden automatisch gesichert.",
   },
   checking: "Wir suchen deine Sicherung …",
   checkFailed: {

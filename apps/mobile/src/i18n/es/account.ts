@@ -73,7 +73,7 @@ export const account = {
     lastBackup: "Última copia: {{time}}",
     noBackup: "Aún no hay copia de este teléfono",
     backUpNow: "Hacer copia ahora",
-    automatic: "Los cambios se copian solos, más o menos al minuto.",
+    automatic: "Los cambios se copian automáticamente.",
   },
   checking: "Buscando tu copia…",
   checkFailed: {

@@ -73,7 +73,7 @@ export const account = {
     lastBackup: "Dernière sauvegarde : {{time}}",
     noBackup: "Pas encore de sauvegarde depuis ce téléphone",
     backUpNow: "Sauvegarder maintenant",
-    automatic: "Les modifications sont sauvegardées automatiquement, environ une minute après.",
+    automatic: "Les modifications sont sauvegardées automatiquement.",
   },
   checking: "Recherche de votre sauvegarde…",
   checkFailed: {
