@@ -23,6 +23,6 @@ export async function createDevServices(): Promise<Services> {
     notifier: await createHostNotifier(),
     backend: createEmulatorBackend(),
     // Errors already reach the console during development.
-    crashReporter: { start() {}, stop() {}, captureError() {} },
+    crashReporter: { start: () => console.info("Crash reporting started"), stop() {}, captureError() {} },
   };
 }
