@@ -1,7 +1,7 @@
 import { expect, test, type Page } from "@playwright/test";
-import { createUniqueEmail, pressButton, submitEmail } from "../support/accountSteps";
+import { createUniqueEmail, pressButton, signInToAccount } from "../support/accountSteps";
 import { openApp } from "../support/openApp";
-import { openParentScreen, passParentalGate } from "../support/passParentalGate";
+import { passParentalGate } from "../support/passParentalGate";
 
 const HUB_BUTTON_NAMES = [
   /^Pattern/,
@@ -15,23 +15,28 @@ const HUB_BUTTON_NAMES = [
   /^Reset all data/,
 ];
 
-/** Firebase opens its heartbeat database when an app is initialized, and Sentry keeps its client on a global carrier. */
-function readSdkState(page: Page) {
-  return page.evaluate(async () => ({
-    isFirebaseInitialized: (await indexedDB.databases()).some(({ name }) => name.startsWith("firebase")),
-    isSentryInitialized: Object.values(globalThis.__SENTRY__ ?? {}).some((carrier) =>
-      carrier.defaultCurrentScope?.getClient(),
-    ),
-  }));
+/** Returns a function that reads which SDKs have started. The dev entry's crash reporter logs in place of Sentry. */
+function watchSdks(page: Page) {
+  const messages = [];
+  page.on("console", (message) => messages.push(message.text()));
+  return async () => {
+    // Firebase opens its heartbeat database when an app is initialized.
+    const databases = await page.evaluate(() => indexedDB.databases());
+    return {
+      hasFirebaseStarted: databases.some(({ name }) => name.startsWith("firebase")),
+      hasCrashReporterStarted: messages.includes("Crash reporting started"),
+    };
+  };
 }
 
-async function visitEveryScreen(page: Page) {
+async function visitChildAndParentScreens(page: Page) {
   for (const name of ["Stickers", "Scenes", "Calendar"]) {
     await pressButton(page, name);
     await pressButton(page, "Back");
   }
   await pressButton(page, "Feelings");
   await page.getByLabel("Happy", { exact: true }).click();
+  await pressButton(page, "Today");
   // Past the delay of an automatic backup.
   await page.clock.fastForward(61_000);
 
@@ -46,7 +51,11 @@ async function visitEveryScreen(page: Page) {
   await page.getByLabel("E-mail address").fill("parent@example.com");
 }
 
-test("a signed-out visit makes no request and initializes neither Firebase nor Sentry", async ({ page, baseURL }) => {
+test("a signed-out visit makes no request and starts neither Firebase nor crash reporting", async ({
+  page,
+  baseURL,
+}) => {
+  const readSdkState = watchSdks(page);
   const unexpectedUrls = [];
   page.context().on("request", (request) => {
     const isAsset =
@@ -57,17 +66,16 @@ test("a signed-out visit makes no request and initializes neither Firebase nor S
   page.on("websocket", (socket) => unexpectedUrls.push(socket.url()));
 
   await openApp(page);
-  await visitEveryScreen(page);
+  await visitChildAndParentScreens(page);
 
   expect(unexpectedUrls).toEqual([]);
-  expect(await readSdkState(page)).toEqual({ isFirebaseInitialized: false, isSentryInitialized: false });
+  expect(await readSdkState()).toEqual({ hasFirebaseStarted: false, hasCrashReporterStarted: false });
 });
 
-test("requesting a code initializes Firebase", async ({ page }) => {
-  await openParentScreen(page, "/parent/account");
+test("a sign-in starts Firebase and crash reporting", async ({ page }) => {
+  const readSdkState = watchSdks(page);
 
-  await pressButton(page, "Sign up or sign in");
-  await submitEmail(page, createUniqueEmail());
+  await signInToAccount(page, createUniqueEmail());
 
-  await expect.poll(() => readSdkState(page)).toEqual({ isFirebaseInitialized: true, isSentryInitialized: false });
+  await expect.poll(readSdkState).toEqual({ hasFirebaseStarted: true, hasCrashReporterStarted: true });
 });

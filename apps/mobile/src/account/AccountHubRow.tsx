@@ -33,7 +33,7 @@ export function AccountHubRow(): ReactNode {
     <MenuRow
       {...APPEARANCES[status]}
       title={t("account.title")}
-      detail={t(`account.hub.${status}`, { time: lastBackupAt && formatTimestamp(lastBackupAt) })}
+      detail={t(`account.hub.${status}`, { time: lastBackupAt ? formatTimestamp(lastBackupAt) : "" })}
       onPress={() => router.navigate("/parent/account")}
     />
   );
