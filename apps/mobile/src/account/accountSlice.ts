@@ -1,6 +1,7 @@
 import { createReducer, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { SignedInUser } from "@two-skies/backend-client";
 import { EMPTY_DEVICE_STATE, type Account, type UploadState } from "@two-skies/core";
+import { backupRestored } from "@/store/appEvents";
 import type { RootState } from "@/store/types";
 import {
   cloudCopyFetched,
@@ -85,7 +86,10 @@ export const { calendarChanged, crashReportingToggled } = accountSlice.actions;
 export const accountReducer = accountSlice.reducer;
 
 export const deviceIdReducer = createReducer(EMPTY_DEVICE_STATE.deviceId, (builder) => {
-  builder.addCase(uploadStarted, (_deviceId, action) => action.payload.deviceId);
+  builder
+    .addCase(uploadStarted, (_deviceId, action) => action.payload.deviceId)
+    // If the restored calendar is never stored, the previous id must not let the previous calendar replace the backup.
+    .addCase(backupRestored, () => null);
 });
 
 export const selectAccount = (state: RootState): Account | null => state.device.account;

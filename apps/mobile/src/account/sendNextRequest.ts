@@ -1,5 +1,6 @@
 import type { BackendClient } from "@two-skies/backend-client";
 import { getNextTimestamp, SCHEMA_VERSION, toTimestamp, type Account } from "@two-skies/core";
+import { selectWriteError } from "@/storage/storageSlice";
 import type { AppThunk } from "@/store/types";
 import { cloudCopyFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "./accountEvents";
 import { selectAccount, selectDeviceId } from "./accountSlice";
@@ -37,10 +38,14 @@ function fetchCloudCopy(backend: BackendClient, { accountUserId }: Account): App
 
 function uploadCalendar(backend: BackendClient, account: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, random }) => {
-    const { accountUserId, lastSentUpdatedAt, expectedUpdatedAt } = account;
+    const { accountUserId, lastSentUpdatedAt } = account;
     const generation = selectGeneration(getState());
     const payload = getState().calendar;
-    const deviceId = selectDeviceId(getState()) ?? random.createId();
+    // After a failed write, the next launch loads an older calendar. Taking over the backup with a new deviceId turns
+    // that launch's upload into a conflict, where it would otherwise replace the only copy of the newer changes.
+    const isUnstored = selectWriteError(getState()) !== null;
+    const deviceId = (isUnstored ? null : selectDeviceId(getState())) ?? random.createId();
+    const expectedUpdatedAt = account.expectedUpdatedAt ?? (isUnstored ? lastSentUpdatedAt : null);
     const knownTimestamps = [lastSentUpdatedAt, expectedUpdatedAt].filter((timestamp) => timestamp !== null);
     const updatedAt = getNextTimestamp(clock.getEpochMs(), knownTimestamps);
 

@@ -7,7 +7,7 @@ export type GateAttempts = z.infer<typeof gateAttemptsSchema>;
 
 /** State that belongs to one installation and never enters a backup. */
 export const deviceStateSchema = z.object({
-  /** Created for the first upload and erased by a reset. */
+  /** Names the owner of the backup. An upload creates a new one after a reset, a restore or a failed write. */
   deviceId: idSchema.nullable(),
   gateAttempts: gateAttemptsSchema,
   /** Android reports a permission that was never requested as denied. */
