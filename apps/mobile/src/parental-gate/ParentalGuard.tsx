@@ -63,4 +63,9 @@ export function ParentalGuard({ prompt, onExit, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: "none" } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // iOS destroys the native views under `display: "none"`, and a destroyed stack reports its screens as dismissed:
+  // https://github.com/react/react-native/issues/56656
+  hidden: { position: "absolute", inset: 0, opacity: 0, pointerEvents: "none" },
+});

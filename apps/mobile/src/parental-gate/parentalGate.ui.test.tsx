@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { readdirSync } from "node:fs";
 import { parse, resolve } from "node:path";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter, Platform, StyleSheet } from "react-native";
 
 const MINUTE_MS = 60_000;
 const PARENT_PATHS = readdirSync(resolve(__dirname, "../../app/parent"))
@@ -179,6 +179,28 @@ describe("inactivity", () => {
     await passParentalGate();
 
     expect(screen.getByDisplayValue("Mama")).toBeVisible();
+  });
+
+  describe("the native views under the gate", () => {
+    const hasDisplayNone = (element) =>
+      element !== null &&
+      (StyleSheet.flatten(element.props.style)?.display === "none" || hasDisplayNone(element.parent));
+
+    it("keep the parent stack, which would otherwise dismiss its screens on iOS", async () => {
+      await renderParentScreen("/parent/settings");
+
+      await lockOverUnsavedName();
+
+      expect(screen.UNSAFE_getAllByType("RNSScreenStack").map(hasDisplayNone)).toEqual([false, false]);
+    });
+
+    it("leave no field for a hardware keyboard to reach", async () => {
+      await renderParentScreen("/parent/settings");
+
+      await lockOverUnsavedName();
+
+      expect(hasDisplayNone(screen.getByDisplayValue("Mama", { includeHiddenElements: true }))).toBe(true);
+    });
   });
 
   it("dismisses the native modal of an open sheet", async () => {

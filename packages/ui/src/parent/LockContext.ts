@@ -1,7 +1,7 @@
 import { createContext } from "react";
 
 type Lock = {
-  /** Sheets are native modals above every view, so they hide themselves while this is true. */
+  /** Screens and sheets hide themselves while this is true. */
   isLocked: boolean;
   /** Called for each keystroke and press, because a keyboard or a screen reader produces no touch event. */
   reportActivity: () => void;

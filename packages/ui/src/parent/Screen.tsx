@@ -1,9 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { parentColors, parentColumnStyle, spacing } from "../theme";
+import { LockContext } from "./LockContext";
 
 export type ScreenProps = {
   header?: ReactNode;
@@ -16,8 +17,12 @@ export type ScreenProps = {
 
 /** The navy frame of every parent screen. */
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactNode {
+  const { isLocked } = use(LockContext);
   return (
-    <LinearGradient colors={[parentColors.background, parentColors.backgroundEnd]} style={styles.fill}>
+    <LinearGradient
+      colors={[parentColors.background, parentColors.backgroundEnd]}
+      style={[styles.fill, isLocked && styles.locked]}
+    >
       <StatusBar style="light" />
       {/* Android draws edge to edge and does not resize the window for the keyboard, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -39,6 +44,8 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A control that is only transparent or covered can still be reached with a hardware keyboard.
+  locked: { display: "none" },
   header: { ...parentColumnStyle, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   content: { ...parentColumnStyle, flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   footer: {
