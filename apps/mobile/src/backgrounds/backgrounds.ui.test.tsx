@@ -1,5 +1,6 @@
 import { pressControl, relaunchApp, renderApp } from "@test/renderApp";
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
+import { BackgroundScene } from "@two-skies/artwork";
 import { StatusBar } from "react-native";
 
 async function selectSpace() {
@@ -30,6 +31,12 @@ it("uses a light status bar on a dark background", async () => {
   await selectSpace();
 
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe("light-content");
+});
+
+it("covers a window whose size is not a whole number of points", () => {
+  render(<BackgroundScene backgroundId="clouds" width={411.43} height={914.29} horizonY={400} />);
+
+  expect(screen.root).toHaveStyle({ width: 412, height: 915 });
 });
 
 it("shows the background on Today after a relaunch", async () => {

@@ -40,11 +40,14 @@ type BackgroundSceneProps = SceneSize & SceneClearance & { backgroundId: Backgro
 /** Fills `width` x `height` with a scene whose ground runs from `horizonY` to the bottom. */
 export const BackgroundScene = memo(function BackgroundScene({
   backgroundId,
-  width,
-  height,
+  width: exactWidth,
+  height: exactHeight,
   horizonY,
   ...clearance
 }: BackgroundSceneProps): ReactElement {
+  // A native `Svg` truncates its size to whole points, which leaves a strip of an Android window (411.43) uncovered.
+  const width = Math.ceil(exactWidth);
+  const height = Math.ceil(exactHeight);
   const gradientId = useId();
   const { skyColors, groundColor } = BACKGROUND_THEMES[backgroundId];
   const scene = SCENES[backgroundId];
