@@ -41,6 +41,8 @@ export function createDateFormatter(
   uses24HourClock: boolean | null,
   today: IsoDate,
 ): DateFormatter {
+  // Hermes on iOS passes the `calendar` option to Foundation unchanged, where the identifier is "gregorian".
+  const gregorianTag = `${languageTag}-u-ca-gregory`;
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
   const timeFormat = new Intl.DateTimeFormat(languageTag, {
     timeZone: "UTC",
@@ -50,11 +52,7 @@ export function createDateFormatter(
   });
 
   function formatDate(date: IsoDate, style: DateStyle): string {
-    dateFormats[style] ??= new Intl.DateTimeFormat(languageTag, {
-      ...DATE_STYLES[style],
-      calendar: "gregory",
-      timeZone: "UTC",
-    });
+    dateFormats[style] ??= new Intl.DateTimeFormat(gregorianTag, { ...DATE_STYLES[style], timeZone: "UTC" });
     return dateFormats[style].format(Date.parse(date));
   }
 

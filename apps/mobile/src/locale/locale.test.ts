@@ -33,6 +33,10 @@ describe("createDateFormatter", () => {
     expect(createDateFormatter(languageTag, null, today).formatDate(today, "long")).toBe(expected);
   });
 
+  it("writes a Gregorian year in a region with another calendar", () => {
+    expect(createDateFormatter("th-TH", null, today).formatDate(today, "monthWithYear")).toContain("2027");
+  });
+
   it("follows the device's 24-hour setting", () => {
     expect(createDateFormatter("en-US", true, today).formatTime("17:00")).toBe("17:00");
   });
