@@ -3,6 +3,7 @@ import { renderParentScreen } from "@test/passParentalGate";
 import { pressControl } from "@test/renderApp";
 import { createProfile } from "@test/scenario";
 import { createEvent, createHolidayRule, createOverride } from "@two-skies/core/test";
+import { AccessibilityInfo } from "react-native";
 
 const MARKUP = "<b>Mum & Co</b>";
 
@@ -28,6 +29,14 @@ describe("options", () => {
     await pressControl("Print 2 pages");
 
     expect(listMonthTitles(printer.documents[0].html)).toEqual(["December 2027", "January 2028"]);
+  });
+
+  it("announces the changed number of months", async () => {
+    await renderPrintScreen();
+
+    await pressControl("Months to print: more");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("2 months");
   });
 
   it("stops at 12 months", async () => {

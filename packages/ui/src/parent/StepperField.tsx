@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../useAnnouncement";
 import { Field, type FieldProps } from "./Field";
 import { IconButton } from "./IconButton";
 import { inputStyles } from "./inputStyles";
@@ -25,6 +26,15 @@ export function StepperField({
   increaseLabel,
   ...fieldProps
 }: StepperFieldProps): ReactNode {
+  const [hasChanged, setHasChanged] = useState(false);
+  // iOS ignores `aria-live`.
+  useAnnouncement(hasChanged ? valueText : undefined);
+
+  function changeValue(nextValue: number): void {
+    setHasChanged(true);
+    onChange(nextValue);
+  }
+
   return (
     <Field {...fieldProps}>
       <View style={[inputStyles.frame, styles.frame]}>
@@ -33,9 +43,9 @@ export function StepperField({
           icon="remove"
           tone="primary"
           isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <ParentText variant="bodyBold" isCentered aria-live="polite" style={styles.value}>
+        <ParentText variant="bodyBold" isCentered style={styles.value}>
           {valueText}
         </ParentText>
         <IconButton
@@ -43,7 +53,7 @@ export function StepperField({
           icon="add"
           tone="primary"
           isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </Field>
