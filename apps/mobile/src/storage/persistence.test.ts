@@ -62,6 +62,18 @@ it("writes nothing before the read has finished", async () => {
   expect(storage.setItem).not.toHaveBeenCalled();
 });
 
+it("stores consecutive changes with one write", async () => {
+  const { store, services } = await startStore();
+  const setItem = vi.spyOn(services.storage, "setItem");
+
+  store.dispatch(backgroundSelected("ocean"));
+  store.dispatch(muteToggled());
+  await advanceTime();
+
+  expect(setItem).toHaveBeenCalledTimes(1);
+  expect(readStoredData(services).calendar.profile).toMatchObject({ backgroundId: "ocean", muted: true });
+});
+
 it("stores the latest change when an earlier write is slow", async () => {
   const { store, services } = await startStore();
   const { setItem } = services.storage;

@@ -17,7 +17,9 @@ export function registerPersistenceListeners(startListening: AppStartListening):
 
   startListening({
     predicate: needsWrite,
-    effect: async (_action, { condition, dispatch, getState }) => {
+    effect: async (_action, { cancelActiveListeners, condition, dispatch, getState }) => {
+      // One tap can change the state several times, and the last write stores all of it.
+      cancelActiveListeners();
       // Serializing years of records can drop a frame, so a zero timeout lets the screen update first. Timeouts stop in
       // the background, where the write starts at once.
       if (selectIsForeground(getState())) await condition(appBackgrounded.match, 0);
