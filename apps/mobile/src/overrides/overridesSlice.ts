@@ -1,15 +1,10 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createAction } from "@reduxjs/toolkit";
 import type { Override } from "@two-skies/core";
-import { removeRecord, upsertRecord } from "@/store/recordReducers";
+import { createRecordsReducer } from "@/store/recordReducers";
 import type { RootState } from "@/store/types";
 
-const overridesSlice = createSlice({
-  name: "overrides",
-  initialState: [] as Override[],
-  reducers: { overrideSaved: upsertRecord<Override>, overrideDeleted: removeRecord<Override> },
-});
-
-export const { overrideSaved, overrideDeleted } = overridesSlice.actions;
-export const overridesReducer = overridesSlice.reducer;
+export const overrideSaved = createAction<Override>("overrides/overrideSaved");
+export const overrideDeleted = createAction<string>("overrides/overrideDeleted");
+export const overridesReducer = createRecordsReducer(overrideSaved, overrideDeleted);
 
 export const selectOverrides = (state: RootState): Override[] => state.calendar.overrides;

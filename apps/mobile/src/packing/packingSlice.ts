@@ -6,9 +6,11 @@ const packingSlice = createSlice({
   name: "packing",
   initialState: EMPTY_CALENDAR_DATA.packing,
   reducers: {
-    packingItemSaved: (list, action: PayloadAction<PackingItem>) => upsertRecord(list.items, action),
+    packingItemSaved: (list, action: PayloadAction<PackingItem>) => {
+      list.items = upsertRecord(list.items, action.payload);
+    },
     packingItemDeleted: (list, action: PayloadAction<string>) => {
-      list.items = removeRecord(list.items, action);
+      list.items = removeRecord(list.items, action.payload);
       list.checkedItemIds = list.checkedItemIds.filter((id) => id !== action.payload);
     },
     packingItemToggled: (list, { payload }: PayloadAction<{ itemId: string; switchDate: IsoDate }>) =>
