@@ -75,6 +75,14 @@ describe("with 70 event reminders in the next 10 days", () => {
     expect(listDatesOfKind("switch")).toEqual(["2027-01-11", "2027-01-18", "2027-01-25", "2027-02-01", "2027-02-08"]);
   });
 
+  it("plans a distant event whose reminder is due among the nearest", () => {
+    const distantEvent = createEvent({ id: "distant", date: "2027-02-10", remindMinutesBefore: 30 * 24 * 60 });
+
+    const ids = planAt("2027-01-10T09:00-05:00", { events: [...events, distantEvent] }).map(({ id }) => id);
+
+    expect(ids).toContain("event-distant-2027-02-10");
+  });
+
   it("drops the most distant events", () => {
     expect(listDatesOfKind("event").at(-1)).toBe("2027-01-17");
   });

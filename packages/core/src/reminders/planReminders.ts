@@ -16,6 +16,8 @@ import type { Schedule } from "../schemas/schedule";
 const MAX_PENDING_COUNT = 50;
 const PRIORITY_DAYS = 30;
 const HORIZON_DAYS = 365;
+const SHORT_SEARCH_DAY_COUNTS = [14, 60];
+const MINUTES_PER_DAY = 24 * 60;
 
 /** The reminder of an event without a time counts back from this time. */
 export const UNTIMED_EVENT_TIME: TimeOfDay = "09:00";
@@ -40,7 +42,7 @@ export type ReminderSources = {
  */
 export function planReminders(sources: ReminderSources, epochMs: number): PlannedReminder[] {
   const now = toLocalDateTime(epochMs, sources.timeZone);
-  const candidates = [...listSwitchReminders(sources, now.date), ...listEventReminders(sources.events, now.date)]
+  const candidates = [...listSwitchReminders(sources, now.date), ...listNearestEventReminders(sources.events, now.date)]
     .filter((reminder) => compareLocalDateTimes(reminder.dueAt, now) > 0)
     .sort((first, second) => compareLocalDateTimes(first.dueAt, second.dueAt));
   const hasPriority = ({ kind, date }: Reminder): boolean =>
@@ -65,8 +67,21 @@ function listSwitchReminders({ schedule, switchReminderTime }: ReminderSources, 
   });
 }
 
-function listEventReminders(events: CalendarEvent[], today: IsoDate): Reminder[] {
-  return listEventOccurrences(events, { startDate: today, endDate: addDays(today, HORIZON_DAYS) }).flatMap(
+/** Stops at a shorter range if that fills the limit, so that many weekly events are not expanded over a year. */
+function listNearestEventReminders(events: CalendarEvent[], today: IsoDate): Reminder[] {
+  const maxMinutesBefore = Math.max(0, ...events.map((event) => event.remindMinutesBefore ?? 0));
+  for (const dayCount of SHORT_SEARCH_DAY_COUNTS) {
+    const reminders = listEventReminders(events, today, dayCount);
+    // No occurrence after the range has a reminder that is due by this date.
+    const lastCompleteDate = addDays(today, dayCount - Math.ceil(maxMinutesBefore / MINUTES_PER_DAY));
+    const earliestReminders = reminders.filter(({ dueAt }) => dueAt.date > today && dueAt.date <= lastCompleteDate);
+    if (earliestReminders.length >= MAX_PENDING_COUNT) return reminders;
+  }
+  return listEventReminders(events, today, HORIZON_DAYS);
+}
+
+function listEventReminders(events: CalendarEvent[], today: IsoDate, dayCount: number): Reminder[] {
+  return listEventOccurrences(events, { startDate: today, endDate: addDays(today, dayCount) }).flatMap(
     ({ event, date }) => {
       if (event.remindMinutesBefore === undefined) return [];
       const dueAt = addMinutes({ date, time: event.time ?? UNTIMED_EVENT_TIME }, -event.remindMinutesBefore);
