@@ -23,7 +23,7 @@ export type NextSwitch = { date: IsoDate; home: Home; daysUntilSwitch: number };
 
 export function getHomeForDate(schedule: Schedule, date: IsoDate): Home {
   const exceptions = listScheduleExceptions(schedule, { startDate: date, endDate: date });
-  return resolveNight(schedule.patterns, exceptions, date).home;
+  return getNightHome(schedule.patterns, exceptions[0], date);
 }
 
 export function getScheduleDay(schedule: Schedule, date: IsoDate): ScheduleDay {
@@ -49,8 +49,12 @@ export function findNextSwitch(schedule: Schedule, date: IsoDate): NextSwitch | 
 }
 
 function resolveNight(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): Night {
-  const exception = exceptions.find((candidate) => isDateInRange(date, candidate)) ?? null;
-  return { date, exception, home: exception?.home ?? getPatternHome(getPatternForDate(patterns, date), date) };
+  const exception = exceptions.find((candidate) => isDateInRange(date, candidate));
+  return { date, exception: exception ?? null, home: getNightHome(patterns, exception, date) };
+}
+
+function getNightHome(patterns: Pattern[], exception: ScheduleException | undefined, date: IsoDate): Home {
+  return exception?.home ?? getPatternHome(getPatternForDate(patterns, date), date);
 }
 
 function resolveDay(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): ScheduleDay {
