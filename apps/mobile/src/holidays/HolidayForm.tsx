@@ -6,7 +6,6 @@ import {
   type HolidayDraft,
   type PastChange,
 } from "@two-skies/core";
-import { Banner } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { selectToday } from "@/clock/clockSlice";
@@ -87,7 +86,6 @@ export function HolidayForm({ initialDraft, onComplete, onClose }: Props): React
         onChange={updateDraft}
         oddYearError={errors.oddYearHome && t("holidays.noHome")}
       />
-      {preview?.dependsOnLeapYear && <Banner tone="warning" message={t("holidays.preview.leapYear")} />}
       {preview && preview.occurrences.length > 0 && <HolidayPreview occurrences={preview.occurrences} />}
       <SwitchTimeFields times={draft} onChange={updateDraft} />
       {unconfirmedChange && (

@@ -23,6 +23,7 @@ const JULY_TIMING: HolidayTiming = {
   anchor: { kind: "fixed_date", month: 7, day: 1 },
   startOffsetDays: 0,
   nightCount: 31,
+  lastNight: { month: 7, day: 31 },
 };
 
 type Props = { onSelect: (draft: HolidayDraft) => void; onBack: () => void };

@@ -1,6 +1,6 @@
 import { advanceTime, startStore } from "@test/startStore";
-import { getHomeForDate, HOLIDAY_TEMPLATES, toHolidayDraft } from "@two-skies/core";
-import { createHolidayRule, createOverride } from "@two-skies/core/test";
+import { getHomeForDate, HOLIDAY_TEMPLATES, setHolidayNights, toHolidayDraft } from "@two-skies/core";
+import { createHolidayRule, createOverride, createPattern } from "@two-skies/core/test";
 import { describe, expect, it } from "vitest";
 import { saveOverride } from "@/overrides/saveOverride";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
@@ -27,6 +27,17 @@ describe("December 28 for 6 nights, even years at home B", () => {
 
     expect(getHome(store, "2027-01-02")).toBe("A");
   });
+});
+
+it("keeps the last night of February 20 to March 5 in a leap year after a relaunch", async () => {
+  const app = await startStore({ calendar: { patterns: [createPattern({ kind: "custom", cycle: ["A"] })] } });
+  const nights = { startDate: "2027-02-20", endDate: "2027-03-05" };
+  app.store.dispatch(saveHolidayRule(setHolidayNights({ ...createDraft(), entryMode: "dateRange" }, nights)));
+  await advanceTime();
+
+  const { store } = await app.relaunchStore();
+
+  expect(getHome(store, "2028-03-05")).toBe("B");
 });
 
 describe("Father's Day at home B inside a June block at home A", () => {

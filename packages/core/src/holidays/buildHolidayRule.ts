@@ -15,7 +15,7 @@ export function buildHolidayRule(
   today: IsoDate,
   epochMs: number,
 ): HolidayRule {
-  const { id, anchor, startOffsetDays, nightCount, evenYearHome, oddYearHome, startTime, endTime } = draft;
+  const { id, anchor, startOffsetDays, nightCount, lastNight, evenYearHome, oddYearHome, startTime, endTime } = draft;
   const details = { label: draft.label.trim(), startTime, endTime };
   const stored = rules.find((rule) => rule.id === id);
   if (stored && hasSameNightsAndHomes(stored, draft)) return { ...stored, ...details };
@@ -28,6 +28,7 @@ export function buildHolidayRule(
     anchor,
     startOffsetDays,
     nightCount,
+    lastNight,
     evenYearHome,
     oddYearHome,
     ...details,
@@ -41,6 +42,8 @@ function hasSameNightsAndHomes(rule: HolidayRule, draft: HolidayDraft): boolean 
     areAnchorsEqual(rule.anchor, draft.anchor) &&
     rule.startOffsetDays === draft.startOffsetDays &&
     rule.nightCount === draft.nightCount &&
+    rule.lastNight?.month === draft.lastNight?.month &&
+    rule.lastNight?.day === draft.lastNight?.day &&
     rule.evenYearHome === draft.evenYearHome &&
     rule.oddYearHome === draft.oddYearHome
   );

@@ -75,7 +75,9 @@ describe("nights", () => {
 
 describe("toHolidayDraft", () => {
   it("opens July 1 to 31 as a date range", () => {
-    expect(createDraft({ anchor: createFixedAnchor(7, 1), nightCount: 31 })).toMatchObject({
+    expect(
+      createDraft({ anchor: createFixedAnchor(7, 1), nightCount: 31, lastNight: { month: 7, day: 31 } }),
+    ).toMatchObject({
       entryMode: "dateRange",
       nights: { startDate: "2027-07-01", endDate: "2027-07-31" },
     });
@@ -86,13 +88,17 @@ describe("toHolidayDraft", () => {
   });
 
   it("opens a date range with its entered last night in a leap year", () => {
-    const rule = createHolidayRule({ anchor: createFixedAnchor(2, 20), nightCount: 14 });
+    const rule = createHolidayRule({
+      anchor: createFixedAnchor(2, 20),
+      nightCount: 14,
+      lastNight: { month: 3, day: 5 },
+    });
 
     expect(toHolidayDraft(rule, "2028-01-15").nights).toEqual({ startDate: "2028-02-20", endDate: "2028-03-05" });
   });
 
   it("keeps an anchor on February 29 when only the last night changes in a common year", () => {
-    const draft = createDraft({ anchor: createFixedAnchor(2, 29), nightCount: 2 });
+    const draft = createDraft({ anchor: createFixedAnchor(2, 29), nightCount: 2, lastNight: { month: 3, day: 1 } });
 
     expect(setHolidayNights(draft, { startDate: "2027-02-28", endDate: "2027-03-02" }).anchor).toMatchObject({
       day: 29,

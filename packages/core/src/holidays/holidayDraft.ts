@@ -1,20 +1,21 @@
 import type { DateRange } from "../dates/dateRange";
-import { addDays } from "../dates/isoDate";
+import { getDateParts } from "../dates/isoDate";
 import { countNights, validateNightRange, type NightRangeError } from "../overrides/nightRange";
 import { getOtherHome } from "../schedule/getOtherHome";
+import type { HolidayTiming } from "../schedule/holidayOccurrences";
 import type { Home, IsoDate } from "../schemas/primitives";
 import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
 import { validateText, type TextError } from "../schemas/textFields";
 import { areAnchorsEqual, createHolidayAnchor } from "./holidayAnchors";
 import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
-import { getNextHolidayNights, getOffsetFromAnchor, hasExtraLeapNight, type HolidayTiming } from "./holidayTiming";
+import { getNextHolidayNights, getOffsetFromAnchor } from "./holidayTiming";
 
 /** How the anchor is entered: not at all, as a month and day, as the first night, or with every field. */
 export type HolidayEntryMode = "preset" | "birthday" | "dateRange" | "custom";
 
 export type HolidayDraft = Omit<HolidayRule, "effectiveDate" | "updatedAt"> & {
   entryMode: HolidayEntryMode;
-  /** The first and last night of one occurrence, through which the parent edits `startOffsetDays` and `nightCount`. */
+  /** The first and last night of one occurrence, through which the parent edits the `HolidayTiming`. */
   nights: DateRange;
   isAlternating: boolean;
 };
@@ -36,18 +37,11 @@ export function createHolidayDraft(
   return { ...fields, ...timing, nights, isAlternating: true, evenYearHome: "A", oddYearHome: "B" };
 }
 
-/** A rule does not record how it was entered. Several nights from a date that is no template's are a date range. */
 export function toHolidayDraft(rule: HolidayRule, today: IsoDate): HolidayDraft {
-  const hasTemplate = Object.values(HOLIDAY_TEMPLATES).some(({ anchor }) => areAnchorsEqual(anchor, rule.anchor));
-  const isDateRange =
-    rule.anchor.kind === "fixed_date" && rule.startOffsetDays === 0 && rule.nightCount > 1 && !hasTemplate;
-  const nights = getNextHolidayNights(rule, today);
-  // Restores the last night that was entered, from which `setHolidayNights` subtracted the leap night.
-  const endDate = isDateRange && hasExtraLeapNight(nights) ? addDays(nights.endDate, 1) : nights.endDate;
   return {
     ...rule,
-    entryMode: isDateRange ? "dateRange" : "preset",
-    nights: { ...nights, endDate },
+    entryMode: rule.lastNight ? "dateRange" : "preset",
+    nights: getNextHolidayNights(rule, today),
     isAlternating: rule.evenYearHome === null || rule.evenYearHome !== rule.oddYearHome,
   };
 }
@@ -57,9 +51,10 @@ export function setHolidayAnchor(draft: HolidayDraft, anchor: HolidayAnchor, tod
 }
 
 export function setHolidayNights(draft: HolidayDraft, nights: DateRange): HolidayDraft {
-  // A rule has one `nightCount` for all years, so a date range takes that of a common year: exact in three of four.
-  const leapNightCount = draft.entryMode === "dateRange" && hasExtraLeapNight(nights) ? 1 : 0;
-  const updatedDraft = { ...draft, nights, nightCount: countNights(nights) - leapNightCount };
+  const { month, day } = getDateParts(nights.endDate);
+  const nightCount = countNights(nights);
+  const lastNight = draft.entryMode === "dateRange" && nightCount > 1 ? { month, day } : undefined;
+  const updatedDraft = { ...draft, nights, nightCount, lastNight };
   return nights.startDate === draft.nights.startDate ? updatedDraft : anchorFirstNight(updatedDraft);
 }
 

@@ -1,5 +1,5 @@
+import type { HolidayTiming } from "../schedule/holidayOccurrences";
 import type { HolidayAnchor } from "../schemas/schedule";
-import type { HolidayTiming } from "./holidayTiming";
 
 const MONDAY = 1;
 const THURSDAY = 4;

@@ -2,6 +2,6 @@ export * from "./buildHolidayRule";
 export { createHolidayAnchor, getLeapYearDate, WEEKDAY_ORDINALS } from "./holidayAnchors";
 export * from "./holidayDraft";
 export * from "./holidayTemplates";
-export { getNextHolidayNights, type HolidayTiming } from "./holidayTiming";
+export { getNextHolidayNights } from "./holidayTiming";
 export * from "./previewHoliday";
 export { listUpcomingHolidays, type UpcomingHoliday } from "./upcomingHolidays";

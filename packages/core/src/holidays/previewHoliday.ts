@@ -1,12 +1,12 @@
 import { addDays, getDateParts } from "../dates/isoDate";
 import { listChangedNights } from "../overrides/changedNights";
+import { countNights } from "../overrides/nightRange";
 import { listHolidayOccurrences, type HomeDateRange } from "../schedule/holidayOccurrences";
 import { listScheduleDays } from "../schedule/scheduleDays";
 import type { IsoDate } from "../schemas/primitives";
 import type { HolidayRule, Schedule } from "../schemas/schedule";
 import { buildHolidayRule } from "./buildHolidayRule";
 import type { HolidayDraft } from "./holidayDraft";
-import { hasExtraLeapNight, shiftsInLeapYears } from "./holidayTiming";
 import { listNextHolidayOccurrences } from "./upcomingHolidays";
 
 const PREVIEW_OCCURRENCE_COUNT = 3;
@@ -24,7 +24,6 @@ export type PastChange = { nightCount: number; firstDate: IsoDate };
 type HolidayPreview = {
   occurrences: HolidayPreviewOccurrence[];
   pastChange: PastChange | null;
-  dependsOnLeapYear: boolean;
 };
 
 /** What saving `draft` would do. Its nights must pass `validateNightRange`. */
@@ -33,18 +32,14 @@ export function previewHoliday(schedule: Schedule, draft: HolidayDraft, today: I
   const rule = buildHolidayRule(schedule.holidayRules, draft, today, 0);
   const savedSchedule = { ...schedule, holidayRules: [...listOtherRules(schedule, rule.id), rule] };
   const occurrences = listNextHolidayOccurrences(rule, today, PREVIEW_OCCURRENCE_COUNT).map((occurrence) => {
-    const days = listScheduleDays(savedSchedule, occurrence.startDate, rule.nightCount);
+    const days = listScheduleDays(savedSchedule, occurrence.startDate, countNights(occurrence));
     return {
       ...occurrence,
       anchorYear: getDateParts(addDays(occurrence.startDate, -rule.startOffsetDays)).year,
       overriddenNightCount: days.filter(({ home }) => home !== occurrence.home).length,
     };
   });
-  return {
-    occurrences,
-    pastChange: findPastChange(schedule, savedSchedule, rule.id, today),
-    dependsOnLeapYear: shiftsInLeapYears(rule) || (draft.entryMode === "dateRange" && hasExtraLeapNight(draft.nights)),
-  };
+  return { occurrences, pastChange: findPastChange(schedule, savedSchedule, rule.id, today) };
 }
 
 /** What deleting the rule with `ruleId` would do to the nights before `today`. */

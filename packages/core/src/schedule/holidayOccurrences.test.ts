@@ -26,6 +26,18 @@ describe("getHolidayOccurrence", () => {
 });
 
 describe("listHolidayOccurrences", () => {
+  it("finds a date range by the night that a leap year adds to it", () => {
+    const rule = createHolidayRule({
+      anchor: { kind: "fixed_date", month: 1, day: 1 },
+      nightCount: 64,
+      lastNight: { month: 3, day: 5 },
+    });
+
+    expect(listHolidayOccurrences(rule, { startDate: "2028-03-05", endDate: "2028-03-05" })).toEqual([
+      { startDate: "2028-01-01", endDate: "2028-03-05", home: "B" },
+    ]);
+  });
+
   it("finds an occurrence that starts in the year before its anchor", () => {
     const rule = createHolidayRule({
       anchor: { kind: "fixed_date", month: 1, day: 1 },

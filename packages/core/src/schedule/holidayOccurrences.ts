@@ -6,6 +6,9 @@ import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
 
 export type HomeDateRange = DateRange & { home: Home };
 
+/** The fields of a rule that decide its nights. */
+export type HolidayTiming = Pick<HolidayRule, "anchor" | "startOffsetDays" | "nightCount" | "lastNight">;
+
 export function getHolidayAnchorDate(anchor: HolidayAnchor, year: number): IsoDate {
   switch (anchor.kind) {
     case "fixed_date":
@@ -19,19 +22,38 @@ export function getHolidayAnchorDate(anchor: HolidayAnchor, year: number): IsoDa
   }
 }
 
+/** The nights of `timing` whose anchor is in `year`, whichever home has them. */
+export function getHolidayNights(timing: HolidayTiming, year: number): DateRange {
+  const { anchor, startOffsetDays, nightCount, lastNight } = timing;
+  const startDate = addDays(getHolidayAnchorDate(anchor, year), startOffsetDays);
+  if (!lastNight) return { startDate, endDate: addDays(startDate, nightCount - 1) };
+
+  // `nightCount` can include a February 29 that this occurrence lacks.
+  const earliestEndDate = addDays(startDate, nightCount - 2);
+  const endYear = getDateParts(earliestEndDate).year;
+  const endDate = fromDateParts({ ...lastNight, year: endYear });
+  return {
+    startDate,
+    endDate: endDate >= earliestEndDate ? endDate : fromDateParts({ ...lastNight, year: endYear + 1 }),
+  };
+}
+
 /** The nights of `rule` whose anchor is in `year`, or null if the rule leaves that year to the pattern. */
 export function getHolidayOccurrence(rule: HolidayRule, year: number): HomeDateRange | null {
   const home = year % 2 === 0 ? rule.evenYearHome : rule.oddYearHome;
   if (!home) return null;
-  const startDate = addDays(getHolidayAnchorDate(rule.anchor, year), rule.startOffsetDays);
-  if (startDate < rule.effectiveDate) return null;
-  return { startDate, endDate: addDays(startDate, rule.nightCount - 1), home };
+  const { startDate, endDate } = getHolidayNights(rule, year);
+  return startDate < rule.effectiveDate ? null : { startDate, endDate, home };
+}
+
+/** The nights of every earlier year end before `date`, even if February 29 adds a night to `nightCount`. */
+export function getEarliestAnchorYear({ startOffsetDays, nightCount }: HolidayTiming, date: IsoDate): number {
+  return getDateParts(addDays(date, -(startOffsetDays + nightCount))).year;
 }
 
 /** The occurrences of `rule` that have a night in `range`, in date order. */
 export function listHolidayOccurrences(rule: HolidayRule, range: DateRange): HomeDateRange[] {
-  const lastNightOffsetDays = rule.startOffsetDays + rule.nightCount - 1;
-  const firstYear = getDateParts(addDays(range.startDate, -lastNightOffsetDays)).year;
+  const firstYear = getEarliestAnchorYear(rule, range.startDate);
   const lastYear = getDateParts(addDays(range.endDate, -rule.startOffsetDays)).year;
   const occurrences: HomeDateRange[] = [];
   for (let year = firstYear; year <= lastYear; year++) {

@@ -63,9 +63,10 @@ export const overrideSchema = z.object({
 export type Override = z.infer<typeof overrideSchema>;
 
 const monthSchema = z.int().min(1).max(12);
+const monthDayFields = { month: monthSchema, day: z.int().min(1).max(31) };
 
 const holidayAnchorSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("fixed_date"), month: monthSchema, day: z.int().min(1).max(31) }),
+  z.object({ kind: z.literal("fixed_date"), ...monthDayFields }),
   z.object({
     kind: z.literal("nth_weekday"),
     month: monthSchema,
@@ -85,6 +86,8 @@ export const holidayRuleSchema = z.object({
   /** The first night, relative to the anchor. */
   startOffsetDays: z.int(),
   nightCount: z.int().min(1).max(LIMITS.overrideNights),
+  /** Ends a yearly date range on this date, also in a year in which February 29 adds or removes a night. */
+  lastNight: z.object(monthDayFields).optional(),
   /** Chosen by the anchor's year. Null leaves that year to the pattern. */
   evenYearHome: homeSchema.nullable(),
   oddYearHome: homeSchema.nullable(),

@@ -83,8 +83,6 @@ export const holidays = {
     title: "Die nächsten drei Male",
     overridden_one: "Durch eine Ausnahme oder einen Feiertag geht {{count}} Nacht ans andere Zuhause.",
     overridden_other: "Durch Ausnahmen oder Feiertage gehen {{count}} Nächte ans andere Zuhause.",
-    leapYear:
-      "Ein Feiertag hat jedes Jahr gleich viele Nächte. In Schaltjahren verschiebt der 29. Februar diese Daten deshalb um einen Tag. Mit einer Ausnahme kannst du diese Nacht anpassen.",
   },
   pastChange: {
     title: "Auch Vergangenes ändern?",

@@ -83,8 +83,6 @@ export const holidays = {
     title: "The next three times",
     overridden_one: "An override or another holiday gives {{count}} night to the other home.",
     overridden_other: "Overrides or other holidays give {{count}} nights to the other home.",
-    leapYear:
-      "A holiday has the same number of nights every year, so February 29 moves these dates by a day in leap years. An override can adjust that night.",
   },
   pastChange: {
     title: "Change the past too?",

@@ -82,8 +82,6 @@ export const holidays = {
     title: "Las tres próximas veces",
     overridden_one: "Una excepción u otro festivo da {{count}} noche a la otra casa.",
     overridden_other: "Excepciones u otros festivos dan {{count}} noches a la otra casa.",
-    leapYear:
-      "Un festivo dura las mismas noches cada año, así que el 29 de febrero mueve estas fechas un día en los años bisiestos. Puedes ajustar esa noche con una excepción.",
   },
   pastChange: {
     title: "¿Cambiar también el pasado?",

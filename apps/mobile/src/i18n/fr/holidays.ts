@@ -83,8 +83,6 @@ export const holidays = {
     title: "Les trois prochaines fois",
     overridden_one: "Une exception ou une autre fête donne {{count}} nuit à l’autre maison.",
     overridden_other: "Des exceptions ou d’autres fêtes donnent {{count}} nuits à l’autre maison.",
-    leapYear:
-      "Une fête compte le même nombre de nuits chaque année : le 29 février décale donc ces dates d’un jour les années bissextiles. Une exception permet d’ajuster cette nuit.",
   },
   pastChange: {
     title: "Modifier aussi le passé ?",
