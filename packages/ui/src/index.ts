@@ -11,6 +11,7 @@ export * from "./parent/Banner";
 export * from "./parent/Button";
 export * from "./parent/Card";
 export * from "./parent/ChoiceField";
+export * from "./parent/DoubleTapGuard";
 export * from "./parent/EmptyState";
 export * from "./parent/Field";
 export * from "./parent/FieldRow";

@@ -1,5 +1,6 @@
 import { EventIcon, HomeIcon } from "@two-skies/artwork";
 import { LIMITS, toHolidayDraft, type HolidayDraft } from "@two-skies/core";
+import { DoubleTapGuard } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { selectToday } from "@/clock/clockSlice";
@@ -49,6 +50,7 @@ export function HolidaysScreen(): ReactNode {
           maxItemCount={LIMITS.holidayRuleCount}
         />
       )}
+      {isPickerOpen && <DoubleTapGuard />}
       {initialDraft && (
         <HolidayForm initialDraft={initialDraft} onComplete={returnToList} onClose={() => setInitialDraft(null)} />
       )}

@@ -1,14 +1,12 @@
 import { getOverrideDraftHome, validateNightRange, validateOverrideDraft, type OverrideDraft } from "@two-skies/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Confirmation } from "@/forms/Confirmation";
 import { FormSheet } from "@/forms/FormSheet";
 import { HomeField } from "@/forms/HomeField";
 import { listInvalidFieldLabels } from "@/forms/listInvalidFieldLabels";
 import { NightRangeFields } from "@/forms/NightRangeFields";
 import { RecordTextField } from "@/forms/RecordTextField";
 import { SwitchTimeFields } from "@/forms/SwitchTimeFields";
-import { useDateRangeFormatter } from "@/forms/useDateRangeFormatter";
 import { useDraft } from "@/forms/useDraft";
 import { useFormCompletion } from "@/forms/useFormCompletion";
 import { selectHomeNames } from "@/profile/profileSelectors";
@@ -23,18 +21,12 @@ type Props = { initialDraft: OverrideDraft; onClose: () => void };
 
 export function OverrideForm({ initialDraft, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const formatDateRange = useDateRangeFormatter();
   const completeForm = useFormCompletion(onClose);
   const schedule = useAppSelector(selectSchedule);
   const homeNames = useAppSelector(selectHomeNames);
   const { draft, updateDraft, hasChanges, errors, submitDraft } = useDraft(() => initialDraft, validateOverrideDraft);
-  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const home = getOverrideDraftHome(schedule, draft);
   const isStored = schedule.overrides.some(({ id }) => id === draft.id);
-  // The save button opens where the add button was, so a double tap on that must not swap a weekend.
-  const needsConfirmation = !isStored && draft === initialDraft;
-
-  const saveDraft = (): void => completeForm(saveOverride(draft), t("overrides.saved"));
 
   const deletion = {
     label: t("overrides.delete"),
@@ -52,7 +44,7 @@ export function OverrideForm({ initialDraft, onClose }: Props): ReactNode {
         endDate: t("common.nights.last"),
         label: t("overrides.label"),
       })}
-      onSave={() => submitDraft(needsConfirmation ? () => setIsConfirmationOpen(true) : saveDraft)}
+      onSave={() => submitDraft(() => completeForm(saveOverride(draft), t("overrides.saved")))}
       onClose={onClose}
       deletion={isStored ? deletion : undefined}
     >
@@ -75,16 +67,6 @@ export function OverrideForm({ initialDraft, onClose }: Props): ReactNode {
         onChangeText={(label) => updateDraft({ label })}
       />
       <SwitchTimeFields times={draft} onChange={updateDraft} />
-      {isConfirmationOpen && (
-        <Confirmation
-          title={t("overrides.swapTitle")}
-          message={`${formatDateRange(draft, "short")} · ${homeNames[home]}`}
-          confirmLabel={t("overrides.swap")}
-          cancelLabel={t("common.form.keepEditing")}
-          onConfirm={saveDraft}
-          onCancel={() => setIsConfirmationOpen(false)}
-        />
-      )}
     </FormSheet>
   );
 }

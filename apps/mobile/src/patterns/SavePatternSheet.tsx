@@ -7,7 +7,6 @@ import { Confirmation } from "@/forms/Confirmation";
 import { Sheet } from "@/forms/Sheet";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { ChangedNights } from "./ChangedNights";
-import { DoubleTapGuard } from "./DoubleTapGuard";
 import { PatternLimitBanner } from "./PatternLimitBanner";
 import { RadioCard } from "./RadioCard";
 import { usePatternLabels } from "./usePatternLabels";
@@ -32,14 +31,11 @@ export function SavePatternSheet({ options, onSave, onClose }: Props): ReactNode
   }
 
   const footer = (
-    <>
-      <Button
-        label={t(`patterns.saving.${change.mode}.confirm`)}
-        isDisabled={exceedsPatternLimit(change)}
-        onPress={() => (change.replacedPatterns.length > 0 ? setIsConfirmingReplacement(true) : onSave(change))}
-      />
-      <DoubleTapGuard />
-    </>
+    <Button
+      label={t(`patterns.saving.${change.mode}.confirm`)}
+      isDisabled={exceedsPatternLimit(change)}
+      onPress={() => (change.replacedPatterns.length > 0 ? setIsConfirmingReplacement(true) : onSave(change))}
+    />
   );
 
   return (

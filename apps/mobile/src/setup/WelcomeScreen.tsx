@@ -1,10 +1,10 @@
 import { createPatternDraft, validateNames } from "@two-skies/core";
+import { DoubleTapGuard } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RestoreScreen } from "@/account/RestoreScreen";
 import { selectToday } from "@/clock/clockSlice";
 import { useDraft } from "@/forms/useDraft";
-import { DoubleTapGuard } from "@/patterns/DoubleTapGuard";
 import { ReminderSetupStep } from "@/reminders/ReminderSetupStep";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { NamesStep } from "./NamesStep";

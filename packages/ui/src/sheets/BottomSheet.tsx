@@ -17,7 +17,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Open while it is mounted. */
+/** Open while it is mounted. It ignores the second tap of a double tap that opened or uncovered it. */
 export function BottomSheet({ title, closeLabel, onClose, footer, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(80);

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
+import { DoubleTapGuard } from "../parent/DoubleTapGuard";
 import { LockContext } from "../parent/LockContext";
 
 type Layer = { label: string; children: ReactNode; onClose: () => void };
@@ -34,6 +35,8 @@ function ModalLayer({ label, children, onClose }: Layer): ReactNode {
         <NestedLayerContext value={setNestedLayer}>{children}</NestedLayerContext>
       </View>
       {nestedLayer && <View style={StyleSheet.absoluteFill}>{nestedLayer.children}</View>}
+      {/* The key restarts the guard when a nested layer opens or closes. */}
+      <DoubleTapGuard key={nestedLayer ? "nested" : "base"} />
     </Modal>
   );
 }

@@ -26,8 +26,6 @@ export const overrides = {
     replaced: "{{dates}}: Das ersetzt {{name}}.",
     kept: "{{dates}}: Hier gilt weiterhin {{name}}.",
   },
-  swapTitle: "Dieses Wochenende tauschen?",
-  swap: "Ja, tauschen",
   save: "Ausnahme speichern",
   saved: "Ausnahme gespeichert",
   delete: "Ausnahme löschen",

@@ -25,8 +25,6 @@ export const overrides = {
     replaced: "{{dates}}: this replaces {{name}}.",
     kept: "{{dates}}: {{name}} is newer and still applies.",
   },
-  swapTitle: "Swap this weekend?",
-  swap: "Swap weekend",
   save: "Save override",
   saved: "Override saved",
   delete: "Delete override",

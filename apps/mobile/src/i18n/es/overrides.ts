@@ -25,8 +25,6 @@ export const overrides = {
     replaced: "{{dates}}: esto sustituye a {{name}}.",
     kept: "{{dates}}: {{name}} es más reciente y se mantiene.",
   },
-  swapTitle: "¿Cambiar este fin de semana?",
-  swap: "Cambiar el fin de semana",
   save: "Guardar excepción",
   saved: "Excepción guardada",
   delete: "Eliminar excepción",

@@ -25,8 +25,6 @@ export const overrides = {
     replaced: "{{dates}} : ceci remplace {{name}}.",
     kept: "{{dates}} : {{name}} reste prioritaire.",
   },
-  swapTitle: "Échanger ce week-end ?",
-  swap: "Échanger le week-end",
   save: "Enregistrer l’exception",
   saved: "Exception enregistrée",
   delete: "Supprimer l’exception",
