@@ -49,7 +49,23 @@ describe("cycles", () => {
     expect(readHomes(setPreset(createPatternDraft("2027-01-14"), "p43"), 7)).toBe("AAAABBB");
   });
 
-  it.each(["p3443", "p43", "two_weeks", "every_weekend", "alternate_weekends"])(
+  it("keeps the chosen starting home of a continued cycle on a new start date", () => {
+    const draft = setStartingHome(createDraft("alternating_weeks", { anchorDate: "2027-01-04" }), "A");
+
+    expect(readHomes(setStartDate(draft, "2027-06-07"), 8, "2027-06-07")).toBe("AAAAAAAB");
+  });
+
+  it("begins two weeks each on the Monday of a new start date", () => {
+    expect(readHomes(setStartDate(createDraft("two_weeks"), "2027-06-09"), 15, "2027-06-07")).toBe("AAAAAAAAAAAAAAB");
+  });
+
+  it("keeps a first day of the cycle that the parent picked", () => {
+    const draft = createDraft("p3443", { anchorDate: "2027-01-10" });
+
+    expect(setStartDate(draft, "2027-06-09").anchorDate).toBe("2027-01-10");
+  });
+
+  it.each(["p43", "every_weekend", "alternate_weekends"])(
     "moves no night of %s when the start date changes",
     (presetId) => {
       const draft = createDraft(presetId);

@@ -24,13 +24,19 @@ export function setPreset(draft: PatternDraft, presetId: PresetId): PatternDraft
   return presetId === "parity_weekends" ? { ...nextDraft, startOffsetDays: 0 } : nextDraft;
 }
 
-/** A basic cycle restarts on `startDate`, and so do shifts without a date of their own. Other presets keep their nights. */
+/**
+ * A basic cycle restarts on `startDate` at the starting home that the editor shows. The first day of other cycles and
+ * of shifts follows `startDate` unless the parent picked it. Weekends and numbered weeks keep their nights.
+ */
 export function setStartDate(draft: PatternDraft, startDate: IsoDate): PatternDraft {
+  const { presetId, anchorDate } = draft;
   if (startDate === draft.startDate) return draft;
-  const restartsCycle =
-    isPresetInGroup(draft.presetId, "basic") ||
-    (isPresetInGroup(draft.presetId, "shifts") && draft.anchorDate === draft.startDate);
-  return { ...draft, startDate, anchorDate: restartsCycle ? startDate : draft.anchorDate };
+  if (isPresetInGroup(presetId, "basic")) {
+    return { ...draft, startDate, anchorDate: startDate, home: getStartingHome(draft) };
+  }
+  const hasAnchorField = isPresetInGroup(presetId, "cycles") || isPresetInGroup(presetId, "shifts");
+  const movesAnchor = hasAnchorField && anchorDate === getDefaultAnchorDate(presetId, draft.startDate);
+  return { ...draft, startDate, anchorDate: movesAnchor ? getDefaultAnchorDate(presetId, startDate) : anchorDate };
 }
 
 export function getStartingHome(draft: PatternDraft): Home {
