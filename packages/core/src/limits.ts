@@ -1,5 +1,7 @@
 /** The record counts keep the stored JSON below `storedDataBytes`. */
 export const LIMITS = {
+  /** The dates that a form accepts. The iOS picker offers years that do not have four digits. */
+  dates: { startDate: "1900-01-01", endDate: "2100-12-31" },
   cycleDays: 56,
   overrideNights: 366,
   eventCount: 2000,

@@ -14,6 +14,9 @@ import { SelectField } from "@/forms/SelectField";
 import { useAppSelector } from "@/store/hooks";
 import { SkippedDatesField } from "./SkippedDatesField";
 
+/** A date with its year, and the clear button. */
+const END_DATE_FIELD_WIDTH = 158;
+
 type Props = { draft: EventDraft; onChange: (changes: Partial<EventDraft>) => void; endDateError: string | undefined };
 
 export function RecurrenceFields({ draft, onChange, endDateError }: Props): ReactNode {
@@ -34,7 +37,7 @@ export function RecurrenceFields({ draft, onChange, endDateError }: Props): Reac
         onChange={(value) => onChange({ frequency: value })}
       />
       {series && (
-        <FieldRow>
+        <FieldRow minColumnWidth={END_DATE_FIELD_WIDTH}>
           <OptionalDateTimeField
             mode="date"
             label={t("events.endDate")}

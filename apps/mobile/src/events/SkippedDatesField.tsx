@@ -22,7 +22,12 @@ export function SkippedDatesField(props: Omit<ComponentProps<typeof SkippedDates
 
   return (
     <Field label={label}>
-      <PickerButton label={label} valueText={describeSkippedDates()} onPress={() => setIsOpen(true)} />
+      <PickerButton
+        icon="chevron-down"
+        label={label}
+        valueText={describeSkippedDates()}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <SkippedDatesSheet {...props} onClose={() => setIsOpen(false)} />}
     </Field>
   );

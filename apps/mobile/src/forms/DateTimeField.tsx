@@ -1,29 +1,39 @@
+import { clampDate, LIMITS, type IsoDate } from "@two-skies/core";
 import { Field, Icon, parentColors, ParentPressable, PickerButton, touchTarget, type FieldProps } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { DateTimeInputProps } from "@/services/DateTimeInputProps";
 import { useServices } from "@/services/ServicesContext";
+import { useAppSelector } from "@/store/hooks";
 
 type Props = FieldProps & Omit<DateTimeInputProps, "valueText"> & { onClear?: () => void };
 
 export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { DateTimeInput } = useServices();
-  const { formatDateInContext, formatTime } = useDateFormatter();
+  const { formatDate, formatTime } = useDateFormatter();
+  const today = useAppSelector(selectToday);
   const { label } = fieldProps;
-  const valueText = mode === "date" ? formatDateInContext(value, "short") : formatTime(value);
+  // Half of a phone's width holds the weekday or the year, and not both.
+  const dateStyle = value.startsWith(today.slice(0, 4)) ? "short" : "monthDayWithYear";
+  const inputProps =
+    mode === "date"
+      ? {
+          valueText: formatDate(value, dateStyle),
+          onChange: (date: IsoDate) => onChange(clampDate(date, LIMITS.dates)),
+        }
+      : { valueText: formatTime(value), onChange };
 
   return (
     <Field {...fieldProps}>
       <View>
-        <DateTimeInput mode={mode} label={label} value={value} valueText={valueText} onChange={onChange} />
+        <DateTimeInput mode={mode} label={label} value={value} {...inputProps} />
         {onClear && (
           <ParentPressable label={t("common.form.clearValue", { label })} onPress={onClear} style={styles.clearButton}>
-            <View style={styles.clearIcon}>
-              <Icon name="close-circle" color={parentColors.muted} />
-            </View>
+            <Icon name="close-circle" color={parentColors.muted} />
           </ParentPressable>
         )}
       </View>
@@ -62,13 +72,12 @@ export function OptionalDateTimeField({
   }
   return (
     <Field {...fieldProps}>
-      <PickerButton label={fieldProps.label} valueText={emptyText} onPress={() => onChange(defaultValue)} />
+      <PickerButton icon="add" label={fieldProps.label} valueText={emptyText} onPress={() => onChange(defaultValue)} />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  // The button covers the picker's chevron, because half of a small phone has no room for both beside the value.
   clearButton: {
     position: "absolute",
     top: 0,
@@ -79,5 +88,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingRight: 9,
   },
-  clearIcon: { backgroundColor: parentColors.surface },
 });

@@ -82,6 +82,15 @@ describe("saving", () => {
     expect(readStoredData(services).calendar.events).toHaveLength(1);
   });
 
+  it("stores the latest supported date for a later one", async () => {
+    const services = await openForm("Swim");
+
+    await fillField("Date", "9999-12-20");
+    await pressControl("Save event");
+
+    expect(readStoredData(services).calendar.events).toMatchObject([{ date: "2100-12-31" }]);
+  });
+
   it("shows an error at its field and keeps the input", async () => {
     await openForm(TOO_LONG_TITLE);
 

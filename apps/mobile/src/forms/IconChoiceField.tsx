@@ -15,12 +15,13 @@ type Props<Value> = FieldProps & {
 /** A grid of drawings, of which one is chosen. */
 export function IconChoiceField<Value>({ options, value, onChange, ...fieldProps }: Props<Value>): ReactNode {
   const { width } = useWindowDimensions();
+  const rowCount = width < WIDE_WINDOW_WIDTH ? 4 : 2;
   return (
     <Field {...fieldProps}>
       <OptionGrid
         label={fieldProps.label}
         role="radio"
-        columnCount={width < WIDE_WINDOW_WIDTH ? 5 : 10}
+        columnCount={Math.ceil(options.length / rowCount)}
         options={options.map((option) => ({ ...option, content: option.picture }))}
         checkedValues={[value]}
         onPressOption={onChange}

@@ -32,7 +32,7 @@ export function SelectField<Value>({
 
   return (
     <Field {...fieldProps}>
-      <PickerButton label={label} valueText={valueText} onPress={() => setIsOpen(true)} />
+      <PickerButton icon="chevron-down" label={label} valueText={valueText} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <OptionGrid

@@ -87,7 +87,7 @@ function AnchorSummary({ anchor, onPress }: { anchor: HolidayAnchor; onPress: ()
 
   return (
     <Field label={label}>
-      <PickerButton label={label} valueText={describeAnchor()} onPress={onPress} />
+      <PickerButton icon="chevron-down" label={label} valueText={describeAnchor()} onPress={onPress} />
     </Field>
   );
 }

@@ -1,4 +1,4 @@
-import { FACE_COLOR, MARKER_COLORS } from "../colors";
+import { FACE_COLOR } from "../colors";
 
 /** Icons sit on cream, so a white shape needs a darker shape or an outline behind it. */
 export const palette = {
@@ -30,5 +30,4 @@ export const palette = {
   brown: "#CB9058",
   brownDark: "#96613A",
   brownLight: "#F5D7AC",
-  event: MARKER_COLORS.event,
 } as const;

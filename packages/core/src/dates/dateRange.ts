@@ -10,3 +10,8 @@ export function isDateInRange(date: IsoDate, range: DateRange): boolean {
 export function doRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
+
+export function clampDate(date: IsoDate, { startDate, endDate }: DateRange): IsoDate {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
+}

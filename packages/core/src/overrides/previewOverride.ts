@@ -1,4 +1,4 @@
-import type { DateRange } from "../dates/dateRange";
+import { clampDate, type DateRange } from "../dates/dateRange";
 import type { HomeDateRange } from "../schedule/holidayOccurrences";
 import { listScheduleExceptions } from "../schedule/scheduleExceptions";
 import type { Override, Schedule } from "../schemas/schedule";
@@ -40,8 +40,8 @@ function listOverlaps(schedule: Schedule, override: Override): OverrideOverlap[]
   return exceptions
     .map(({ label, startDate, endDate }, index) => ({
       label,
-      startDate: startDate > override.startDate ? startDate : override.startDate,
-      endDate: endDate < override.endDate ? endDate : override.endDate,
+      startDate: clampDate(startDate, override),
+      endDate: clampDate(endDate, override),
       isReplacedByDraft: index > overrideIndex,
     }))
     .filter((_, index) => index !== overrideIndex);

@@ -2,15 +2,15 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../theme";
 
-const MIN_COLUMN_WIDTH = 136;
+type Props = { minColumnWidth?: number; children: ReactNode };
 
-/** Fields side by side. They stack when large text leaves no room. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+/** Fields side by side. They stack when a narrow window or large text leaves no room. */
+export function FieldRow({ minColumnWidth = 136, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.map(Children.toArray(children), (field) => (
-        <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>{field}</View>
+        <View style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>{field}</View>
       ))}
     </View>
   );

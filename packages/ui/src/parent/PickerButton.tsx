@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "../Icon";
+import { Icon, type IconName } from "../Icon";
 import { parentColors } from "../theme";
 import { inputStyles } from "./inputStyles";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
 
-type Props = { label: string; valueText: string; onPress: () => void };
+type Props = { label: string; valueText: string; onPress: () => void; icon?: IconName };
 
 /** Looks like a text field and opens a picker. */
-export function PickerButton({ label, valueText, onPress }: Props): ReactNode {
+export function PickerButton({ label, valueText, onPress, icon }: Props): ReactNode {
   return (
     <ParentPressable label={`${label}, ${valueText}`} onPress={onPress} style={[inputStyles.frame, styles.frame]}>
       <ParentText style={styles.value}>{valueText}</ParentText>
-      <Icon name="chevron-down" color={parentColors.muted} size={16} />
+      {icon && <Icon name={icon} color={parentColors.muted} size={16} />}
     </ParentPressable>
   );
 }
