@@ -3,10 +3,11 @@ import { EVENT_ICON_IDS, validateEventDraft, type EventDraft } from "@two-skies/
 import { FieldRow } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, OptionalDateTimeField } from "@/forms/DateTimeField";
+import { DateTimeField } from "@/forms/DateTimeField";
 import { FormSheet } from "@/forms/FormSheet";
 import { IconChoiceField } from "@/forms/IconChoiceField";
 import { listInvalidFieldLabels } from "@/forms/listInvalidFieldLabels";
+import { OptionalDateTimeField } from "@/forms/OptionalDateTimeField";
 import { RecordTextField } from "@/forms/RecordTextField";
 import { useDraft } from "@/forms/useDraft";
 import { useFormCompletion } from "@/forms/useFormCompletion";

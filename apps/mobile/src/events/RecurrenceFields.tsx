@@ -9,7 +9,7 @@ import { FieldRow } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { selectToday } from "@/clock/clockSlice";
-import { OptionalDateTimeField } from "@/forms/DateTimeField";
+import { OptionalDateTimeField } from "@/forms/OptionalDateTimeField";
 import { SelectField } from "@/forms/SelectField";
 import { useAppSelector } from "@/store/hooks";
 import { SkippedDatesField } from "./SkippedDatesField";

@@ -1,10 +1,9 @@
 import { getSeriesPage, type EventSeries, type IsoDate } from "@two-skies/core";
-import { Button, IconButton, ParentText } from "@two-skies/ui";
+import { Button, IconButton, OptionGrid, ParentText } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { selectToday } from "@/clock/clockSlice";
-import { OptionGrid } from "@/forms/OptionGrid";
 import { Sheet } from "@/forms/Sheet";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { useAppSelector } from "@/store/hooks";

@@ -1,5 +1,5 @@
 import { clampDate, LIMITS, type IsoDate } from "@two-skies/core";
-import { Field, Icon, parentColors, ParentPressable, PickerButton, touchTarget, type FieldProps } from "@two-skies/ui";
+import { Field, Icon, parentColors, ParentPressable, touchTarget, type FieldProps } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -37,42 +37,6 @@ export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }:
           </ParentPressable>
         )}
       </View>
-    </Field>
-  );
-}
-
-type OptionalProps = FieldProps & {
-  mode: DateTimeInputProps["mode"];
-  value: string | undefined;
-  /** What the absence of a value means, such as "All day". */
-  emptyText: string;
-  /** The value that a tap on the empty field sets. */
-  defaultValue: string;
-  onChange: (value: string | undefined) => void;
-};
-
-export function OptionalDateTimeField({
-  mode,
-  value,
-  emptyText,
-  defaultValue,
-  onChange,
-  ...fieldProps
-}: OptionalProps): ReactNode {
-  if (value !== undefined) {
-    return (
-      <DateTimeField
-        {...fieldProps}
-        mode={mode}
-        value={value}
-        onChange={onChange}
-        onClear={() => onChange(undefined)}
-      />
-    );
-  }
-  return (
-    <Field {...fieldProps}>
-      <PickerButton icon="add" label={fieldProps.label} valueText={emptyText} onPress={() => onChange(defaultValue)} />
     </Field>
   );
 }

@@ -11,5 +11,5 @@ export function HomeField({ homeNames, ...fieldProps }: Props): ReactNode {
 }
 
 export function listHomeOptions(homeNames: HomeNames): ChoiceOption<Home>[] {
-  return HOMES.map((home) => ({ value: home, label: homeNames[home], leading: <HomeIcon home={home} size={28} /> }));
+  return HOMES.map((home) => ({ value: home, label: homeNames[home], leading: <HomeIcon home={home} size={26} /> }));
 }

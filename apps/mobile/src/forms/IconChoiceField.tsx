@@ -1,7 +1,6 @@
-import { Field, type FieldProps } from "@two-skies/ui";
+import { Field, OptionGrid, type FieldProps } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { OptionGrid } from "./OptionGrid";
 
 const WIDE_WINDOW_WIDTH = 600;
 

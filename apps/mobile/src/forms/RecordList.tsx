@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { FLOATING_BUTTON_INSET, parentColors, ParentText, radius, spacing } from "@two-skies/ui";
+import { FLOATING_BUTTON_INSET, parentColors, radius, SectionTitle, spacing } from "@two-skies/ui";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -29,11 +29,7 @@ export function RecordList<Item>({ sections, getItemId, renderRow }: RecordListP
 
   function renderEntry({ item: entry }: ListRenderItemInfo<ListEntry<Item>>): ReactElement {
     if (entry.type === "heading") {
-      return (
-        <ParentText variant="label" tone="muted" role="heading" style={styles.heading}>
-          {entry.title}
-        </ParentText>
-      );
+      return <SectionTitle style={styles.heading}>{entry.title}</SectionTitle>;
     }
     return (
       <View style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}>
@@ -57,7 +53,7 @@ export function RecordList<Item>({ sections, getItemId, renderRow }: RecordListP
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: FLOATING_BUTTON_INSET },
-  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   row: { paddingHorizontal: 14, backgroundColor: parentColors.surface },
   firstRow: { borderTopLeftRadius: radius.parent, borderTopRightRadius: radius.parent },
   lastRow: { borderBottomLeftRadius: radius.parent, borderBottomRightRadius: radius.parent },

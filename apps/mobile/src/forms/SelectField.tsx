@@ -1,7 +1,14 @@
-import { Field, ParentText, PickerButton, spacing, type ChoiceOption, type FieldProps } from "@two-skies/ui";
+import {
+  Field,
+  OptionGrid,
+  ParentText,
+  PickerButton,
+  spacing,
+  type ChoiceOption,
+  type FieldProps,
+} from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { OptionGrid } from "./OptionGrid";
 import { Sheet } from "./Sheet";
 
 type Props<Value> = FieldProps & {
@@ -23,7 +30,7 @@ export function SelectField<Value>({
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const { label } = fieldProps;
-  const valueText = options.find((option) => option.value === value)?.label ?? "";
+  const selectedOption = options.find((option) => option.value === value);
 
   function selectValue(selectedValue: Value): void {
     setIsOpen(false);
@@ -32,7 +39,13 @@ export function SelectField<Value>({
 
   return (
     <Field {...fieldProps}>
-      <PickerButton icon="chevron-down" label={label} valueText={valueText} onPress={() => setIsOpen(true)} />
+      <PickerButton
+        icon="chevron-down"
+        label={label}
+        leading={selectedOption?.leading}
+        valueText={selectedOption?.label ?? ""}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <OptionGrid

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { selectToday } from "@/clock/clockSlice";
 import { selectPatterns } from "@/patterns/patternsSlice";
 import { useAppSelector } from "@/store/hooks";
-import { OptionalDateTimeField } from "./DateTimeField";
+import { OptionalDateTimeField } from "./OptionalDateTimeField";
 
 const TIME_FIELDS = ["startTime", "endTime"] as const;
 

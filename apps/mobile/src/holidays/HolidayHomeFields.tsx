@@ -7,6 +7,9 @@ import { SelectField } from "@/forms/SelectField";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 
+/** A home's icon, a name of about 12 characters and the chevron. */
+const YEAR_FIELD_WIDTH = 172;
+
 type Props = { draft: HolidayDraft; onChange: (draft: HolidayDraft) => void; oddYearError: string | undefined };
 
 export function HolidayHomeFields({ draft, onChange, oddYearError }: Props): ReactNode {
@@ -37,7 +40,7 @@ export function HolidayHomeFields({ draft, onChange, oddYearError }: Props): Rea
         onChange={(isAlternating) => onChange(setHolidayAlternation(draft, isAlternating))}
       />
       {draft.isAlternating ? (
-        <FieldRow>
+        <FieldRow minColumnWidth={YEAR_FIELD_WIDTH}>
           {renderYearField("evenYearHome")}
           {renderYearField("oddYearHome", oddYearError)}
         </FieldRow>

@@ -1,6 +1,6 @@
 import { HomeIcon } from "@two-skies/artwork";
 import type { HolidayPreviewOccurrence } from "@two-skies/core";
-import { MenuGroup, Row } from "@two-skies/ui";
+import { Field, MenuGroup, Row } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDateRangeFormatter } from "@/forms/useDateRangeFormatter";
@@ -19,16 +19,18 @@ export function HolidayPreview({ occurrences }: { occurrences: HolidayPreviewOcc
   }
 
   return (
-    <MenuGroup title={t("holidays.preview.title")}>
-      {occurrences.map((occurrence) => (
-        <Row
-          key={occurrence.anchorYear}
-          leading={<HomeIcon home={occurrence.home} size={34} />}
-          title={`${occurrence.anchorYear} · ${homeNames[occurrence.home]}`}
-          detail={describeNights(occurrence)}
-          detailTone={occurrence.overriddenNightCount === 0 ? "muted" : "primary"}
-        />
-      ))}
-    </MenuGroup>
+    <Field label={t("holidays.preview.title")}>
+      <MenuGroup>
+        {occurrences.map((occurrence) => (
+          <Row
+            key={occurrence.anchorYear}
+            leading={<HomeIcon home={occurrence.home} size={34} />}
+            title={`${occurrence.anchorYear} · ${homeNames[occurrence.home]}`}
+            detail={describeNights(occurrence)}
+            detailTone={occurrence.overriddenNightCount === 0 ? "muted" : "primary"}
+          />
+        ))}
+      </MenuGroup>
+    </Field>
   );
 }

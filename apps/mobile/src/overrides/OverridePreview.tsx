@@ -69,6 +69,6 @@ export function OverridePreview({ schedule, draft }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: 12 },
+  card: { gap: spacing.xs, padding: 12 },
   cardWithRows: { paddingBottom: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { LIMITS, listPatternPeriods, PATTERN_STATUSES, type Pattern } from "@two-skies/core";
-import { Banner, Button, ParentText, spacing } from "@two-skies/ui";
+import { Banner, Button, SectionTitle, spacing } from "@two-skies/ui";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,9 +38,7 @@ export function PatternListScreen(): ReactNode {
       {patterns.length >= LIMITS.patternCount && <PatternLimitBanner />}
       {sections.map(({ status, periods }) => (
         <View key={status} style={styles.section}>
-          <ParentText variant="label" tone="muted" role="heading" style={styles.heading}>
-            {t(`patterns.list.${status}`)}
-          </ParentText>
+          <SectionTitle>{t(`patterns.list.${status}`)}</SectionTitle>
           {periods.map((period) => (
             <PatternCard
               key={period.pattern.id}
@@ -57,4 +55,4 @@ export function PatternListScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm }, heading: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

@@ -1,5 +1,5 @@
 import { exceedsPatternLimit, getPatternPeriod, type PatternChange, type PatternChangeOptions } from "@two-skies/core";
-import { Button, MenuGroup, ParentText, Row, spacing } from "@two-skies/ui";
+import { Button, MenuGroup, ParentText, RadioCard, Row, spacing } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,6 @@ import { Sheet } from "@/forms/Sheet";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { ChangedNights } from "./ChangedNights";
 import { PatternLimitBanner } from "./PatternLimitBanner";
-import { RadioCard } from "./RadioCard";
 import { usePatternLabels } from "./usePatternLabels";
 
 type Props = { options: PatternChangeOptions; onSave: (change: PatternChange) => void; onClose: () => void };

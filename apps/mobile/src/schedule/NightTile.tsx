@@ -1,6 +1,6 @@
 import { HOME_COLORS, HomeSymbol } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ParentText, radius } from "@two-skies/ui";
+import { parentColors, ParentText, radius } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
@@ -9,13 +9,22 @@ type Props = ViewProps & {
   /** Shown above the symbol, such as the day of the month. */
   text: string;
   symbolSize?: number;
+  /** For a night that is shown only as context. */
+  isMuted?: boolean;
 };
 
 /** One night on a parent screen. The caller sets its width and its accessibility props. */
-export function NightTile({ home, text, symbolSize = 21, style, children, ...viewProps }: Props): ReactNode {
+export function NightTile({ home, text, symbolSize = 21, isMuted, style, children, ...viewProps }: Props): ReactNode {
+  const backgroundColor = isMuted ? parentColors.background : HOME_COLORS[home].tint;
   return (
-    <View style={[styles.tile, { backgroundColor: HOME_COLORS[home].tint }, style]} {...viewProps}>
-      <ParentText variant="label" tone="onPrimary" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.text}>
+    <View style={[styles.tile, { backgroundColor }, style]} {...viewProps}>
+      <ParentText
+        variant="label"
+        tone={isMuted ? "muted" : "onPrimary"}
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        style={styles.text}
+      >
         {text}
       </ParentText>
       <HomeSymbol home={home} size={symbolSize} />

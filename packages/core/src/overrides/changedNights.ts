@@ -1,13 +1,13 @@
+import { compareStrings } from "../compareStrings";
 import type { DateRange } from "../dates/dateRange";
 import { addDays } from "../dates/isoDate";
-import { compareStrings } from "../compareStrings";
 import type { HomeDateRange } from "../schedule/holidayOccurrences";
 import { listScheduleDays } from "../schedule/scheduleDays";
 import type { Home, IsoDate } from "../schemas/primitives";
 import type { Schedule } from "../schemas/schedule";
 import { countNights } from "./nightRange";
 
-type ChangedNight = { date: IsoDate; home: Home };
+export type ChangedNight = { date: IsoDate; home: Home };
 
 /** The nights in `ranges` whose home differs between the schedules, in date order, each with its home in `after`. */
 export function listChangedNights(before: Schedule, after: Schedule, ranges: DateRange[]): ChangedNight[] {

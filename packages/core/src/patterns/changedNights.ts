@@ -1,13 +1,12 @@
 import { addDays, countDaysBetween } from "../dates/isoDate";
+import type { ChangedNight } from "../overrides/changedNights";
 import { getPatternForDate, getPatternHome } from "../schedule/patternHome";
 import { getScheduleDay } from "../schedule/scheduleDays";
-import type { Home, IsoDate } from "../schemas/primitives";
+import type { IsoDate } from "../schemas/primitives";
 import type { Pattern, Schedule } from "../schemas/schedule";
 
 /** How far the search goes beyond today and the outermost start date. The calendar shows 24 months ahead. */
 const SEARCH_MARGIN_DAYS = 762;
-
-export type ChangedNight = { date: IsoDate; home: Home };
 
 type Search = { today: IsoDate; direction: "past" | "future"; maxCount: number };
 

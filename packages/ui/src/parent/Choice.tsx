@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { parentColors, radius, spacing, touchTarget } from "../theme";
+import { spacing, touchTarget } from "../theme";
+import { getOptionStyle } from "./getOptionStyle";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
 
@@ -12,16 +13,22 @@ export type ChoiceOption<Value> = {
   leading?: ReactNode;
 };
 
-type Props = { option: ChoiceOption<unknown>; role: "radio" | "checkbox"; isChecked: boolean; onPress: () => void };
+type Props = {
+  option: ChoiceOption<unknown>;
+  optionCount: number;
+  role: "radio" | "checkbox";
+  isChecked: boolean;
+  onPress: () => void;
+};
 
-export function Choice({ option, role, isChecked, onPress }: Props): ReactNode {
+export function Choice({ option, optionCount, role, isChecked, onPress }: Props): ReactNode {
   return (
     <ParentPressable
       role={role}
       label={option.label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.choice, isChecked && styles.checked]}
+      style={[styles.choice, optionCount === 2 && styles.halfWidth, getOptionStyle(isChecked)]}
     >
       {option.leading}
       <ParentText variant="bodyBold" tone={isChecked ? "text" : "muted"} isCentered style={styles.label}>
@@ -40,14 +47,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.sm,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.parent,
-    borderWidth: 2,
-    borderColor: "transparent",
-    backgroundColor: parentColors.surface,
+    gap: 6,
+    padding: spacing.xs,
   },
-  checked: { borderColor: parentColors.primary },
+  // A pair has equal widths, unless a label needs more.
+  halfWidth: { minWidth: "48%" },
   label: { flexShrink: 1 },
 });

@@ -10,45 +10,47 @@ type Props<Value, Selection> = FieldProps & {
   onChange: (value: Selection) => void;
 };
 
-export function ChoiceField<Value>({ options, value, onChange, ...fieldProps }: Props<Value, Value>): ReactNode {
-  return (
-    <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.options}>
-        {options.map((option) => (
-          <Choice
-            key={String(option.value)}
-            role="radio"
-            option={option}
-            isChecked={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </Field>
-  );
+export function ChoiceField<Value>({ value, onChange, ...groupProps }: Props<Value, Value>): ReactNode {
+  return <ChoiceGroup {...groupProps} role="radio" checkedValues={[value]} onPressOption={onChange} />;
 }
 
 /** `onChange` receives the checked values in the order of `options`. */
-export function MultiChoiceField<Value>({ options, value, onChange, ...fieldProps }: Props<Value, Value[]>): ReactNode {
+export function MultiChoiceField<Value>({ value, onChange, ...groupProps }: Props<Value, Value[]>): ReactNode {
   function toggleValue(toggledValue: Value): void {
-    const allValues = options.map((option) => option.value);
-    onChange(
-      allValues.filter((candidate) =>
-        candidate === toggledValue ? !value.includes(candidate) : value.includes(candidate),
-      ),
-    );
+    const checkedValues = value.includes(toggledValue)
+      ? value.filter((other) => other !== toggledValue)
+      : [...value, toggledValue];
+    onChange(groupProps.options.map((option) => option.value).filter((candidate) => checkedValues.includes(candidate)));
   }
 
+  return <ChoiceGroup {...groupProps} role="checkbox" checkedValues={value} onPressOption={toggleValue} />;
+}
+
+type GroupProps<Value> = FieldProps & {
+  role: "radio" | "checkbox";
+  options: ChoiceOption<Value>[];
+  checkedValues: Value[];
+  onPressOption: (value: Value) => void;
+};
+
+function ChoiceGroup<Value>({
+  role,
+  options,
+  checkedValues,
+  onPressOption,
+  ...fieldProps
+}: GroupProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
-      <View role="group" aria-label={fieldProps.label} style={styles.options}>
+      <View role={role === "radio" ? "radiogroup" : "group"} aria-label={fieldProps.label} style={styles.options}>
         {options.map((option) => (
           <Choice
             key={String(option.value)}
-            role="checkbox"
+            role={role}
             option={option}
-            isChecked={value.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            optionCount={options.length}
+            isChecked={checkedValues.includes(option.value)}
+            onPress={() => onPressOption(option.value)}
           />
         ))}
       </View>

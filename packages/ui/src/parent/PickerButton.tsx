@@ -1,21 +1,22 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "../Icon";
-import { parentColors } from "../theme";
+import { parentColors, spacing } from "../theme";
 import { inputStyles } from "./inputStyles";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
 
-type Props = { label: string; valueText: string; onPress: () => void; icon?: IconName };
+type Props = { label: string; valueText: string; onPress: () => void; leading?: ReactNode; icon?: IconName };
 
 /** Looks like a text field and opens a picker. */
-export function PickerButton({ label, valueText, onPress, icon }: Props): ReactNode {
+export function PickerButton({ label, valueText, onPress, leading, icon }: Props): ReactNode {
   return (
     <ParentPressable label={`${label}, ${valueText}`} onPress={onPress} style={[inputStyles.frame, styles.frame]}>
+      {leading}
       <ParentText style={styles.value}>{valueText}</ParentText>
       {icon && <Icon name={icon} color={parentColors.muted} size={16} />}
     </ParentPressable>
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: 0 }, value: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { gap: spacing.xs }, value: { flex: 1 } });

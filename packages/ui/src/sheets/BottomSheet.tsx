@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.child,
     borderTopRightRadius: radius.child,
     backgroundColor: parentColors.background,
+    boxShadow: `0px 0px 0px 1px ${parentColors.divider}`,
   },
   header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.md },
   title: { flex: 1 },

@@ -1,7 +1,7 @@
 export const events = {
   title: "Termine und Erinnerungen",
   hub: { none: "Keine geplant", upcoming_one: "{{count}} geplant", upcoming_other: "{{count}} geplant" },
-  emptyTitle: "Etwas zum Vorfreuen",
+  emptyTitle: "Grund zur Vorfreude",
   emptyMessage:
     "Trage eine Feier, ein Training oder ein wöchentliches Abendessen ein. Dein Kind sieht an dem Tag ein Bild, und du kannst dich erinnern lassen.",
   add: "Termin hinzufügen",

@@ -97,7 +97,7 @@ export const patterns = {
     ordinal: { "1": "1.", "2": "2.", "3": "3.", "4": "4.", "5": "5." },
     ordinalsRequired: "Wähle mindestens ein Wochenende.",
     anchorWeekday: "So werden Wochenenden gezählt",
-    countBy: "Nach {{weekday}}",
+    countBy: "{{weekday}} zählt",
     anchorWeekdayHint: {
       "5": "Das 1. Wochenende ist das mit dem ersten Freitag im Monat.",
       "6": "Das 1. Wochenende ist das mit dem ersten Samstag im Monat.",
@@ -153,7 +153,7 @@ export const patterns = {
     hint: "Ein neuer Plan kann heute oder später beginnen, und die Vergangenheit bleibt, wie sie war. Ausnahmen und Feiertage haben Vorrang vor jedem Plan.",
   },
   saving: {
-    question: "Welche Art Änderung?",
+    question: "Worum geht es?",
     review: "Das ändert sich",
     newSchedule: { title: "Ein neuer Plan", confirm: "Neuen Plan speichern" },
     correction: { title: "Eine Korrektur", confirm: "Korrektur speichern" },
@@ -169,12 +169,12 @@ export const patterns = {
     past: {
       none: "Keine vergangene Nacht ändert sich.",
       fullList: "In der Vergangenheit ändern sich nur diese Nächte:",
-      partialList: "Vergangene Nächte ändern sich. Die letzten werden zu:",
+      partialList: "Vergangene Nächte ändern sich. Zuletzt diese:",
     },
     future: {
       none: "Ab heute ändert sich keine Nacht.",
       fullList: "Ab heute ändern sich nur diese Nächte:",
-      partialList: "Kommende Nächte ändern sich. Die ersten werden zu:",
+      partialList: "Kommende Nächte ändern sich. Zuerst diese:",
     },
   },
   replacement: {

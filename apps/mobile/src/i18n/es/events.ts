@@ -19,12 +19,12 @@ export const events = {
   noEndDate: "Sin fin",
   endsBeforeStart: "Es anterior a la primera fecha.",
   skip: {
-    label: "Saltar fechas",
+    label: "Omitir fechas",
     none: "Ninguna",
     several: "{{dateCount}} fechas",
-    hint: "Toca una fecha para saltarla y otra vez para recuperarla.",
-    dateLabel: "Saltar: {{date}}",
-    skipped: "Se salta",
+    hint: "Toca una fecha para omitirla y otra vez para recuperarla.",
+    dateLabel: "Omitir: {{date}}",
+    skipped: "Omitida",
     earlier: "Fechas anteriores",
     later: "Fechas posteriores",
   },
@@ -73,6 +73,6 @@ export const events = {
   deleteTitle: "¿Eliminar este evento?",
   deleteMessage: "«{{title}}» desaparece del calendario, junto con su recordatorio.",
   deleteSeriesMessage:
-    "Se eliminan todas las fechas de «{{title}}», también las pasadas. Para conservar las demás, salta una fecha o pon una fecha de fin.",
+    "Se eliminan todas las fechas de «{{title}}», también las pasadas. Para conservar las demás, omite una fecha o pon una fecha de fin.",
   deleted: "Evento eliminado",
 };

@@ -23,7 +23,7 @@ export const holidays = {
     christmasEveAndDay: "Nochebuena y Navidad",
     christmasEve: "Nochebuena",
     christmasDay: "Navidad",
-    newYear: "Año Nuevo",
+    newYear: "Nochevieja",
     thanksgivingUs: "Acción de Gracias",
     thanksgivingCanada: "Acción de Gracias",
     easterWestern: "Pascua",
@@ -79,7 +79,7 @@ export const holidays = {
   followPattern: "Según la rutina",
   noHome: "Elige una casa para los años pares o impares.",
   preview: {
-    title: "Las tres próximas veces",
+    title: "Las próximas tres veces",
     overridden_one: "Una excepción u otro festivo da {{count}} noche a la otra casa.",
     overridden_other: "Excepciones u otros festivos dan {{count}} noches a la otra casa.",
   },

@@ -9,7 +9,7 @@ export const patterns = {
   continuation: "El ciclo se cuenta desde el {{date}}.",
   adjustDays: "Ajustar día a día",
   save: "Guardar rutina",
-  limit: "El calendario admite hasta {{limit}} rutinas. Quita una anterior para hacer sitio a una nueva.",
+  limit: "El calendario admite hasta {{limit}} rutinas. Elimina una anterior para hacer sitio a una nueva.",
   groups: {
     weekends: "Fines de semana",
     weekParity: "Por número de semana",
@@ -151,7 +151,7 @@ export const patterns = {
     earlier: "Antes",
     switchTime: "Hora del cambio: {{time}}",
     edit: "Editar: {{description}}",
-    remove: "Quitar: {{description}}",
+    remove: "Eliminar: {{description}}",
     change: "Cambiar de rutina",
     hint: "Una rutina nueva puede empezar hoy o más adelante, y el pasado queda como estaba. Las excepciones y los festivos tienen prioridad sobre cualquier rutina.",
   },
@@ -187,9 +187,9 @@ export const patterns = {
     confirm: "Sustituir",
   },
   removal: {
-    title: "¿Quitar esta rutina?",
-    message: "Se quitará «{{description}}» y la rutina contigua ocupará sus días.",
-    confirm: "Quitar rutina",
-    done: "Rutina quitada",
+    title: "¿Eliminar esta rutina?",
+    message: "Se eliminará «{{description}}» y la rutina contigua ocupará sus días.",
+    confirm: "Eliminar rutina",
+    done: "Rutina eliminada",
   },
 };

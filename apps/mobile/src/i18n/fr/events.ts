@@ -24,12 +24,12 @@ export const events = {
   noEndDate: "Aucune",
   endsBeforeStart: "Cette date précède la première.",
   skip: {
-    label: "Dates à sauter",
+    label: "Dates annulées",
     none: "Aucune",
     several: "{{dateCount}} dates",
-    hint: "Touchez une date pour la sauter, puis à nouveau pour la rétablir.",
-    dateLabel: "Sauter : {{date}}",
-    skipped: "Annulé",
+    hint: "Touchez une date pour l’annuler, puis à nouveau pour la rétablir.",
+    dateLabel: "Annuler : {{date}}",
+    skipped: "Annulée",
     earlier: "Dates précédentes",
     later: "Dates suivantes",
   },
@@ -78,6 +78,6 @@ export const events = {
   deleteTitle: "Supprimer cet événement ?",
   deleteMessage: "« {{title}} » disparaît du calendrier, avec son éventuel rappel.",
   deleteSeriesMessage:
-    "Toutes les dates de « {{title}} » disparaissent, même passées. Pour garder les autres, sautez une date ou fixez une date de fin.",
+    "Toutes les dates de « {{title}} » disparaissent, même passées. Pour garder les autres, annulez une date ou fixez une date de fin.",
   deleted: "Événement supprimé",
 };

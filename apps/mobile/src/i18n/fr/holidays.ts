@@ -29,7 +29,7 @@ export const holidays = {
     thanksgivingCanada: "Action de grâce",
     easterWestern: "Pâques",
     easterOrthodox: "Pâques",
-    july4: "4 Juillet",
+    july4: "4 juillet",
     halloween: "Halloween",
     mothersDayUs: "Fête des Mères",
     mothersDayUk: "Fête des Mères",

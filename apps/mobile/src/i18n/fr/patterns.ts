@@ -105,7 +105,7 @@ export const patterns = {
     ordinal: { "1": "1er", "2": "2e", "3": "3e", "4": "4e", "5": "5e" },
     ordinalsRequired: "Choisissez au moins un week-end.",
     anchorWeekday: "Comment compter les week-ends",
-    countBy: "Par le {{weekday}}",
+    countBy: "Selon le {{weekday}}",
     anchorWeekdayHint: {
       "5": "Le 1er week-end est celui du premier vendredi du mois.",
       "6": "Le 1er week-end est celui du premier samedi du mois.",

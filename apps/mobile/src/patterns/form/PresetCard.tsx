@@ -1,8 +1,8 @@
 import { setPreset, type Home, type PresetId } from "@two-skies/core";
+import { RadioCard } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CycleStrip } from "../CycleStrip";
-import { RadioCard } from "../RadioCard";
 import type { PatternFieldProps } from "./PatternFieldProps";
 
 /** The picture of a custom preset until it is selected. */

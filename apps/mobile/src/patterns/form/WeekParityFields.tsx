@@ -26,7 +26,6 @@ export function WeekParityFields(fieldProps: PatternFieldProps): ReactNode {
       )}
       <WeekdayField
         label={t(isCustom ? "patterns.weekParity.firstWeekday" : "patterns.weekParity.switchWeekday")}
-
         value={firstWeekday}
         onChange={(weekday) => onChange({ ...draft, startOffsetDays: getDefaultWeekOffset(weekday) })}
       />

@@ -1,5 +1,5 @@
 import { ISO_WEEKDAYS, type IsoWeekday } from "@two-skies/core";
-import { parentColors, ParentPressable, ParentText, radius, touchTarget } from "@two-skies/ui";
+import { getOptionStyle, ParentPressable, ParentText, touchTarget } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWeekdayOptions } from "./useWeekdayOptions";
@@ -23,7 +23,7 @@ export function WeekdayField({ label, value, onChange }: Props): ReactNode {
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.weekday, { borderColor: isChecked ? parentColors.primary : parentColors.surface }]}>
+            <View style={[styles.weekday, getOptionStyle(isChecked)]}>
               <ParentText variant="label" tone={isChecked ? "text" : "muted"} isCentered maxFontSizeMultiplier={1.2}>
                 {option.shortLabel}
               </ParentText>
@@ -35,13 +35,4 @@ export function WeekdayField({ label, value, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  weekday: {
-    minHeight: touchTarget.parent,
-    justifyContent: "center",
-    margin: 2,
-    borderWidth: 2,
-    borderRadius: radius.parent,
-    backgroundColor: parentColors.surface,
-  },
-});
+const styles = StyleSheet.create({ weekday: { minHeight: touchTarget.parent, justifyContent: "center", margin: 2 } });

@@ -9,6 +9,7 @@ import {
 import { ChoiceField, MultiChoiceField } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useDateRangeFormatter } from "@/forms/useDateRangeFormatter";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { PatternFieldProps } from "./PatternFieldProps";
 
@@ -16,17 +17,14 @@ const ANCHOR_WEEKDAYS = [5, 6] as const;
 
 export function AlternateWeekendField({ draft, onChange }: PatternFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const formatDateRange = useDateRangeFormatter();
 
   return (
     <ChoiceField
       label={t("patterns.weekends.firstWeekend")}
       options={listWeekendAnchorDates(draft.startDate).map((monday) => ({
         value: monday,
-        label: t("common.dateRange", {
-          start: formatDate(addDays(monday, 4), "monthDay"),
-          end: formatDate(addDays(monday, 6), "monthDay"),
-        }),
+        label: formatDateRange({ startDate: addDays(monday, 4), endDate: addDays(monday, 6) }, "monthDay"),
       }))}
       value={getWeekendAnchorDate(draft)}
       onChange={(anchorDate) => onChange({ ...draft, anchorDate })}

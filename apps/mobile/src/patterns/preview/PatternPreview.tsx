@@ -9,16 +9,17 @@ import {
 import { Card, IconButton, ParentText, spacing, useAnnouncement } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useDateRangeFormatter } from "@/forms/useDateRangeFormatter";
 import { selectFirstDayOfWeek } from "@/locale/localeSelectors";
-import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
+import { NightGrid } from "@/schedule/NightGrid";
 import { useAppSelector } from "@/store/hooks";
 import { NightCounts } from "./NightCounts";
 import { OddWeeksNotice } from "./OddWeeksNotice";
-import { PreviewGrid } from "./PreviewGrid";
 
 const PAGE_DAY_COUNT = 28;
+const TALL_WINDOW_HEIGHT = 1050;
 
 type Props = {
   patterns: Pattern[];
@@ -32,7 +33,8 @@ type Props = {
 /** Four weeks of `patterns` at a time, without overrides and holidays. */
 export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateInContext } = useDateFormatter();
+  const formatDateRange = useDateRangeFormatter();
+  const { height } = useWindowDimensions();
   const firstDayOfWeek = useAppSelector(selectFirstDayOfWeek);
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -44,10 +46,7 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
   const startDate = clampDate(addDays(firstPageDate, pageIndex * PAGE_DAY_COUNT));
   const endDate = addDays(startDate, PAGE_DAY_COUNT - 1);
   const days = listPatternDays(patterns, startDate, PAGE_DAY_COUNT);
-  const title = t("common.dateRange", {
-    start: formatDate(startDate, "monthDay"),
-    end: formatDateInContext(endDate, "monthDay"),
-  });
+  const title = formatDateRange({ startDate, endDate }, "monthDay");
   useAnnouncement(pageIndex === 0 ? undefined : title);
 
   return (
@@ -71,12 +70,13 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
           onPress={() => setPageIndex(pageIndex + 1)}
         />
       </View>
-      <PreviewGrid
+      <NightGrid
         startDate={getStartOfWeek(startDate, firstColumnWeekday)}
         endDate={endDate}
         days={days}
         homeNames={homeNames}
         hasWeekNumbers={hasWeekNumbers}
+        hasLargeTiles={height >= TALL_WINDOW_HEIGHT}
       />
       {hasWeekNumbers && <OddWeeksNotice startDate={startDate} endDate={endDate} />}
     </Card>

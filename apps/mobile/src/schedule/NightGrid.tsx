@@ -11,23 +11,34 @@ import {
 import { parentColors, ParentText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
-import { NightTile } from "@/schedule/NightTile";
 import { useAppSelector } from "@/store/hooks";
+import { NightTile } from "./NightTile";
 
-const TALL_WINDOW_HEIGHT = 1050;
-
-type Props = DateRange & { days: ScheduleDay[]; homeNames: HomeNames; hasWeekNumbers: boolean };
+type Props = DateRange & {
+  days: ScheduleDay[];
+  homeNames: HomeNames;
+  hasWeekNumbers?: boolean;
+  hasLargeTiles?: boolean;
+  isDateMuted?: (date: IsoDate) => boolean;
+};
 
 /** The weeks from `startDate` through `endDate`. A date that is missing from `days` gets an empty cell. */
-export function PreviewGrid({ startDate, endDate, days, homeNames, hasWeekNumbers }: Props): ReactNode {
+export function NightGrid({
+  startDate,
+  endDate,
+  days,
+  homeNames,
+  hasWeekNumbers,
+  hasLargeTiles,
+  isDateMuted,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const today = useAppSelector(selectToday);
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const rowCount = Math.floor(countDaysBetween(startDate, endDate) / 7) + 1;
   const weekStartDates = Array.from({ length: rowCount }, (_, index) => addDays(startDate, index * 7));
 
@@ -50,8 +61,9 @@ export function PreviewGrid({ startDate, endDate, days, homeNames, hasWeekNumber
         aria-label={label}
         home={home}
         text={text}
-        symbolSize={isTallWindow ? 48 : undefined}
-        style={[styles.cell, isTallWindow && styles.tallCell]}
+        isMuted={isDateMuted?.(date)}
+        symbolSize={hasLargeTiles ? 48 : undefined}
+        style={[styles.cell, hasLargeTiles && styles.largeTile]}
       >
         {date === today && <View style={styles.todayRing} />}
       </NightTile>
@@ -102,7 +114,7 @@ function GridText({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.xs },
   cell: { flex: 1 },
-  tallCell: { minHeight: 88 },
+  largeTile: { minHeight: 88 },
   emptyCell: { justifyContent: "center", borderRadius: radius.small, backgroundColor: parentColors.backgroundEnd },
   weekNumber: { width: 30, justifyContent: "center" },
   todayRing: {

@@ -1,6 +1,10 @@
-import { Icon, parentColors, ParentPressable, ParentText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "../Icon";
+import { parentColors, spacing } from "../theme";
+import { getOptionStyle } from "./getOptionStyle";
+import { ParentPressable } from "./ParentPressable";
+import { ParentText } from "./ParentText";
 
 type Props = {
   title: string;
@@ -19,7 +23,7 @@ export function RadioCard({ title, description, isChecked, onPress, children }: 
       accessibilityHint={description}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.card, isChecked && styles.checked]}
+      style={[styles.card, getOptionStyle(isChecked)]}
     >
       <View style={styles.header}>
         <ParentText variant="bodyBold" style={styles.title}>
@@ -43,12 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 6,
     padding: 10,
-    borderRadius: radius.parent,
-    borderWidth: 2,
-    borderColor: "transparent",
-    backgroundColor: parentColors.surface,
   },
-  checked: { borderColor: parentColors.primary },
   header: { flexDirection: "row", alignItems: "center", marginRight: -spacing.xs },
   title: { flex: 1 },
 });

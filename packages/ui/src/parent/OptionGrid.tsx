@@ -1,6 +1,8 @@
-import { parentColors, ParentPressable, radius, touchTarget } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { touchTarget } from "../theme";
+import { getOptionStyle } from "./getOptionStyle";
+import { ParentPressable } from "./ParentPressable";
 
 const CELL_PADDING = 3;
 
@@ -39,7 +41,7 @@ export function OptionGrid<Value>({
               label={option.label}
               aria-checked={isChecked}
               onPress={() => onPressOption(option.value)}
-              style={[styles.option, isChecked && styles.checked]}
+              style={[styles.option, getOptionStyle(isChecked)]}
             >
               {option.content}
             </ParentPressable>
@@ -58,10 +60,5 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.child,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: radius.parent,
-    borderWidth: 2,
-    borderColor: "transparent",
-    backgroundColor: parentColors.surface,
   },
-  checked: { borderColor: parentColors.primary, backgroundColor: parentColors.divider },
 });
