@@ -18,7 +18,7 @@ async function scrollToText(page: Page, text: string) {
   await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
-test("setup names", async ({ page }) => {
+test("setup with the basic presets", async ({ page }) => {
   await openApp(page, { storedJson: null });
   await captureScreen(page, "setup-names");
 
@@ -27,10 +27,10 @@ test("setup names", async ({ page }) => {
   await clickControl(page, "Choose a schedule");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "setup-names-duplicate");
-});
 
-test("setup with the basic presets", async ({ page }) => {
-  await openPatternStep(page);
+  await page.getByLabel("Sun home").fill(HOME_NAMES.A);
+  await page.getByLabel("Moon home").fill(HOME_NAMES.B);
+  await clickControl(page, "Choose a schedule");
   await clickControl(page, "2-2-3", "radio");
   await page.getByLabel("Start date").fill("2027-01-11");
   await captureScreen(page, "setup-pattern");
@@ -44,7 +44,7 @@ test("setup with the basic presets", async ({ page }) => {
   await captureScreen(page, "setup-pattern-more");
 });
 
-test("weekends and shifts with long names", async ({ page }) => {
+test("the other presets with long names", async ({ page }) => {
   await openPatternStep(page, { A: LONG_NAMES.homeAName, B: LONG_NAMES.homeBName });
   await chooseExtendedPreset(page, "Every other weekend");
   await captureScreen(page, "setup-pattern-alternate-weekends");
@@ -58,11 +58,9 @@ test("weekends and shifts with long names", async ({ page }) => {
   await chooseExtendedPreset(page, "Your own days on and off");
   await scrollToText(page, "Days on duty");
   await captureScreen(page, "setup-pattern-shifts");
-});
 
-test("two odd weeks in a row", async ({ page }) => {
-  await openPatternStep(page, HOME_NAMES, "2026-12-21T10:00");
   await chooseExtendedPreset(page, "Even and odd weeks");
+  await clickControl(page, "Previous 4 weeks");
   await page.getByRole("alert").scrollIntoViewIfNeeded();
   await captureScreen(page, "setup-pattern-odd-weeks");
 });
@@ -84,11 +82,9 @@ test("pattern list and its sheets", async ({ page }) => {
 
   await clickControl(page, "A correction", "radio");
   await captureScreen(page, "patterns-save-correction");
-});
 
-test("new schedule that replaces a pattern", async ({ page }) => {
-  await openParentScreen(page, "/parent/pattern-editor", { calendar: { patterns } });
-  await captureScreen(page, "patterns-new");
+  await clickControl(page, "Close");
+  await captureScreen(page, "patterns-edit");
 
   await page.getByLabel("Start date").fill("2027-06-07");
   await clickControl(page, "Save pattern");

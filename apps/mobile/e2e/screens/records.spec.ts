@@ -48,7 +48,13 @@ async function captureText(page: Page, text: string | RegExp, name: string) {
   await captureScreen(page, name);
 }
 
-test("the first override", async ({ page }) => {
+/** Goes back to the hub and opens its row with `title`. */
+async function openHubRow(page: Page, title: string) {
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await pressControl(page, `${title},`);
+}
+
+test("the first override, event and holiday", async ({ page }) => {
   await openParentScreen(page, "/parent/overrides");
   await captureText(page, "Plans changed?", "overrides-empty");
   await pressControl(page, "Add override");
@@ -56,10 +62,38 @@ test("the first override", async ({ page }) => {
   await pressControl(page, "Next weekend", "radio");
   await pressControl(page, "Close");
   await captureText(page, "Leave without saving?", "overrides-discard");
+  await pressControl(page, "Discard changes");
+
+  await openHubRow(page, "Events and reminders");
+  await captureText(page, "Things to look forward to", "events-empty");
+  await pressControl(page, "Add event");
+  await captureText(page, "New event", "events-new");
+  await pressControl(page, /^Reminder,/);
+  await captureText(page, "That day at", "events-reminder");
+  await pressControl(page, "No reminder", "radio");
+  await pressControl(page, "Close");
+
+  await openHubRow(page, "Holidays");
+  await captureText(page, "Set each holiday once", "holidays-empty");
+  await pressControl(page, "Add holiday");
+  await captureText(page, "Choose a holiday", "holidays-templates");
+  await pressControl(page, "Thanksgiving (US)");
+  await page.getByLabel("First night").fill("2027-11-24");
+  await page.getByLabel("Last night").fill("2027-11-27");
+  await captureText(page, "New holiday", "holidays-new");
 });
 
-test("overrides with long names", async ({ page }) => {
-  await openParentScreen(page, "/parent/overrides", { calendar: { overrides, profile: createProfile(LONG_NAMES) } });
+test("stored overrides and holidays with long names", async ({ page }) => {
+  const calendar = { overrides, holidayRules, profile: createProfile(LONG_NAMES) };
+  await openParentScreen(page, "/parent/holidays", { calendar });
+  await captureText(page, "Christmas", "holidays-list");
+  await pressControl(page, "Father’s Day");
+  await pressControl(page, LONG_NAMES.homeAName, "radio");
+  await pressControl(page, "Save holiday");
+  await captureText(page, "Change the past too?", "holidays-past-change");
+  await pressControl(page, "Change every year");
+
+  await openHubRow(page, "Overrides");
   await pressControl(page, "Add override");
   await page.getByLabel("First night").fill("2027-01-25");
   await page.getByLabel("Last night").fill("2027-01-20");
@@ -73,24 +107,23 @@ test("overrides with long names", async ({ page }) => {
   await captureText(page, "Override saved", "overrides-saved");
 });
 
-test("the first holiday", async ({ page }) => {
-  await openParentScreen(page, "/parent/holidays");
-  await captureText(page, "Set each holiday once", "holidays-empty");
-  await pressControl(page, "Add holiday");
-  await captureText(page, "Choose a holiday", "holidays-templates");
-  await pressControl(page, "Thanksgiving (US)");
-  await page.getByLabel("First night").fill("2027-11-24");
-  await page.getByLabel("Last night").fill("2027-11-27");
-  await captureText(page, "New holiday", "holidays-new");
-});
+test("stored events, and a full list of holidays", async ({ page }) => {
+  const fullList = Array.from({ length: 100 }, (_, index) => createHolidayRule({ id: `rule-${index}` }));
+  await openParentScreen(page, "/parent/events", { calendar: { events, holidayRules: fullList } });
+  await captureText(page, "Dinner with Dad", "events-list");
+  await pressControl(page, "Dinner with Dad");
+  await captureText(page, "Edit event", "events-repeating");
+  await pressControl(page, "Skip dates");
+  await captureText(page, "Skipped", "events-skip");
+  await pressControl(page, "Done");
+  await pressControl(page, "Delete event");
+  await captureText(page, "Delete this event?", "events-delete");
+  await pressControl(page, "Cancel");
+  await pressControl(page, "Close");
 
-test("stored holidays", async ({ page }) => {
-  await openParentScreen(page, "/parent/holidays", { calendar: { holidayRules } });
-  await captureText(page, "Christmas", "holidays-list");
-  await pressControl(page, "Father’s Day");
-  await pressControl(page, "Mom's house", "radio");
-  await pressControl(page, "Save holiday");
-  await captureText(page, "Change the past too?", "holidays-past-change");
+  await openHubRow(page, "Holidays");
+  await pressControl(page, "Add holiday");
+  await captureText(page, "This list is full", "holidays-full");
 });
 
 test("a custom holiday in German", async ({ page }) => {
@@ -100,36 +133,7 @@ test("a custom holiday in German", async ({ page }) => {
   await pressControl(page, "Eigene Regel");
   await pressControl(page, /^Tag,/);
   await captureText(page, /^31$/, "holidays-day-german");
-  await pressControl(page, "31", "radio");
-  await page.getByLabel("Letzte Nacht").fill("2027-03-02");
+  await pressControl(page, "10", "radio");
   await captureText(page, "Neuer Feiertag", "holidays-custom-german");
-  await captureText(page, /^2029/, "holidays-leap-year-german");
-});
-
-test("a full list", async ({ page }) => {
-  const fullList = Array.from({ length: 100 }, (_, index) => createHolidayRule({ id: `rule-${index}` }));
-  await openParentScreen(page, "/parent/holidays", { calendar: { holidayRules: fullList } });
-  await pressControl(page, "Add holiday");
-  await captureText(page, "This list is full", "holidays-full");
-});
-
-test("the first event", async ({ page }) => {
-  await openParentScreen(page, "/parent/events");
-  await captureText(page, "Things to look forward to", "events-empty");
-  await pressControl(page, "Add event");
-  await captureText(page, "New event", "events-new");
-  await pressControl(page, /^Reminder,/);
-  await captureText(page, "That day at", "events-reminder");
-});
-
-test("stored events", async ({ page }) => {
-  await openParentScreen(page, "/parent/events", { calendar: { events } });
-  await captureText(page, "Dinner with Dad", "events-list");
-  await pressControl(page, "Dinner with Dad");
-  await captureText(page, "Edit event", "events-repeating");
-  await pressControl(page, "Skip dates");
-  await captureText(page, "Skipped", "events-skip");
-  await pressControl(page, "Done");
-  await pressControl(page, "Delete event");
-  await captureText(page, "Delete this event?", "events-delete");
+  await captureText(page, /^2030/, "holidays-preview-german");
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { clampDate, getCalendarRange, getMonthEnd, getMonthStart } from "./monthDates";
+import { getCalendarRange, getMonthEnd, getMonthStart } from "./monthDates";
 
 describe("getMonthStart", () => {
   it.each([
@@ -25,15 +25,5 @@ describe("getMonthEnd", () => {
 describe("getCalendarRange", () => {
   it("spans whole months from 12 back to 24 ahead", () => {
     expect(getCalendarRange("2027-01-15")).toEqual({ startDate: "2026-01-01", endDate: "2029-01-31" });
-  });
-});
-
-describe("clampDate", () => {
-  it.each([
-    ["2026-12-31", "2027-01-01"],
-    ["2027-01-15", "2027-01-15"],
-    ["2027-02-01", "2027-01-31"],
-  ])("clamps %s to %s in January 2027", (date, expected) => {
-    expect(clampDate(date, { startDate: "2027-01-01", endDate: "2027-01-31" })).toBe(expected);
   });
 });

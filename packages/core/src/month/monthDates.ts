@@ -23,8 +23,3 @@ export function getCalendarRange(today: IsoDate): DateRange {
     endDate: getMonthEnd(getMonthStart(today, FUTURE_MONTH_COUNT)),
   };
 }
-
-export function clampDate(date: IsoDate, { startDate, endDate }: DateRange): IsoDate {
-  if (date < startDate) return startDate;
-  return date > endDate ? endDate : date;
-}

@@ -1,7 +1,9 @@
 import {
   addDays,
+  clampDate,
   getPatternForDate,
   getStartOfWeek,
+  LIMITS,
   listPatternDays,
   type IsoDate,
   type Pattern,
@@ -31,7 +33,12 @@ type Props = {
 };
 
 /** Four weeks of `patterns` at a time, without overrides and holidays. */
-export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Props): ReactNode {
+export function PatternPreview({
+  patterns,
+  homeNames,
+  initialDate,
+  minDate = LIMITS.dates.startDate,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formatDateRange = useDateRangeFormatter();
   const { height } = useWindowDimensions();
@@ -41,9 +48,9 @@ export function PatternPreview({ patterns, homeNames, initialDate, minDate }: Pr
   const hasWeekNumbers = getPatternForDate(patterns, initialDate).kind === "week_parity";
   // Numbered weeks start on Monday in every locale.
   const firstColumnWeekday = hasWeekNumbers ? 1 : firstDayOfWeek;
-  const clampDate = (date: IsoDate): IsoDate => (minDate && date < minDate ? minDate : date);
-  const firstPageDate = clampDate(getStartOfWeek(initialDate, firstColumnWeekday));
-  const startDate = clampDate(addDays(firstPageDate, pageIndex * PAGE_DAY_COUNT));
+  const range = { ...LIMITS.dates, startDate: minDate };
+  const firstPageDate = clampDate(getStartOfWeek(initialDate, firstColumnWeekday), range);
+  const startDate = clampDate(addDays(firstPageDate, pageIndex * PAGE_DAY_COUNT), range);
   const endDate = addDays(startDate, PAGE_DAY_COUNT - 1);
   const days = listPatternDays(patterns, startDate, PAGE_DAY_COUNT);
   const title = formatDateRange({ startDate, endDate }, "monthDay");
