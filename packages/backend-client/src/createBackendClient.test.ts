@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { createBackendClient } from "./createBackendClient";
@@ -33,17 +34,28 @@ beforeEach(() => {
     requestedEndpoints.push(endpoint);
     return handlers[endpoint](body);
   });
-  client = createBackendClient({
-    firebaseOptions: { projectId: "demo-two-skies", apiKey: "demo-api-key" },
-    persistence: inMemoryPersistence,
-    appName: randomUUID(),
-    onInitialized: (services) => (auth = services.auth),
-  });
+  client = createClient(randomUUID());
 });
 
 afterEach(() => {
   vi.useRealTimers();
 });
+
+function createClient(appName) {
+  return createBackendClient({
+    firebaseOptions: { projectId: "demo-two-skies", apiKey: "demo-api-key" },
+    persistence: inMemoryPersistence,
+    appName,
+    onInitialized: (services) => (auth = services.auth),
+  });
+}
+
+/** Replaces the client with an uninitialized one on the same persistence, as a relaunch does. */
+async function recreateClient() {
+  const { name } = auth.app;
+  await deleteApp(auth.app);
+  client = createClient(name);
+}
 
 function signInAs(userId) {
   return client.signIn({ email: `${userId}@example.com`, code: "123456" });
@@ -125,6 +137,24 @@ describe("while signed in", () => {
 
     expect(auth.currentUser).toBeNull();
     expect(requestedEndpoints).toEqual([]);
+  });
+
+  it("keeps the persisted session across a relaunch", async () => {
+    handlers.getBackup = () => Response.json({ result: null });
+
+    await recreateClient();
+
+    expect(await client.getBackup()).toEqual({ ok: true, data: null });
+  });
+
+  it("erases the persisted session when signOut is the first call of an offline launch", async () => {
+    handlers["accounts:lookup"] = throwNetworkError;
+    await recreateClient();
+
+    await client.signOut();
+    await recreateClient();
+
+    expect(await client.getBackup()).toEqual({ ok: false, error: { reason: "signInRequired" } });
   });
 
   describe("after an HTTP 401", () => {
