@@ -31,6 +31,7 @@ test("restores the pattern, overrides, events, moods and stickers after a reinst
   await pressButton(reinstalledPage, "Restore from a backup");
   await signIn(reinstalledPage, email);
   await pressButton(reinstalledPage, "Restore this calendar");
+  await pressButton(reinstalledPage, "Turn on reminders");
 
   await expect(reinstalledPage.getByText("Tonight you sleep at")).toBeVisible();
   await expect.poll(() => readStoredCalendar(reinstalledPage)).toEqual(original);

@@ -124,4 +124,6 @@ test("restore from Welcome", async ({ page }) => {
   await pressButton(page, "Use another address");
   await signIn(page, await createAccountWithBackup(sampleData));
   await captureState(page, "restore-found", "We found your calendar");
+  await pressButton(page, "Restore this calendar");
+  await captureState(page, "restore-reminder-step", "A reminder the evening before");
 });

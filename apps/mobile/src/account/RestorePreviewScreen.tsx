@@ -9,7 +9,7 @@ import { CloudCopyCard } from "./CloudCopyCard";
 import { CloudPicture } from "./CloudPicture";
 import { FetchProgress } from "./FetchProgress";
 import { Headline } from "./Headline";
-import { RestoreButton } from "./RestoreButton";
+import { restoreCloudCopy } from "./restoreThunks";
 import { signOut } from "./signOut";
 import { UnusableCopyNotice } from "./UnusableCopyNotice";
 
@@ -22,7 +22,13 @@ export function RestorePreviewScreen(screenProps: { title: string; onBack: () =>
 
   const footer = (
     <>
-      {isReadable && <RestoreButton />}
+      {isReadable && (
+        <Button
+          label={t("account.restore.confirm")}
+          icon="cloud-download"
+          onPress={() => dispatch(restoreCloudCopy())}
+        />
+      )}
       <Button
         label={t("account.restore.otherAddress")}
         variant={cloudCopy?.status === "missing" ? "primary" : "text"}

@@ -3,8 +3,8 @@ import { Button, EmptyState, Screen, Sway } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { settingsChanged } from "@/settings/settingsSlice";
-import { useAppDispatch } from "@/store/hooks";
+import { selectSettings, settingsChanged } from "@/settings/settingsSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { requestNotificationPermission } from "./reminderThunks";
 import { ReminderTimeField } from "./ReminderTimeField";
 
@@ -14,6 +14,9 @@ export function ReminderSetupStep({ header, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
+  const { switchReminderOn } = useAppSelector(selectSettings);
+  // A restored calendar can have reminders for its events only.
+  const subject = switchReminderOn ? "switches" : "events";
   const [isRequesting, setIsRequesting] = useState(false);
 
   async function acceptReminder(): Promise<void> {
@@ -41,8 +44,12 @@ export function ReminderSetupStep({ header, onDone }: Props): ReactNode {
 
   return (
     <Screen header={header} footer={footer}>
-      <EmptyState picture={picture} title={t("reminders.setup.title")} message={t("reminders.setup.message")}>
-        <ReminderTimeField />
+      <EmptyState
+        picture={picture}
+        title={t(`reminders.setup.${subject}.title`)}
+        message={t(`reminders.setup.${subject}.message`)}
+      >
+        {switchReminderOn && <ReminderTimeField />}
       </EmptyState>
     </Screen>
   );

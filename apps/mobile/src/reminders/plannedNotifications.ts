@@ -16,6 +16,11 @@ export function selectSwitchReminderTime(state: RootState): TimeOfDay | null {
   return switchReminderOn ? switchReminderTime : null;
 }
 
+export function selectUsesReminders(state: RootState): boolean {
+  const hasEventReminder = selectEvents(state).some((event) => event.remindMinutesBefore !== undefined);
+  return selectSettings(state).switchReminderOn || hasEventReminder;
+}
+
 /** Everything that the notifications depend on. `dateFormatter` changes with the language and with the date. */
 export const selectNotificationSources = createSelector(
   [

@@ -1,5 +1,5 @@
 import { createPatternDraft, validateNames } from "@two-skies/core";
-import { DoubleTapGuard } from "@two-skies/ui";
+import { Banner, DoubleTapGuard } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RestoreScreen } from "@/account/RestoreScreen";
@@ -12,12 +12,13 @@ import { PatternStep } from "./PatternStep";
 import { saveSetup, type SetupDraft } from "./saveSetup";
 import { SetupHeader } from "./SetupHeader";
 import type { SetupStep } from "./SetupProgress";
-import { setupFinished } from "./setupSlice";
+import { selectIsCalendarRestored, setupFinished } from "./setupSlice";
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
+  const isCalendarRestored = useAppSelector(selectIsCalendarRestored);
   const [step, setStep] = useState<SetupStep | "restore">("names");
   const { draft, updateDraft, errors, submitDraft } = useDraft(
     (): SetupDraft => ({ childName: "", homeAName: "", homeBName: "", ...createPatternDraft(today) }),
@@ -30,6 +31,10 @@ export function WelcomeScreen(): ReactNode {
   }
 
   function renderStep(): ReactNode {
+    if (isCalendarRestored) {
+      const header = <Banner tone="success" message={t("account.restore.done")} />;
+      return <ReminderSetupStep header={header} onDone={() => dispatch(setupFinished())} />;
+    }
     switch (step) {
       case "names":
         return (
@@ -60,7 +65,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <>
       {renderStep()}
-      <DoubleTapGuard key={step} />
+      <DoubleTapGuard key={isCalendarRestored ? "reminder" : step} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { registerLocaleListeners } from "@/locale/localeListeners";
 import { registerParentSessionListeners } from "@/parental-gate/parentSessionListeners";
 import { registerReminderListeners } from "@/reminders/reminderListeners";
 import type { Services } from "@/services/Services";
+import { registerSetupListeners } from "@/setup/setupListeners";
 import { registerCheckInListeners } from "@/stickers/checkInListeners";
 import { registerPersistenceListeners } from "@/storage/persistenceListeners";
 import { rootReducer } from "./rootReducer";
@@ -19,6 +20,7 @@ export function createAppStore(services: Services): AppStore {
   registerLocaleListeners(startListening);
   registerPersistenceListeners(startListening);
   registerMuteListener(startListening);
+  registerSetupListeners(startListening);
   registerCheckInListeners(startListening);
   registerParentSessionListeners(startListening);
   registerReminderListeners(startListening);

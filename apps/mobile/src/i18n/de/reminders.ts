@@ -28,8 +28,14 @@ export const reminders = {
     failed: "Einige Erinnerungen fehlen",
   },
   setup: {
-    title: "Eine Erinnerung am Vorabend",
-    message: "Ein sanfter Ton vor jedem Wechsel, damit Zeit zum Packen und zum Reden bleibt.",
+    switches: {
+      title: "Eine Erinnerung am Vorabend",
+      message: "Ein sanfter Ton vor jedem Wechsel, damit Zeit zum Packen und zum Reden bleibt.",
+    },
+    events: {
+      title: "Erinnerungen an deine Termine",
+      message: "Einige deiner Termine haben eine Erinnerung. Dieses Handy braucht deine Erlaubnis, um sie anzuzeigen.",
+    },
     accept: "Erinnerungen einschalten",
     decline: "Jetzt nicht",
   },

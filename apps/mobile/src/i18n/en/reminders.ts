@@ -28,8 +28,14 @@ export const reminders = {
     failed: "Some reminders are not set",
   },
   setup: {
-    title: "A reminder the evening before",
-    message: "One soft chime before each switch, so there is time to pack and to talk about it.",
+    switches: {
+      title: "A reminder the evening before",
+      message: "One soft chime before each switch, so there is time to pack and to talk about it.",
+    },
+    events: {
+      title: "Reminders for your events",
+      message: "Some of your events have a reminder. This phone needs your permission to show them.",
+    },
     accept: "Turn on reminders",
     decline: "Not now",
   },

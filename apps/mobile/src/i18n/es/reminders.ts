@@ -28,8 +28,14 @@ export const reminders = {
     failed: "Faltan algunos recordatorios",
   },
   setup: {
-    title: "Un aviso la tarde anterior",
-    message: "Un sonido suave antes de cada cambio, para tener tiempo de preparar la mochila y hablarlo.",
+    switches: {
+      title: "Un aviso la tarde anterior",
+      message: "Un sonido suave antes de cada cambio, para tener tiempo de preparar la mochila y hablarlo.",
+    },
+    events: {
+      title: "Recordatorios de tus eventos",
+      message: "Algunos de tus eventos tienen recordatorio. Este teléfono necesita tu permiso para mostrarlos.",
+    },
     accept: "Activar recordatorios",
     decline: "Ahora no",
   },

@@ -28,8 +28,15 @@ export const reminders = {
     failed: "Certains rappels manquent",
   },
   setup: {
-    title: "Un rappel la veille au soir",
-    message: "Un doux carillon avant chaque changement, pour avoir le temps de faire le sac et d’en parler.",
+    switches: {
+      title: "Un rappel la veille au soir",
+      message: "Un doux carillon avant chaque changement, pour avoir le temps de faire le sac et d’en parler.",
+    },
+    events: {
+      title: "Les rappels de vos événements",
+      message:
+        "Certains de vos événements ont un rappel. Ce téléphone a besoin de votre autorisation pour les afficher.",
+    },
     accept: "Activer les rappels",
     decline: "Pas maintenant",
   },
