@@ -23,8 +23,8 @@ export const account = {
     contentsTitle: "Das wird gesichert",
     contentsDetail: "Namen, Plan, Termine, Packliste, Gefühle, Sticker und Einstellungen.",
     optionalTitle: "Kostenlos und freiwillig",
-    optionalDetail: "Die App funktioniert auch ganz ohne Konto. Nichts wird mit anderen geteilt.",
-    crashReportsTitle: "Absturzberichte starten mit",
+    optionalDetail: "Die App funktioniert auch ganz ohne Konto. Nichts wird mit dem anderen Elternteil geteilt.",
+    crashReportsTitle: "Die Anmeldung aktiviert Absturzberichte",
     crashReportsDetail: "Sie enthalten weder Namen noch E-Mail-Adresse, und du kannst sie ausschalten.",
     signIn: "Registrieren oder anmelden",
   },
@@ -39,7 +39,7 @@ export const account = {
   },
   code: {
     title: "Schau in dein Postfach",
-    message: "Gib den Code ein, der an {{email}} ging.",
+    message: "Gib den Code ein, den wir an {{email}} geschickt haben.",
     label: "6-stelliger Code",
     hint: "Er gilt {{minutes}} Minuten. Nichts angekommen? Schau im Spam-Ordner nach.",
     signIn: "Anmelden",
@@ -50,7 +50,7 @@ export const account = {
   errors: {
     offline: "Keine Verbindung, dein Kalender ist auf diesem Gerät sicher.",
     invalidEmail: "Bitte gib eine einzelne E-Mail-Adresse ein, etwa name@example.com.",
-    invalidCode: "Dieser Code hat nicht geklappt. Versuch es noch einmal oder fordere einen neuen an.",
+    invalidCode: "Dieser Code hat nicht funktioniert. Versuch es noch einmal oder fordere einen neuen an.",
     mailNotSent: "Wir konnten die E-Mail nicht senden. Prüfe die Adresse und versuch es noch einmal.",
     signInRequired: "Bitte melde dich neu an.",
     payloadTooLarge:
@@ -68,7 +68,7 @@ export const account = {
   status: {
     uploading: "Wird gesichert …",
     failed: "Die letzte Sicherung hat nicht geklappt",
-    pending: "Änderungen warten noch",
+    pending: "Noch nicht alles gesichert",
     upToDate: "Alles ist gesichert",
     lastBackup: "Letzte Sicherung: {{time}}",
     noBackup: "Noch keine Sicherung von diesem Handy",
@@ -78,7 +78,7 @@ export const account = {
   checking: "Wir suchen deine Sicherung …",
   checkFailed: {
     title: "Wir konnten deine Sicherung nicht abrufen",
-    message: "Bis dahin wird nichts gesichert oder ersetzt.",
+    message: "Vorerst wird nichts gesichert oder ersetzt.",
   },
   firstBackup: {
     title: "Noch keine Sicherung",

@@ -10,7 +10,7 @@ export const privacy = {
   },
   backup: {
     title: "Die Sicherung",
-    body: "Sobald du dich anmeldest und zustimmst, geht nach Änderungen eine Kopie an diesen Server. Sie enthält den Namen deines Kindes, die Namen beider Zuhause, Pläne, Ausnahmen, Feiertage, Termine, Packliste, Einstellungen, jedes eingetragene Gefühl, die Sticker und die Tage, an denen die App geöffnet wurde, dazu eine zufällige Kennung dieses Handys.\n\nSie wird verschlüsselt übertragen, ist aber nicht Ende-zu-Ende-verschlüsselt. Sie wird nicht mit dem anderen Elternteil geteilt. Wer deine E-Mails lesen kann, kann sie wiederherstellen.",
+    body: "Sobald du dich anmeldest und zustimmst, geht nach Änderungen eine Kopie an diesen Server. Sie enthält den Namen deines Kindes, die Namen beider Zuhause, Pläne, Ausnahmen, Feiertage, Termine, Packliste, Einstellungen, jedes eingetragene Gefühl, die Sticker und die Tage, an denen die App geöffnet wurde, dazu eine zufällige Kennung dieses Handys.\n\nSie wird verschlüsselt übertragen, ist aber nicht Ende-zu-Ende-verschlüsselt. Wir könnten sie also auf dem Server lesen. Sie wird nicht mit dem anderen Elternteil geteilt. Wer deine E-Mails lesen kann, kann sie wiederherstellen.",
   },
   crashReports: {
     title: "Absturzberichte",

@@ -13,9 +13,9 @@ export const reminders = {
   channel: { chime: "Erinnerungen", silent: "Erinnerungen ohne Ton" },
   notification: { switchTitle: "Wechsel am {{date}}", switchBody: "Ziel: {{home}}, um {{time}}" },
   permission: {
-    title: "Erlaubnis des Handys",
+    title: "Berechtigung",
     granted: "Mitteilungen sind erlaubt",
-    undetermined: "Wir haben noch nicht gefragt, ob dieses Handy Erinnerungen zeigen darf.",
+    undetermined: "Dieses Handy braucht deine Erlaubnis, um Erinnerungen anzuzeigen.",
     allow: "Erinnerungen erlauben",
     denied: "Erinnerungen sind in den Handy-Einstellungen ausgeschaltet. Der Kalender funktioniert weiter.",
     openSettings: "Einstellungen öffnen",

@@ -22,7 +22,7 @@ export const account = {
     contentsTitle: "What is backed up",
     contentsDetail: "Names, schedule, events, packing list, feelings, stickers and settings.",
     optionalTitle: "Free and optional",
-    optionalDetail: "The app works fully without an account. Nothing is shared with anyone.",
+    optionalDetail: "The app works fully without an account. Nothing is shared with the other parent.",
     crashReportsTitle: "Signing in turns on crash reports",
     crashReportsDetail: "They hold no names or e-mail address, and you can turn them off.",
     signIn: "Sign up or sign in",

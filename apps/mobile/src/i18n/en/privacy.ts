@@ -10,7 +10,7 @@ export const privacy = {
   },
   backup: {
     title: "The backup",
-    body: "Once you sign in and agree, a copy goes to that server after changes. It holds your child’s name, the home names, patterns, overrides, holidays, events, the packing list, settings, every feeling your child logged, their stickers and the days they opened the app, plus a random ID for this phone.\n\nIt is sent encrypted, but it is not end-to-end encrypted. It is not shared with the other parent. Anyone who can read your e-mail can restore it.",
+    body: "Once you sign in and agree, a copy goes to that server after changes. It holds your child’s name, the home names, patterns, overrides, holidays, events, the packing list, settings, every feeling your child logged, their stickers and the days they opened the app, plus a random ID for this phone.\n\nIt is sent encrypted, but it is not end-to-end encrypted, so we could read it on the server. It is not shared with the other parent. Anyone who can read your e-mail can restore it.",
   },
   crashReports: {
     title: "Crash reports",

@@ -15,7 +15,7 @@ export const reminders = {
   permission: {
     title: "Phone permission",
     granted: "Notifications are allowed",
-    undetermined: "We have not asked yet whether this phone may show reminders.",
+    undetermined: "This phone needs your permission to show reminders.",
     allow: "Allow reminders",
     denied: "Right now, reminders are off in phone settings. The calendar still works.",
     openSettings: "Open phone settings",

@@ -7,7 +7,7 @@ export const parentHub = {
     title: "Próximo cambio",
     dateWithTime: "{{date}}, {{time}}",
     nextHome: "Destino: {{home}}",
-    none: "Ninguno en un año",
+    none: "Ninguno en 12 meses",
     currentHome: "Se queda aquí: {{home}}",
   },
 };

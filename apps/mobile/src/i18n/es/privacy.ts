@@ -10,10 +10,10 @@ export const privacy = {
   },
   backup: {
     title: "La copia de seguridad",
-    body: "Cuando inicias sesión y aceptas, se envía una copia a ese servidor tras los cambios. Contiene el nombre de tu peque, los nombres de las casas, rutinas, excepciones, festivos, eventos, la lista de la mochila, los ajustes, todas las emociones anotadas, sus pegatinas y los días en que abrió la app, además de un identificador aleatorio de este teléfono.\n\nSe envía cifrada, pero no de extremo a extremo. No se comparte con el otro progenitor. Quien pueda leer tu correo puede restaurarla.",
+    body: "Cuando inicias sesión y aceptas, se envía una copia a ese servidor tras los cambios. Contiene el nombre de tu peque, los nombres de las casas, rutinas, excepciones, festivos, eventos, la lista de la mochila, los ajustes, todas las emociones anotadas, sus pegatinas y los días en que abrió la app, además de un identificador aleatorio de este teléfono.\n\nSe envía cifrada, pero no de extremo a extremo, así que podríamos leerla en el servidor. No se comparte con el otro progenitor. Quien pueda leer tu correo puede restaurarla.",
   },
   crashReports: {
-    title: "Informes de errores",
+    title: "Informes de fallos",
     body: "Solo con la sesión iniciada se envían los errores a Sentry. Un informe contiene el tipo de error, el lugar de nuestro código donde ocurrió, la hora y la versión de la app. No contiene nombres, correo ni calendario. Sentry ve tu dirección IP. Puedes desactivar los informes en la pantalla de tu cuenta.",
   },
   speech: {
@@ -26,7 +26,7 @@ export const privacy = {
   },
   systemBackup: {
     title: "La copia del propio teléfono",
-    body: "El calendario queda fuera de las copias de iCloud y del ordenador en iOS, y de la copia de Google en Android. Los recordatorios los guarda el propio teléfono: su texto puede verse en la pantalla de bloqueo o en un reloj enlazado, y iOS puede incluirlo en su copia.",
+    body: "El calendario queda fuera de las copias de iCloud y del ordenador en iOS, y de la copia de Google en Android. Los recordatorios los guarda el propio teléfono: su texto puede verse en la pantalla de bloqueo o en un reloj enlazado, e iOS puede incluirlo en su copia.",
   },
   gate: {
     title: "La pregunta de cálculo",

@@ -5,7 +5,7 @@ export const reminders = {
   time: "Hora del recordatorio",
   timeHint: "El día anterior al cambio",
   upcoming: "Próximos recordatorios",
-  showAll: "Ver los {{total}}",
+  showAll: "Ver todos ({{total}})",
   emptyTitle: "No hay recordatorios",
   emptyMessage: "Los recordatorios de cambios y eventos aparecen aquí cuando están activados y permitidos.",
   failed: "No se han podido programar algunos recordatorios en este teléfono.",
@@ -15,7 +15,7 @@ export const reminders = {
   permission: {
     title: "Permiso del teléfono",
     granted: "Notificaciones permitidas",
-    undetermined: "Aún no hemos pedido permiso para mostrar recordatorios en este teléfono.",
+    undetermined: "Este teléfono necesita tu permiso para mostrar recordatorios.",
     allow: "Permitir recordatorios",
     denied: "Los recordatorios están desactivados en los ajustes del teléfono. El calendario sigue funcionando.",
     openSettings: "Abrir ajustes del teléfono",

@@ -23,8 +23,8 @@ export const account = {
     contentsTitle: "Ce qui est sauvegardé",
     contentsDetail: "Noms, rythme, événements, liste du sac, émotions, autocollants et réglages.",
     optionalTitle: "Gratuit et facultatif",
-    optionalDetail: "L’app fonctionne entièrement sans compte. Rien n’est partagé avec qui que ce soit.",
-    crashReportsTitle: "Les rapports de plantage s’activent aussi",
+    optionalDetail: "L’app fonctionne entièrement sans compte. Rien n’est partagé avec l’autre parent.",
+    crashReportsTitle: "La connexion active les rapports de plantage",
     crashReportsDetail: "Ils ne contiennent ni noms ni adresse e-mail, et vous pouvez les désactiver.",
     signIn: "S’inscrire ou se connecter",
   },
@@ -77,7 +77,7 @@ export const account = {
   },
   checking: "Recherche de votre sauvegarde…",
   checkFailed: {
-    title: "Impossible de chercher votre sauvegarde",
+    title: "Impossible d’accéder à votre sauvegarde",
     message: "En attendant, rien n’est sauvegardé ni remplacé.",
   },
   firstBackup: {

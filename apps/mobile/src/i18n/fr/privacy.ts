@@ -10,7 +10,7 @@ export const privacy = {
   },
   backup: {
     title: "La sauvegarde",
-    body: "Après votre connexion et votre accord, une copie part vers ce serveur à la suite des modifications. Elle contient le prénom de votre enfant, les noms des maisons, les rythmes, exceptions, fêtes, événements, la liste du sac, les réglages, toutes les émotions notées, ses autocollants et les jours d’ouverture de l’app, ainsi qu’un identifiant aléatoire de ce téléphone.\n\nL’envoi est chiffré, mais pas de bout en bout. Elle n’est pas partagée avec l’autre parent. Toute personne qui peut lire vos e-mails peut la restaurer.",
+    body: "Après votre connexion et votre accord, une copie part vers ce serveur à la suite des modifications. Elle contient le prénom de votre enfant, les noms des maisons, les rythmes, exceptions, fêtes, événements, la liste du sac, les réglages, toutes les émotions notées, ses autocollants et les jours d’ouverture de l’app, ainsi qu’un identifiant aléatoire de ce téléphone.\n\nL’envoi est chiffré, mais pas de bout en bout, et nous pourrions donc la lire sur le serveur. La sauvegarde n’est pas partagée avec l’autre parent. Toute personne qui peut lire vos e-mails peut la restaurer.",
   },
   crashReports: {
     title: "Rapports de plantage",

@@ -5,7 +5,7 @@ export const reminders = {
   time: "Heure du rappel",
   timeHint: "La veille du changement",
   upcoming: "Prochains rappels",
-  showAll: "Afficher les {{total}}",
+  showAll: "Tout afficher ({{total}})",
   emptyTitle: "Aucun rappel prévu",
   emptyMessage: "Les rappels des changements et des événements apparaissent ici une fois activés et autorisés.",
   failed: "Certains rappels n’ont pas pu être programmés sur ce téléphone.",
@@ -15,7 +15,7 @@ export const reminders = {
   permission: {
     title: "Autorisation du téléphone",
     granted: "Notifications autorisées",
-    undetermined: "Nous n’avons pas encore demandé si ce téléphone peut afficher des rappels.",
+    undetermined: "Ce téléphone a besoin de votre autorisation pour afficher les rappels.",
     allow: "Autoriser les rappels",
     denied: "Les rappels sont désactivés dans les réglages du téléphone. Le calendrier fonctionne toujours.",
     openSettings: "Ouvrir les réglages",
