@@ -40,4 +40,5 @@ export * from "./sheets/BottomSheet";
 export * from "./sheets/ConfirmSheet";
 export * from "./theme";
 export * from "./useAnnouncement";
+export * from "./useIsLargeText";
 export type { ChoiceOption } from "./parent/Choice";

@@ -1,5 +1,5 @@
 import { getSeriesPage, type EventSeries, type IsoDate } from "@two-skies/core";
-import { Button, IconButton, OptionGrid, ParentText } from "@two-skies/ui";
+import { Button, IconButton, OptionGrid, ParentText, useIsLargeText } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -19,6 +19,7 @@ type Props = {
 export function SkippedDatesSheet({ series, skippedDates, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateInContext } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const [pageOffset, setPageOffset] = useState(0);
   const { dates, hasPrevious, hasNext } = getSeriesPage(series, useAppSelector(selectToday), pageOffset);
 
@@ -57,7 +58,7 @@ export function SkippedDatesSheet({ series, skippedDates, onChange, onClose }: P
       <OptionGrid
         label={t("events.skip.label")}
         role="checkbox"
-        columnCount={2}
+        columnCount={isLargeText ? 1 : 2}
         options={options}
         checkedValues={skippedDates}
         onPressOption={toggleDate}

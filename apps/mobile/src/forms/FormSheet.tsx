@@ -1,4 +1,4 @@
-import { Banner, Button } from "@two-skies/ui";
+import { Button, ParentText } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "./Confirmation";
@@ -36,7 +36,9 @@ export function FormSheet({
   const footer = (
     <>
       {invalidFieldLabels.length > 0 && (
-        <Banner tone="danger" message={t("common.form.notSaved", { fields: invalidFieldLabels.join(", ") })} />
+        <ParentText variant="label" tone="danger" role="alert" isCentered maxFontSizeMultiplier={1.3}>
+          {t("common.form.notSaved", { fields: invalidFieldLabels.join(", ") })}
+        </ParentText>
       )}
       <Button label={saveLabel} onPress={onSave} />
     </>

@@ -12,10 +12,10 @@ type Props = ComponentProps<typeof NameFields> & { onSubmit: () => void; onResto
 
 export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const fieldsRef = useRef<NameFieldsHandle>(null);
-  // Above the keyboard of a small phone, a second footer button would leave no room for the focused field.
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  // Above the keyboard, with a small phone or large text, a second footer button would hide the focused field.
+  const isCompact = height < COMPACT_WINDOW_HEIGHT * Math.max(fontScale, 1);
 
   function submitNames(): void {
     fieldsRef.current?.focusFirstInvalidField();

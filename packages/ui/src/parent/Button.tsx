@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Icon, type IconName } from "../Icon";
 import { parentColors, radius, spacing, touchTarget } from "../theme";
+import { useIsLargeText } from "../useIsLargeText";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
 
@@ -24,6 +25,7 @@ type Props = {
 
 export function Button({ label, onPress, variant = "primary", icon, isDisabled, isLoading }: Props): ReactNode {
   const { backgroundColor, tone } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
   return (
     <ParentPressable
       label={label}
@@ -33,7 +35,7 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       style={[styles.button, { backgroundColor }]}
     >
       {isLoading && <ActivityIndicator color={parentColors[tone]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={parentColors[tone]} size={20} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={parentColors[tone]} size={20} />}
       <ParentText variant="bodyBold" tone={tone} isCentered style={styles.label}>
         {label}
       </ParentText>

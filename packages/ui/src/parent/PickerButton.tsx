@@ -19,4 +19,4 @@ export function PickerButton({ label, valueText, onPress, leading, icon }: Props
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: spacing.xs }, value: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { gap: 6, paddingVertical: spacing.xs }, value: { flex: 1 } });

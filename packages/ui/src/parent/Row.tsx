@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "../Icon";
 import { spacing } from "../theme";
+import { useIsLargeText } from "../useIsLargeText";
 import { IconBadge } from "./IconBadge";
 import { ParentText, type TextTone } from "./ParentText";
 
@@ -16,9 +17,10 @@ export type RowProps = {
 };
 
 export function Row({ title, detail, detailTone = "muted", icon, leading, trailing }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {icon ? <IconBadge icon={icon} /> : leading}
+      {icon && !isLargeText ? <IconBadge icon={icon} /> : leading}
       <View style={styles.text}>
         <ParentText variant="bodyBold">{title}</ParentText>
         {detail !== undefined && (

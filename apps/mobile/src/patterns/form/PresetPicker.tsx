@@ -1,17 +1,15 @@
 import { isPresetInGroup, PRESET_GROUPS } from "@two-skies/core";
-import { Icon, parentColors, ParentPressable, ParentText, spacing, touchTarget } from "@two-skies/ui";
+import { Icon, parentColors, ParentPressable, ParentText, spacing, touchTarget, useIsLargeText } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MorePresetsSheet } from "./MorePresetsSheet";
 import type { PatternFieldProps } from "./PatternFieldProps";
 import { PresetCard } from "./PresetCard";
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function PresetPicker(fieldProps: PatternFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedId = fieldProps.draft.presetId;
 
@@ -19,7 +17,7 @@ export function PresetPicker(fieldProps: PatternFieldProps): ReactNode {
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t("patterns.title")} style={styles.grid}>
         {PRESET_GROUPS.basic.map((presetId) => (
-          <View key={presetId} style={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullWidth : styles.halfWidth}>
+          <View key={presetId} style={isLargeText ? styles.fullWidth : styles.halfWidth}>
             <PresetCard {...fieldProps} presetId={presetId} />
           </View>
         ))}
@@ -34,7 +32,7 @@ export function PresetPicker(fieldProps: PatternFieldProps): ReactNode {
         )}
       </View>
       <ParentPressable label={t("patterns.more")} onPress={() => setIsSheetOpen(true)} style={styles.moreButton}>
-        <ParentText variant="bodyBold" tone="primary">
+        <ParentText variant="bodyBold" tone="primary" style={styles.moreLabel}>
           {t("patterns.more")}
         </ParentText>
         <Icon name="chevron-forward" color={parentColors.primary} size={16} />
@@ -50,5 +48,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   halfWidth: { flexBasis: "40%", flexGrow: 1 },
   fullWidth: { width: "100%" },
+  moreLabel: { flexShrink: 1 },
   moreButton: { minHeight: touchTarget.parent, flexDirection: "row", alignItems: "center", gap: spacing.xs },
 });

@@ -8,7 +8,6 @@ export function WeekdayTimesSwitch({ draft, onChange }: PatternFieldProps): Reac
   return (
     <MenuGroup>
       <SwitchRow
-        icon="time"
         title={t("patterns.weekdayTimes.title")}
         detail={t("patterns.weekdayTimes.description")}
         value={draft.weekdaySwitchTimes !== undefined}
