@@ -30,10 +30,10 @@ export const calendar = {
     legend:
       "Die Sonne bedeutet: {{homeA}}. Der Mond bedeutet: {{homeB}}. Ein Stern ist ein besonderer Tag, und bei einem Punkt ist etwas geplant.",
     tapHint: "Tippe auf einen Tag, um mehr zu sehen.",
-    futureSwitch: "Um {{time}} wechselst du. Zuerst: {{previousHome}}. Danach: {{home}}.",
-    pastSwitch: "Um {{time}} hast du gewechselt. Zuerst: {{previousHome}}. Danach: {{home}}.",
-    eventCount_one: "Dieser Tag hat einen Termin.",
-    eventCount_other: "Dieser Tag hat {{count}} Termine.",
+    futureSwitch: "Um {{time}} wechselst du das Zuhause. Zuerst: {{previousHome}}. Danach: {{home}}.",
+    pastSwitch: "Um {{time}} hast du das Zuhause gewechselt. Zuerst: {{previousHome}}. Danach: {{home}}.",
+    eventCount_one: "Es gibt einen Termin.",
+    eventCount_other: "Es gibt {{count}} Termine.",
     timedEvent: "{{title}} um {{time}}.",
   },
 };

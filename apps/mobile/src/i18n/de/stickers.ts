@@ -78,7 +78,7 @@ export const stickers = {
     train: "Zug",
     airplane: "Flugzeug",
     rocket: "Rakete",
-    fireTruck: "Feuerwehr",
+    fireTruck: "Feuerwehrauto",
     tractor: "Traktor",
     helicopter: "Hubschrauber",
     bicycle: "Fahrrad",

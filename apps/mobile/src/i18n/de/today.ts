@@ -6,7 +6,7 @@ export const today = {
   parentArea: "Für Erwachsene",
   tonight: "Heute schläfst du hier:",
   staying: "Du bleibst hier: {{home}}",
-  switching: "Heute ist Wechsel · {{time}}",
+  switching: "Heute wechselst du · {{time}}",
   countdown_one: "{{count}}-mal schlafen, dann: {{home}}",
   countdown_other: "{{count}}-mal schlafen, dann: {{home}}",
   countdownAfterSwitch_one: "Dort {{count}}-mal schlafen, dann: {{home}}",
@@ -23,7 +23,7 @@ export const today = {
     backgrounds: "Welten",
   },
   speech: {
-    switching: "Heute um {{time}} ist Wechsel.",
+    switching: "Heute um {{time}} wechselst du das Zuhause.",
     tonight: "Heute schläfst du hier: {{home}}.",
   },
 };

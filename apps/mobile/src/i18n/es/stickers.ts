@@ -20,8 +20,8 @@ export const stickers = {
   lockedTabLabel: "{{pack}}, se abre tras {{dayCount}} días seguidos",
   unlockHint: "Elige una emoción {{dayCount}} días seguidos para abrir este paquete.",
   progressLabel: "{{dayCount}} de {{total}} días",
-  remainingDays_one: "{{count}} día más abre el paquete {{pack}}",
-  remainingDays_other: "{{count}} días más abren el paquete {{pack}}",
+  remainingDays_one: "Falta {{count}} día para el paquete «{{pack}}»",
+  remainingDays_other: "Faltan {{count}} días para el paquete «{{pack}}»",
   packNames: {
     forest: "En el bosque",
     ocean: "Bajo el mar",

@@ -36,8 +36,8 @@ export const calendar = {
     tapHint: "Touche un jour pour en voir plus.",
     futureSwitch: "À {{time}}, tu changes de maison. D’abord : {{previousHome}}. Ensuite : {{home}}.",
     pastSwitch: "À {{time}}, tu as changé de maison. D’abord : {{previousHome}}. Ensuite : {{home}}.",
-    eventCount_one: "Cette journée a un événement.",
-    eventCount_other: "Cette journée a {{count}} événements.",
+    eventCount_one: "Il y a un événement.",
+    eventCount_other: "Il y a {{count}} événements.",
     timedEvent: "{{title}} à {{time}}.",
   },
 };

@@ -5,7 +5,7 @@ export const stickers = {
     duplicate: "Un de plus !",
     complete: "Tu les as tous !",
   },
-  nextPack: "Bientôt : {{pack}}",
+  nextPack: "Puis : {{pack}}",
   newPack: "Nouvelle collection : {{pack}} !",
   earnedCount: "{{earnedCount}} sur {{total}}",
   earnedCountSpeech: "Tu as {{earnedCount}} des {{total}} autocollants.",
