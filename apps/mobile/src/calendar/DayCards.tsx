@@ -1,50 +1,38 @@
-import { HOME_COLORS, MoodFace } from "@two-skies/artwork";
+import { MoodFace } from "@two-skies/artwork";
 import { ChildCard, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { selectHomeNames } from "@/profile/profileSelectors";
-import { useAppSelector } from "@/store/hooks";
-import { fitFontSize } from "@/today/fitFontSize";
-import { useTodayMetrics } from "@/today/useTodayMetrics";
+import { DayEventList } from "@/child/DayEventList";
+import { ExceptionBadge } from "@/child/ExceptionBadge";
+import { HomeHeadline } from "@/child/HomeHeadline";
+import { useCardMetrics } from "@/child/useCardMetrics";
+import { CARD_GAP } from "@/child/useContentSize";
 import type { DayDetails } from "./calendarSelectors";
-import { DayBadges } from "./DayBadges";
 import { DayCountdown } from "./DayCountdown";
-import { DayEventList } from "./DayEventList";
 import { getHomePrefix } from "./describeDayDetails";
+import { SwitchBadge } from "./SwitchBadge";
 
 const CARD_PADDING = 12;
 
 /** The cards of a day: its home, its mood and its events. */
 export function DayCards({ day, width }: { day: DayDetails; width: number }): ReactNode {
   const { t } = useTranslation();
-  const { bodyFontSize, headingFontSize, homeNameFontSize } = useTodayMetrics();
-  const homeName = useAppSelector(selectHomeNames)[day.home];
+  const { rowPictureSize, fontSizes } = useCardMetrics();
   const contentWidth = width - 2 * CARD_PADDING;
 
   return (
     <View style={[styles.cards, { width }]}>
       <ChildCard style={styles.homeCard}>
-        <View accessible>
-          <ChildText isCentered style={{ fontSize: bodyFontSize }}>
-            {getHomePrefix(day.dayOffset)}
-          </ChildText>
-          <ChildText
-            variant="display"
-            color={HOME_COLORS[day.home].text}
-            isCentered
-            style={{ fontSize: fitFontSize(homeName, contentWidth, { min: headingFontSize, max: homeNameFontSize }) }}
-          >
-            {homeName}
-          </ChildText>
-        </View>
-        <DayBadges day={day} />
+        <HomeHeadline prefix={getHomePrefix(day.dayOffset)} home={day.home} width={contentWidth} />
+        <SwitchBadge day={day} />
+        {day.exception && <ExceptionBadge exception={day.exception} />}
         <DayCountdown day={day} width={contentWidth} />
       </ChildCard>
       {day.mood && (
         <ChildCard style={styles.moodCard}>
-          <MoodFace mood={day.mood} size={52} />
-          <ChildText variant="heading" style={styles.moodText}>
+          <MoodFace mood={day.mood} size={rowPictureSize} />
+          <ChildText variant="bodyBold" style={[styles.moodText, { fontSize: fontSizes.body }]}>
             {t(`calendar.pastMood.${day.mood}`)}
           </ChildText>
         </ChildCard>
@@ -55,13 +43,13 @@ export function DayCards({ day, width }: { day: DayDetails; width: number }): Re
 }
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 1, gap: 12 },
+  cards: { flexGrow: 1, gap: CARD_GAP },
   homeCard: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm, padding: CARD_PADDING },
   moodCard: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    gap: 12,
+    gap: CARD_PADDING,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.sm,
   },
   moodText: { flexShrink: 1 },

@@ -1,23 +1,23 @@
 import { listScheduleDays } from "@two-skies/core";
-import { ChildText } from "@two-skies/ui";
+import { ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { NightCounter } from "@/child/NightCounter";
+import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectToday } from "@/clock/clockSlice";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
 import { useAppSelector } from "@/store/hooks";
-import { NightCounter } from "@/today/NightCounter";
-import { useTodayMetrics } from "@/today/useTodayMetrics";
 import type { DayDetails } from "./calendarSelectors";
 import { describeDayOffset } from "./describeDayDetails";
 
 /** How far the day is from today. A future day also has a bed for each night until then. */
 export function DayCountdown({ day, width }: { day: DayDetails; width: number }): ReactNode {
-  const { headingFontSize } = useTodayMetrics();
+  const { fontSizes } = useCardMetrics();
   const schedule = useAppSelector(selectSchedule);
   const today = useAppSelector(selectToday);
 
   return (
-    <View>
+    <View style={styles.countdown}>
       {day.dayOffset > 0 && (
         <NightCounter
           key={day.dayOffset}
@@ -26,9 +26,11 @@ export function DayCountdown({ day, width }: { day: DayDetails; width: number })
           width={width}
         />
       )}
-      <ChildText variant="heading" isCentered style={{ fontSize: headingFontSize }}>
+      <ChildText variant="heading" isCentered style={{ fontSize: fontSizes.heading }}>
         {describeDayOffset(day.dayOffset)}
       </ChildText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { gap: spacing.xs } });

@@ -6,16 +6,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChildScreen } from "@/child/ChildScreen";
+import { getHomeSceneGeometry } from "@/child/homeSceneGeometry";
 import { useSkyTextColor } from "@/child/SceneBackground";
 import { CARD_GAP, HEADER_HEIGHT, useContentSize } from "@/child/useContentSize";
+import { useMeasuredFrame } from "@/child/useMeasuredFrame";
 import { selectToday } from "@/clock/clockSlice";
+import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { NotFoundScreen } from "@/navigation/NotFoundScreen";
 import { useAppSelector } from "@/store/hooks";
-import { getHeroGeometry } from "@/today/heroGeometry";
-import { useMeasuredFrame } from "@/today/useMeasuredFrame";
 import { selectCalendarRange, selectDayDetails, type DayDetails } from "./calendarSelectors";
-import { capitalizeText } from "./capitalizeText";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 import { describeDayDetails } from "./describeDayDetails";
@@ -47,7 +47,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const { width } = useContentSize();
   const minSceneHeight = window.height * MIN_SCENE_RATIO;
   const { ref: sceneRef, onLayout: measureScene, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
-  const { houseWidth } = getHeroGeometry(width, sceneHeight);
+  const { houseWidth } = getHomeSceneGeometry(width, sceneHeight);
   const pagination: Pagination = {
     canGoBack: day.date > range.startDate,
     canGoForward: day.date < range.endDate,

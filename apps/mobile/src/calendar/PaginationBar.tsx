@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { RoundButton } from "@/child/RoundButton";
+import { selectTodayStatus } from "@/schedule/todaySelectors";
 import { useAppSelector } from "@/store/hooks";
-import { selectTodayStatus } from "@/today/todaySelectors";
 
 export const PAGINATION_BAR_HEIGHT = touchTarget.child + spacing.sm;
 

@@ -3,9 +3,9 @@ import { ChildCard, childColors, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_GAP } from "@/child/useContentSize";
+import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import type { DayDetails } from "./calendarSelectors";
-import { capitalizeText } from "./capitalizeText";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 

@@ -15,8 +15,8 @@ import { selectEvents } from "@/events/eventsSlice";
 import { selectFirstDayOfWeek } from "@/locale/localeSelectors";
 import { selectMoodForDate } from "@/mood/moodSelectors";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
+import { selectTodayStatus } from "@/schedule/todaySelectors";
 import type { RootState } from "@/store/types";
-import { selectTodayStatus } from "@/today/todaySelectors";
 
 export type DayDetails = ScheduleDay & {
   /** Days from today: 0 is today, and a past day is negative. */

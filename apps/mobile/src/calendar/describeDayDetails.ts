@@ -1,12 +1,12 @@
 import { getOtherHome } from "@two-skies/core";
+import { describeEvents, getExceptionLabel } from "@/child/describeDay";
 import type { SpeechContext } from "@/child/useSpeech";
 import { i18n } from "@/i18n/i18n";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
 import type { DayDetails } from "./calendarSelectors";
-import { describeEvents } from "./describeDay";
 
-/** "Today", "Tomorrow", "In 3 sleeps", "Yesterday" or "3 sleeps ago". */
+/** How far a day is from today, such as "In 3 sleeps". */
 export function describeDayOffset(dayOffset: number): string {
   if (dayOffset === 0) return i18n.t("calendar.offset.today");
   if (dayOffset === 1) return i18n.t("calendar.offset.tomorrow");
@@ -36,13 +36,12 @@ export function describeDayDetails(
   formatter: DateFormatter,
   { homeNames, includesUserText }: SpeechContext,
 ): string {
-  const exceptionLabel = (includesUserText && day.exception?.label) || i18n.t("calendar.specialDay");
   const sentences = [
     `${formatter.formatDateInContext(day.date, "long")}.`,
     `${describeDayOffset(day.dayOffset)}.`,
     `${getHomePrefix(day.dayOffset)} ${homeNames[day.home]}.`,
     describeSwitch(day, homeNames, formatter),
-    day.exception && `${exceptionLabel}.`,
+    day.exception && `${getExceptionLabel(day.exception, includesUserText)}.`,
     describeEvents(day.events, formatter, includesUserText),
     day.mood && `${i18n.t(`calendar.pastMood.${day.mood}`)}.`,
   ];

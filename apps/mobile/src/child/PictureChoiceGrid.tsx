@@ -1,4 +1,4 @@
-import { childCardStyle, childColors, ChildText, Icon, PopIn, radius, spacing } from "@two-skies/ui";
+import { CheckBadge, childCardStyle, childColors, ChildText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SoundName } from "@/services/feedbackServices";
@@ -58,11 +58,7 @@ export function PictureChoiceGrid<Value extends string>({
             <ChildText variant={labelStyle.variant} isCentered maxFontSizeMultiplier={1.3}>
               {getLabel(value)}
             </ChildText>
-            {isSelected && (
-              <PopIn style={styles.checkMark}>
-                <Icon name="checkmark-sharp" color={childColors.textOnDark} size={20} />
-              </PopIn>
-            )}
+            {isSelected && <CheckBadge size={30} style={styles.checkMark} />}
           </ChildButton>
         );
       })}
@@ -88,13 +84,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: spacing.xs,
     right: spacing.xs,
-    width: 32,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: childColors.card,
-    backgroundColor: childColors.success,
   },
 });

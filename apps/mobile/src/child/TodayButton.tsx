@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ChildButton } from "./ChildButton";
 
-export function TodayButton({ height, onPress }: { height: number; onPress: () => void }): ReactNode {
+/** Leaves a screen for Today. */
+export function TodayButton({ height = 64, onPress }: { height?: number; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const iconSize = height * 0.72;
 

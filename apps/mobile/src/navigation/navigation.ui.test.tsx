@@ -7,7 +7,7 @@ afterEach(() => jest.restoreAllMocks());
 it("leads from an unknown link back to Today", async () => {
   await renderApp({ path: "/no-such-screen" });
 
-  await pressControl("Back to today");
+  await pressControl("Today");
 
   expect(screen.getByText("3 sleeps until Dad's house")).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ describe("a screen that throws", () => {
   it("leads back to Today", async () => {
     await renderFailingScreen();
 
-    await pressControl("Back to today");
+    await pressControl("Today");
 
     expect(screen.getByText("3 sleeps until Dad's house")).toBeOnTheScreen();
   });

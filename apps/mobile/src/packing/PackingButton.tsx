@@ -3,9 +3,9 @@ import { CheckBadge, childCardStyle, childColors, ChildText, Icon, spacing } fro
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
-import { useChildLayout } from "@/child/useChildLayout";
+import { useCardMetrics } from "@/child/useCardMetrics";
 import { useAppSelector } from "@/store/hooks";
 import { formatPackingProgress } from "./describePacking";
 import { selectPackingChecklist } from "./packingSelectors";
@@ -13,7 +13,7 @@ import { selectPackingChecklist } from "./packingSelectors";
 /** Today's link to the checklist. Renders nothing when there is nothing to pack. */
 export function PackingButton(): ReactNode {
   const { t } = useTranslation();
-  const { isTablet } = useChildLayout();
+  const { rowPictureSize, fontSizes } = useCardMetrics();
   const checklist = useAppSelector(selectPackingChecklist);
   if (checklist === null) return null;
 
@@ -27,11 +27,13 @@ export function PackingButton(): ReactNode {
       onPress={() => router.navigate("/packing")}
       style={styles.button}
     >
-      <BagPicture size={isTablet ? 56 : 40} />
-      <ChildText variant={isTablet ? "heading" : "bodyBold"} style={styles.title}>
-        {title}
-      </ChildText>
-      <ChildText variant={isTablet ? "heading" : "body"}>{progress}</ChildText>
+      <BagPicture size={rowPictureSize} />
+      <View style={styles.text}>
+        <ChildText variant="bodyBold" style={{ fontSize: fontSizes.body }}>
+          {title}
+        </ChildText>
+        <ChildText style={{ fontSize: fontSizes.body }}>{progress}</ChildText>
+      </View>
       {isComplete ? <CheckBadge size={24} /> : <Icon name="chevron-forward" color={childColors.textMuted} size={20} />}
     </ChildButton>
   );
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1, marginLeft: 6 },
+  // Large text moves the progress under the title.
+  text: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", marginLeft: 6 },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet } from "@/forms/FormSheet";
 import { IconChoiceField } from "@/forms/IconChoiceField";
+import { listInvalidFieldLabels } from "@/forms/listInvalidFieldLabels";
 import { RecordTextField } from "@/forms/RecordTextField";
 import { useDraft } from "@/forms/useDraft";
 import { useFormCompletion } from "@/forms/useFormCompletion";
@@ -44,6 +45,7 @@ export function PackingItemSheet({ item, onClose }: { item?: PackingItem; onClos
       title={t(item ? "packing.form.editTitle" : "packing.list.add")}
       saveLabel={t("packing.form.save")}
       hasChanges={hasChanges}
+      invalidFieldLabels={listInvalidFieldLabels(errors, { name: t("packing.form.name") })}
       deletion={deletion}
       onSave={() => submitDraft(saveItem)}
       onClose={onClose}

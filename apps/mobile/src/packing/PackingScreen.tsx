@@ -1,11 +1,12 @@
+import { BagPicture } from "@two-skies/artwork";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChildScreen } from "@/child/ChildScreen";
+import { PictureMessage } from "@/child/PictureMessage";
 import { TodayButton } from "@/child/TodayButton";
 import { useGoBack } from "@/navigation/useGoBack";
 import { useAppSelector } from "@/store/hooks";
 import { describeChecklist } from "./describePacking";
-import { PackingEmptyState } from "./PackingEmptyState";
 import { MAX_GRID_WIDTH, PackingGrid } from "./PackingGrid";
 import { PackingProgress } from "./PackingProgress";
 import { selectPackingChecklist, selectPackingItems } from "./packingSelectors";
@@ -21,8 +22,8 @@ export function PackingScreen(): ReactNode {
     const title = t("packing.empty.title");
     const message = t(hasItems ? "packing.empty.noSwitch" : "packing.empty.noItems");
     return (
-      <ChildScreen getSpeechText={() => `${title}. ${message}`} footer={<TodayButton height={64} onPress={goBack} />}>
-        <PackingEmptyState title={title} message={message} />
+      <ChildScreen getSpeechText={() => `${title}. ${message}`} footer={<TodayButton onPress={goBack} />}>
+        <PictureMessage Picture={BagPicture} title={title} message={message} />
       </ChildScreen>
     );
   }

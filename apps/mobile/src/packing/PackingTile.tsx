@@ -15,7 +15,7 @@ type Props = { item: PackingItem; isChecked: boolean; width: number; pictureSize
 export function PackingTile({ item, isChecked, width, pictureSize }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const name = getPackingItemName(item);
-  const markSize = Math.max(Math.round(pictureSize * 0.26), 24);
+  const markSize = Math.max(Math.round(pictureSize * 0.26), 20);
 
   return (
     <ChildButton
@@ -27,9 +27,11 @@ export function PackingTile({ item, isChecked, width, pictureSize }: Props): Rea
       style={[styles.tile, { width }, isChecked && styles.checkedTile]}
     >
       <PackingIcon iconId={item.icon} size={pictureSize} />
-      <ChildText variant={pictureSize < 100 ? "label" : "heading"} isCentered style={styles.name}>
-        {name}
-      </ChildText>
+      <View style={styles.name}>
+        <ChildText variant={pictureSize < 100 ? "label" : "heading"} isCentered maxFontSizeMultiplier={1.5}>
+          {name}
+        </ChildText>
+      </View>
       {isChecked ? (
         <CheckBadge size={markSize} style={styles.mark} />
       ) : (
@@ -43,7 +45,6 @@ const styles = StyleSheet.create({
   tile: {
     ...childCardStyle,
     alignItems: "center",
-    justifyContent: "center",
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: spacing.sm,
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     borderColor: childColors.card,
   },
   checkedTile: { borderColor: childColors.success, backgroundColor: CHECKED_COLOR },
-  name: { alignSelf: "stretch" },
+  name: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" },
   mark: { position: "absolute", top: 3, right: 3 },
   emptyMark: {
     borderRadius: radius.pill,

@@ -1,8 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { findPackingDay, getCheckedItemIds, type PackingItem, type ScheduleDay } from "@two-skies/core";
 import { selectTimeOfDay } from "@/clock/clockSlice";
+import { selectUpcomingDays } from "@/schedule/todaySelectors";
 import type { RootState } from "@/store/types";
-import { selectUpcomingDays } from "@/today/todaySelectors";
 
 export type PackingChecklist = {
   switchDay: ScheduleDay;

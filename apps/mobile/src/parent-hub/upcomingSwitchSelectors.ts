@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { getScheduleDay, type ScheduleDay } from "@two-skies/core";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
-import { selectTodayStatus } from "@/today/todaySelectors";
+import { selectTodayStatus } from "@/schedule/todaySelectors";
 
 /**
  * The day of the next switch, which is today until today's switch time. Without a switch in the next year it is today

@@ -3,9 +3,9 @@ import { Card, childColors, ChildText, ParentText, spacing } from "@two-skies/ui
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
-import { capitalizeText } from "@/calendar/capitalizeText";
 import { getCellMetrics, getCellStyle, getDayNumberStyle } from "@/calendar/cellMetrics";
 import { MonthArtwork } from "@/calendar/MonthArtwork";
+import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { PAPER_SIZES } from "./paperSizes";
 import type { PrintJob } from "./usePrintCalendar";

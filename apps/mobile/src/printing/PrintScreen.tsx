@@ -3,9 +3,9 @@ import { Banner, Button, ChoiceField, MenuGroup, SwitchRow, StepperField } from 
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { selectMonthSource } from "@/calendar/calendarSelectors";
-import { capitalizeText } from "@/calendar/capitalizeText";
 import { selectToday } from "@/clock/clockSlice";
 import { NumberField } from "@/forms/NumberField";
+import { capitalizeText } from "@/locale/capitalizeText";
 import { selectLanguageTag } from "@/locale/localeSelectors";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { ParentScreen } from "@/navigation/ParentScreen";

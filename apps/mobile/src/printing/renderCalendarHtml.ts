@@ -1,8 +1,8 @@
 import { OVERRIDE_STAR_PATH, renderHomeIconMarkup } from "@two-skies/artwork";
 import { HOMES, type CalendarMonth, type HomeSegment, type MonthDay } from "@two-skies/core";
 import escapeHtml from "escape-html";
-import { capitalizeText } from "@/calendar/capitalizeText";
 import { i18n } from "@/i18n/i18n";
+import { capitalizeText } from "@/locale/capitalizeText";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
 import { listDayNotes, type DayNote } from "./listDayNotes";

@@ -4,17 +4,21 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { playSound } from "@/child/soundEffects";
+import { useCardMetrics } from "@/child/useCardMetrics";
+import type { Size } from "@/child/useContentSize";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { checkInCelebrationEnded, checkInCelebrationStarted, selectCheckInCelebrationStatus } from "./celebrationSlice";
 import { SparklingSticker } from "./SparklingSticker";
 import { useTodaySticker } from "./useTodaySticker";
 
-const NARROW_WIDTH = 110;
+const MAX_STICKER_SIZE = 170;
+const LINE_HEIGHT_RATIO = 1.1;
 
 /** Presents the day's sticker from the first time that its screen is focused after a check-in until that screen is left. */
-export function CheckInCelebration({ width }: { width: number }): ReactNode {
+export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const { fontSizes } = useCardMetrics();
   const status = useAppSelector(selectCheckInCelebrationStatus);
   const todaySticker = useTodaySticker();
   const sticker = status === "visible" ? todaySticker : undefined;
@@ -29,15 +33,20 @@ export function CheckInCelebration({ width }: { width: number }): ReactNode {
   }, [dispatch, isFocused, status]);
 
   if (!sticker) return null;
-  const textProps = { isCentered: true, maxFontSizeMultiplier: 1.1, style: width < NARROW_WIDTH && styles.narrowText };
+
+  const lineHeight = fontSizes.caption * LINE_HEIGHT_RATIO;
+  const textProps = { isCentered: true, allowFontScaling: false, style: { fontSize: fontSizes.caption, lineHeight } };
+  // The headline can wrap to a second line.
+  const captionHeight = (sticker.nextPackText === undefined ? 2 : 3) * lineHeight + 2 * spacing.xs;
+  const stickerSize = Math.min(maxSize.width, maxSize.height - captionHeight, MAX_STICKER_SIZE);
 
   return (
     <ChildButton
       label={sticker.description}
       onPress={() => router.navigate("/stickers")}
-      style={[styles.button, { width }]}
+      style={[styles.button, { maxWidth: maxSize.width }]}
     >
-      <SparklingSticker stickerId={sticker.stickerId} size={width * 0.85} />
+      <SparklingSticker stickerId={sticker.stickerId} size={stickerSize} />
       <PopIn delayMs={150} style={styles.caption}>
         <ChildText variant="label" {...textProps}>
           {sticker.headline}
@@ -53,7 +62,6 @@ export function CheckInCelebration({ width }: { width: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center" },
-  caption: { ...childCardStyle, maxWidth: "100%", paddingHorizontal: 6, paddingVertical: spacing.xs, borderRadius: 14 },
-  narrowText: { fontSize: 12 },
+  button: { alignSelf: "center", alignItems: "center" },
+  caption: { ...childCardStyle, maxWidth: "100%", paddingHorizontal: 5, paddingVertical: spacing.xs, borderRadius: 14 },
 });

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { DayEventList } from "@/calendar/DayEventList";
+import { DayEventList } from "@/child/DayEventList";
 import { useChildLayout } from "@/child/useChildLayout";
 import { PackingButton } from "@/packing/PackingButton";
+import type { TodayStatus } from "@/schedule/todaySelectors";
 import { AnswerCard } from "./AnswerCard";
 import { CardColumn } from "./CardColumn";
 import { TodayNavigation } from "./TodayNavigation";
-import type { TodayStatus } from "./todaySelectors";
 import { UpcomingNights } from "./UpcomingNights";
 import { useTodayMetrics } from "./useTodayMetrics";
 

@@ -3,15 +3,17 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { fitFontSize } from "@/child/fitFontSize";
 import { RoundButton } from "@/child/RoundButton";
 import { useSkyTextColor } from "@/child/SceneBackground";
 import { playSound } from "@/child/soundEffects";
+import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectToday } from "@/clock/clockSlice";
+import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectChildName, selectIsMuted } from "@/profile/profileSelectors";
 import { muteToggled } from "@/profile/profileSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { fitFontSize } from "./fitFontSize";
 import { useTodayMetrics } from "./useTodayMetrics";
 
 export function TodayHeader(): ReactNode {
@@ -22,10 +24,11 @@ export function TodayHeader(): ReactNode {
   const today = useAppSelector(selectToday);
   const childName = useAppSelector(selectChildName);
   const isMuted = useAppSelector(selectIsMuted);
-  const { margin, captionFontSize, bodyFontSize, titleFontSize } = useTodayMetrics();
+  const { margin } = useTodayMetrics();
+  const { fontSizes } = useCardMetrics();
   const textWidth = useWindowDimensions().width - 2 * (margin + touchTarget.child);
   const greeting = childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName");
-  const greetingFontSize = fitFontSize(greeting, textWidth, { min: captionFontSize, max: titleFontSize });
+  const greetingFontSize = fitFontSize(greeting, textWidth, { min: fontSizes.caption, max: fontSizes.title });
 
   // The sound follows the toggle, so muting is silent and unmuting is audible.
   function toggleMute(): void {
@@ -56,9 +59,9 @@ export function TodayHeader(): ReactNode {
           color={color}
           isCentered
           maxFontSizeMultiplier={1.3}
-          style={{ fontSize: Math.min(bodyFontSize, greetingFontSize) }}
+          style={{ fontSize: Math.min(fontSizes.body, greetingFontSize) }}
         >
-          {formatDate(today, "long")}
+          {capitalizeText(formatDate(today, "long"))}
         </ChildText>
       </View>
       <View style={styles.lock}>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
+import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectTodayMood } from "@/mood/moodSelectors";
 import { selectTodayStickerId } from "@/stickers/stickerSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -18,7 +19,8 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
   const { t } = useTranslation();
   const mood = useAppSelector(selectTodayMood);
   const stickerId = useAppSelector(selectTodayStickerId) ?? "fox";
-  const { gap, cardPadding, labelFontSize, buttonPictureSize: size } = useTodayMetrics();
+  const { gap, buttonPictureSize: size } = useTodayMetrics();
+  const { cardPadding, fontSizes } = useCardMetrics();
 
   const destinations: Destination[] = [
     { routeName: "mood", picture: <MoodPicture mood={mood} size={size} />, hint: mood && t(`mood.names.${mood}`) },
@@ -43,7 +45,7 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
-            style={{ fontSize: labelFontSize }}
+            style={{ fontSize: fontSizes.label }}
           >
             {t(`today.navigation.${routeName}`)}
           </ChildText>

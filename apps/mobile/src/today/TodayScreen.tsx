@@ -3,29 +3,29 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneBackground } from "@/child/SceneBackground";
+import { useMeasuredFrame } from "@/child/useMeasuredFrame";
+import { selectTodayStatus } from "@/schedule/todaySelectors";
 import { selectCheckInCelebrationStatus } from "@/stickers/celebrationSlice";
 import { useAppSelector } from "@/store/hooks";
-import { HomeHero } from "./HomeHero";
 import { TodayCards } from "./TodayCards";
 import { TodayHeader } from "./TodayHeader";
-import { selectTodayStatus } from "./todaySelectors";
+import { TodayScene } from "./TodayScene";
 import { TodaySpeechButton } from "./TodaySpeechButton";
-import { useMeasuredFrame } from "./useMeasuredFrame";
 import { useTodayMetrics } from "./useTodayMetrics";
 
-/** The hero takes the height that the cards leave, and the scene's horizon follows its lower edge. */
+/** The scene takes the height that the cards leave, and the background's horizon follows its lower edge. */
 export function TodayScreen(): ReactNode {
   const status = useAppSelector(selectTodayStatus);
   const hasCelebration = useAppSelector((state) => selectCheckInCelebrationStatus(state) !== "idle");
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { margin, gap, answerWidth, minHeroRatio, speechButtonOffset } = useTodayMetrics();
-  const minHeroHeight = height * minHeroRatio;
-  const { ref: heroRef, onLayout: measureHero, y: heroY, height: heroHeight } = useMeasuredFrame(minHeroHeight);
+  const { margin, gap, answerWidth, minSceneRatio, speechButtonOffset } = useTodayMetrics();
+  const minSceneHeight = height * minSceneRatio;
+  const { ref: sceneRef, onLayout: measureScene, y: sceneY, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
   if (status === null) return null;
 
   const isSwitching = status.pendingSwitchTime !== null;
-  const horizonY = heroY + heroHeight;
+  const horizonY = sceneY + sceneHeight;
   const speechButtonPosition = {
     top: horizonY + gap - speechButtonOffset,
     right: width - margin - answerWidth + spacing.xs,
@@ -37,11 +37,11 @@ export function TodayScreen(): ReactNode {
         <TodayHeader />
       </View>
       <View
-        ref={heroRef}
-        onLayout={measureHero}
-        style={[styles.hero, { flexBasis: minHeroHeight, marginTop: margin / 3 }]}
+        ref={sceneRef}
+        onLayout={measureScene}
+        style={[styles.scene, { flexBasis: minSceneHeight, marginTop: margin / 3 }]}
       >
-        <HomeHero home={status.day.home} isSwitching={isSwitching} height={heroHeight} />
+        <TodayScene home={status.day.home} isSwitching={isSwitching} height={sceneHeight} />
       </View>
       <View
         style={[
@@ -59,7 +59,7 @@ export function TodayScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1 },
+  scene: { flexGrow: 1 },
   cards: { flexShrink: 1 },
   speechButton: { position: "absolute" },
 });

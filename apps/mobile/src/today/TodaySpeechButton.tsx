@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useDayEvents } from "@/calendar/useDayEvents";
 import { TextToSpeechButton } from "@/child/TextToSpeechButton";
+import { useDayEvents } from "@/child/useDayEvents";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectPackingChecklist } from "@/packing/packingSelectors";
+import type { TodayStatus } from "@/schedule/todaySelectors";
 import { useAppSelector } from "@/store/hooks";
 import { describeToday } from "./describeToday";
-import type { TodayStatus } from "./todaySelectors";
 
 export function TodaySpeechButton({ status }: { status: TodayStatus }): ReactNode {
   const formatter = useDateFormatter();

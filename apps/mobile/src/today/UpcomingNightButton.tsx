@@ -5,8 +5,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { describeDay } from "@/calendar/describeDay";
 import { ChildButton } from "@/child/ChildButton";
+import { describeDay } from "@/child/describeDay";
+import { useCardMetrics } from "@/child/useCardMetrics";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -18,7 +19,8 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
-  const { captionFontSize, dayIconSize } = useTodayMetrics();
+  const { dayIconSize } = useTodayMetrics();
+  const { fontSizes } = useCardMetrics();
 
   return (
     <ChildButton
@@ -31,7 +33,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
-        style={{ fontSize: captionFontSize }}
+        style={{ fontSize: fontSizes.caption }}
       >
         {isToday ? t("today.firstNightLabel") : formatter.formatDate(day.date, "weekdayShort")}
       </ChildText>
@@ -42,7 +44,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
             <OverrideStar size={dayIconSize * 0.32} />
           </View>
         )}
-        {eventCount > 0 && <View style={[styles.eventDot, { width: dayIconSize * 0.18 }]} />}
+        {eventCount > 0 && <View style={[styles.eventDot, { width: dayIconSize * 0.26 }]} />}
       </View>
     </ChildButton>
   );
@@ -62,10 +64,12 @@ const styles = StyleSheet.create({
   star: { position: "absolute", top: 0, right: -1 },
   eventDot: {
     position: "absolute",
-    top: 3,
-    left: 1,
+    bottom: -3,
+    alignSelf: "center",
     aspectRatio: 1,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: childColors.card,
     backgroundColor: MARKER_COLORS.event,
   },
 });

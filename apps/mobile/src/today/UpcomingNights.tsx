@@ -2,8 +2,8 @@ import { ChildCard, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useChildLayout } from "@/child/useChildLayout";
+import { selectUpcomingDays, selectUpcomingOccurrences } from "@/schedule/todaySelectors";
 import { useAppSelector } from "@/store/hooks";
-import { selectUpcomingDays, selectUpcomingOccurrences } from "./todaySelectors";
 import { UpcomingNightButton } from "./UpcomingNightButton";
 
 export function UpcomingNights(): ReactNode {

@@ -1,12 +1,12 @@
 import type { CalendarEvent } from "@two-skies/core";
-import { describeEvents } from "@/calendar/describeDay";
+import { describeEvents, getExceptionLabel } from "@/child/describeDay";
 import type { SpeechContext } from "@/child/useSpeech";
 import { i18n } from "@/i18n/i18n";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 import { describePackingStatus } from "@/packing/describePacking";
 import type { PackingChecklist } from "@/packing/packingSelectors";
 import type { HomeNames } from "@/profile/profileSelectors";
-import type { TodayStatus } from "./todaySelectors";
+import type { TodayStatus } from "@/schedule/todaySelectors";
 
 type TodayContent = { status: TodayStatus; checklist: PackingChecklist | null; events: CalendarEvent[] };
 
@@ -24,11 +24,10 @@ export function describeToday(
   { homeNames, includesUserText }: SpeechContext,
 ): string {
   const { day, pendingSwitchTime } = status;
-  const exceptionLabel = (includesUserText && day.exception?.label) || i18n.t("calendar.specialDay");
   return [
     pendingSwitchTime && i18n.t("today.speech.switching", { time: formatter.formatTime(pendingSwitchTime) }),
     i18n.t("today.speech.tonight", { home: homeNames[day.home] }),
-    day.exception && `${exceptionLabel}.`,
+    day.exception && `${getExceptionLabel(day.exception, includesUserText)}.`,
     `${describeCountdown(status, homeNames)}.`,
     checklist && describePackingStatus(checklist),
     describeEvents(events, formatter, includesUserText),

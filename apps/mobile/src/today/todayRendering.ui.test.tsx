@@ -48,7 +48,7 @@ it("renders on the minute tick of the switch time", async () => {
   expect(onRender).toHaveBeenCalled();
 });
 
-it("puts the horizon at the hero's lower edge without waiting for a layout event", async () => {
+it("puts the horizon at the scene's lower edge without waiting for a layout event", async () => {
   jest.spyOn(View.prototype, "getBoundingClientRect").mockReturnValue({ y: 113, height: 262 });
 
   await renderApp();

@@ -55,6 +55,5 @@ export const common = {
     notFoundMessage: "Die Wolke hat überall gesucht. Gehen wir zurück.",
     errorTitle: "Hoppla!",
     errorMessage: "Da ist etwas durcheinander. Dein Kalender ist sicher.",
-    goToToday: "Zurück zu heute",
   },
 };

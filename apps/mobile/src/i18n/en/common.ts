@@ -58,6 +58,5 @@ export const common = {
     notFoundMessage: "This cloud looked everywhere. Let’s go back.",
     errorTitle: "Oops!",
     errorMessage: "Something got mixed up. Your calendar is safe.",
-    goToToday: "Back to today",
   },
 } as const;

@@ -59,6 +59,5 @@ export const common = {
     notFoundMessage: "La nube ha buscado por todas partes. Volvamos.",
     errorTitle: "¡Uy!",
     errorMessage: "Algo se ha enredado. Tu calendario está a salvo.",
-    goToToday: "Volver a hoy",
   },
 };

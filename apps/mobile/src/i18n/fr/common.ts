@@ -59,6 +59,5 @@ export const common = {
     notFoundMessage: "Le nuage a cherché partout. On fait demi-tour.",
     errorTitle: "Oups !",
     errorMessage: "Quelque chose s’est emmêlé. Ton calendrier va bien.",
-    goToToday: "Revenir à aujourd’hui",
   },
 };

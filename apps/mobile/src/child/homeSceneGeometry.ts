@@ -8,7 +8,7 @@ const ARRANGEMENTS = {
 
 const MIN_TALL_HEIGHT = 200;
 
-type HeroGeometry = {
+export type HomeSceneGeometry = {
   houseWidth: number;
   /** The free width on each side of the house. */
   sideWidth: number;
@@ -17,7 +17,7 @@ type HeroGeometry = {
 };
 
 /** The largest house and symbol that fit `width` × `height`, in points. */
-export function getHeroGeometry(width: number, height: number): HeroGeometry {
+export function getHomeSceneGeometry(width: number, height: number): HomeSceneGeometry {
   const arrangement = ARRANGEMENTS[height < MIN_TALL_HEIGHT ? "low" : "tall"];
   const { minSymbolSize, maxSymbolSize, symbolX, symbolY, minSideWidth } = arrangement;
   const houseWidth = Math.min(height / (symbolY + minSymbolSize), width / (1 + 2 * minSideWidth));

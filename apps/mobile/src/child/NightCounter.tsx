@@ -4,10 +4,10 @@ import { PopIn, Sway, touchTarget } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
-import { useSpeech } from "@/child/useSpeech";
 import { groupNights } from "./groupNights";
 import { NightGroupButton } from "./NightGroupButton";
+import { useChildLayout } from "./useChildLayout";
+import { useSpeech } from "./useSpeech";
 
 const CELL_GAP = 2;
 

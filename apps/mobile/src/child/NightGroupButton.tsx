@@ -4,7 +4,7 @@ import { CheckBadge, ChildText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChildButton } from "@/child/ChildButton";
+import { ChildButton } from "./ChildButton";
 import type { NightGroup } from "./groupNights";
 
 const SMALL_BED_RATIO = 0.42;

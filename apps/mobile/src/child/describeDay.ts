@@ -3,6 +3,11 @@ import { i18n } from "@/i18n/i18n";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
 
+/** The label of an override or a holiday. A generic one replaces it if it is empty or user text is excluded. */
+export function getExceptionLabel({ label }: { label: string }, includesUserText = true): string {
+  return includesUserText && label ? label : i18n.t("calendar.specialDay");
+}
+
 /** The accessibility label of a day: "Friday, January 15, Mom's house, switch day, 1 event". */
 export function describeDay(
   day: ScheduleDay & { eventCount: number },
@@ -11,7 +16,7 @@ export function describeDay(
 ): string {
   const parts = [formatter.formatDate(day.date, "long"), homeNames[day.home]];
   if (day.switchTime) parts.push(i18n.t("calendar.dayLabel.switchDay"));
-  if (day.exception) parts.push(day.exception.label || i18n.t("calendar.specialDay"));
+  if (day.exception) parts.push(getExceptionLabel(day.exception));
   if (day.eventCount > 0) parts.push(i18n.t("calendar.dayLabel.eventCount", { count: day.eventCount }));
   return parts.join(", ");
 }

@@ -11,8 +11,8 @@ import {
 } from "@two-skies/core";
 import { selectTimeOfDay, selectToday } from "@/clock/clockSlice";
 import { selectEvents } from "@/events/eventsSlice";
-import { selectHasPattern, selectSchedule } from "@/schedule/scheduleSelectors";
 import type { RootState } from "@/store/types";
+import { selectHasPattern, selectSchedule } from "./scheduleSelectors";
 
 const UPCOMING_DAY_COUNT = 7;
 

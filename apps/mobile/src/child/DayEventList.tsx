@@ -5,12 +5,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDateFormatter } from "@/locale/useDateFormatter";
+import { useCardMetrics } from "./useCardMetrics";
 import { useDayEvents } from "./useDayEvents";
 
 /** A card with the events of `date` in time order. Renders nothing when there are none. */
 export function DayEventList({ date }: { date: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
+  const { rowPictureSize, fontSizes } = useCardMetrics();
   const events = useDayEvents(date);
   if (events.length === 0) return null;
 
@@ -18,12 +20,12 @@ export function DayEventList({ date }: { date: IsoDate }): ReactNode {
     <ChildCard role="list" aria-label={t("calendar.events")} style={styles.card}>
       {events.map(({ id, icon, title, time }) => (
         <View key={id} accessible role="listitem" style={styles.row}>
-          <EventIcon iconId={icon} size={40} />
+          <EventIcon iconId={icon} size={rowPictureSize} />
           <View style={styles.text}>
-            <ChildText variant="bodyBold" style={styles.title}>
+            <ChildText variant="bodyBold" style={[styles.title, { fontSize: fontSizes.body }]}>
               {title}
             </ChildText>
-            {time !== undefined && <ChildText>{formatTime(time)}</ChildText>}
+            {time !== undefined && <ChildText style={{ fontSize: fontSizes.body }}>{formatTime(time)}</ChildText>}
           </View>
         </View>
       ))}
