@@ -8,6 +8,7 @@ export type ScheduleException = Override;
 
 /** The exceptions that have a night in `range`, highest precedence first. */
 export function listScheduleExceptions(schedule: Schedule, range: DateRange): ScheduleException[] {
+  if (schedule.overrides.length === 0 && schedule.holidayRules.length === 0) return [];
   const overrides = schedule.overrides.filter((override) => doRangesOverlap(override, range)).sort(compareLatestFirst);
   const holidays = schedule.holidayRules
     .flatMap((rule) => listHolidayOccurrences(rule, range).map((occurrence) => ({ ...rule, ...occurrence })))
