@@ -27,14 +27,20 @@ export function getHomeForDate(schedule: Schedule, date: IsoDate): Home {
 }
 
 export function getScheduleDay(schedule: Schedule, date: IsoDate): ScheduleDay {
-  const exceptions = listScheduleExceptions(schedule, { startDate: addDays(date, -1), endDate: date });
-  return resolveDay(schedule.patterns, exceptions, date);
+  const previousDate = addDays(date, -1);
+  const exceptions = listScheduleExceptions(schedule, { startDate: previousDate, endDate: date });
+  return resolveDay(schedule.patterns, exceptions, date, resolveNight(schedule.patterns, exceptions, previousDate));
 }
 
 export function listScheduleDays(schedule: Schedule, startDate: IsoDate, dayCount: number): ScheduleDay[] {
   const range = { startDate: addDays(startDate, -1), endDate: addDays(startDate, dayCount - 1) };
   const exceptions = listScheduleExceptions(schedule, range);
-  return listDates(startDate, dayCount).map((date) => resolveDay(schedule.patterns, exceptions, date));
+  const precedingNight = resolveNight(schedule.patterns, exceptions, range.startDate);
+  const days: ScheduleDay[] = [];
+  for (const date of listDates(startDate, dayCount)) {
+    days.push(resolveDay(schedule.patterns, exceptions, date, days.at(-1) ?? precedingNight));
+  }
+  return days;
 }
 
 /** The first switch day after `date`, at most 365 days later. */
@@ -57,9 +63,13 @@ function getNightHome(patterns: Pattern[], exception: ScheduleException | undefi
   return exception?.home ?? getPatternHome(getPatternForDate(patterns, date), date);
 }
 
-function resolveDay(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): ScheduleDay {
+function resolveDay(
+  patterns: Pattern[],
+  exceptions: ScheduleException[],
+  date: IsoDate,
+  previousNight: Night,
+): ScheduleDay {
   const night = resolveNight(patterns, exceptions, date);
-  const previousNight = resolveNight(patterns, exceptions, addDays(date, -1));
   if (night.home === previousNight.home) return { ...night, switchTime: null };
   const switchTime = findExceptionSwitchTime(exceptions, previousNight, night) ?? getPatternSwitchTime(patterns, date);
   return { ...night, switchTime };
