@@ -1,4 +1,5 @@
 import { createAction, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { selectIsWritePending } from "@/storage/storageSlice";
 import { appBackgrounded, appForegrounded, storedDataLoaded } from "@/store/appEvents";
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { AppStartListening, RootState } from "@/store/types";
@@ -43,7 +44,12 @@ export function registerAccountListeners(startListening: AppStartListening): voi
 
   startListening({
     predicate: shouldSendRequest,
-    effect: (_action, { dispatch }) => runSerially(() => dispatch(sendNextRequest())),
+    effect: (_action, { condition, dispatch, getState }) =>
+      runSerially(async () => {
+        // An upload's deviceId depends on whether its calendar could be stored.
+        if (selectIsWritePending(getState())) await condition((_nextAction, state) => !selectIsWritePending(state));
+        await dispatch(sendNextRequest());
+      }),
   });
 
   startListening({

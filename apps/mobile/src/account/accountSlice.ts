@@ -50,7 +50,7 @@ const accountSlice = createSlice({
         if (!account) return;
         account.hasPendingChanges = payload.hasNewerChanges;
         account.lastBackupAt = payload.finishedAt;
-        account.expectedUpdatedAt = null;
+        account.expectedUpdatedAt = account.lastSentUpdatedAt;
       })
       .addCase(uploadConflicted, (account) => {
         if (account) account.uploadState = "conflict";

@@ -7,6 +7,12 @@ import { describe, expect, it } from "vitest";
 import { restoreStarted, uploadRequested } from "./backupSlice";
 import { restoreCloudCopy } from "./restoreThunks";
 
+async function startBackedUpPhone() {
+  const phone = await startSignedInPhone();
+  await phone.dispatch(uploadRequested());
+  return phone;
+}
+
 async function relaunchAndBackUp(previousPhone) {
   previousPhone.services.storage.failsToWrite = false;
   const phone = await previousPhone.relaunchApp();
@@ -16,7 +22,7 @@ async function relaunchAndBackUp(previousPhone) {
 
 describe("a backup of a change that the device failed to store", () => {
   async function backUpUnstoredEvent() {
-    const phone = await startSignedInPhone();
+    const phone = await startBackedUpPhone();
     phone.services.storage.failsToWrite = true;
     await phone.addEvent("swim");
     await phone.dispatch(uploadRequested());
@@ -45,7 +51,7 @@ describe("a backup of a change that the device failed to store", () => {
 });
 
 it("keeps another phone's backup after a restore that the device failed to store", async () => {
-  const phone = await startSignedInPhone();
+  const phone = await startBackedUpPhone();
   const payload = createCalendarData({ events: [createEvent({ id: "swim" })] });
   phone.server.backups.set(PARENT_EMAIL, createBackup({ payload, deviceId: "device-2" }));
   await phone.dispatch(restoreStarted());
@@ -55,4 +61,32 @@ it("keeps another phone's backup after a restore that the device failed to store
   await relaunchAndBackUp(phone);
 
   expect(phone.listCloudEventIds()).toEqual(["swim"]);
+});
+
+it("keeps a backed-up check-in whose write was the first to fail", async () => {
+  const phone = await startBackedUpPhone();
+  await phone.setForeground(false);
+  phone.services.storage.failsToWrite = true;
+  phone.services.clock.setLocalTime("2027-01-16T09:00");
+  await phone.setForeground(true);
+  phone.services.clock.setLocalTime("2027-01-17T09:00");
+
+  await relaunchAndBackUp(phone);
+
+  const { checkIns } = phone.server.backups.get(PARENT_EMAIL).payload.stickers;
+  expect(checkIns.map(({ date }) => date)).toEqual(["2027-01-15", "2027-01-16"]);
+});
+
+it("keeps another phone's backup that has the updatedAt of an upload that never arrived", async () => {
+  const phone = await startBackedUpPhone();
+  phone.services.storage.failsToWrite = true;
+  phone.backend.errors = { putBackup: { reason: "serverError" } };
+  await phone.dispatch(uploadRequested());
+  const updatedAt = phone.getState().device.account.lastSentUpdatedAt;
+  phone.server.backups.set(PARENT_EMAIL, createBackup({ updatedAt, deviceId: "device-2" }));
+  phone.backend.errors = {};
+
+  await phone.dispatch(uploadRequested());
+
+  expect(phone.server.backups.get(PARENT_EMAIL).deviceId).toBe("device-2");
 });

@@ -38,14 +38,13 @@ function fetchCloudCopy(backend: BackendClient, { accountUserId }: Account): App
 
 function uploadCalendar(backend: BackendClient, account: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, random }) => {
-    const { accountUserId, lastSentUpdatedAt } = account;
+    const { accountUserId, lastSentUpdatedAt, expectedUpdatedAt } = account;
     const generation = selectGeneration(getState());
     const payload = getState().calendar;
     // After a failed write, the next launch loads an older calendar. Taking over the backup with a new deviceId turns
     // that launch's upload into a conflict, where it would otherwise replace the only copy of the newer changes.
     const isUnstored = selectWriteError(getState()) !== null;
     const deviceId = (isUnstored ? null : selectDeviceId(getState())) ?? random.createId();
-    const expectedUpdatedAt = account.expectedUpdatedAt ?? (isUnstored ? lastSentUpdatedAt : null);
     const knownTimestamps = [lastSentUpdatedAt, expectedUpdatedAt].filter((timestamp) => timestamp !== null);
     const updatedAt = getNextTimestamp(clock.getEpochMs(), knownTimestamps);
 

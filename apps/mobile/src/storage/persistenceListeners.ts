@@ -5,7 +5,14 @@ import { createSerialRunner } from "@/store/createSerialRunner";
 import { selectIsForeground } from "@/store/lifecycleSlice";
 import type { AppStartListening, AppThunk, RootState } from "@/store/types";
 import { STORAGE_KEY } from "./storageKey";
-import { selectStorageStatus, selectWriteError, writeFailed, writeSucceeded } from "./storageSlice";
+import {
+  selectStorageStatus,
+  selectWriteError,
+  writeFailed,
+  writeRequested,
+  writeSettled,
+  writeSucceeded,
+} from "./storageSlice";
 
 const RETRY_DELAY_MS = 5000;
 
@@ -20,10 +27,16 @@ export function registerPersistenceListeners(startListening: AppStartListening):
     effect: async (_action, { cancelActiveListeners, condition, dispatch, getState }) => {
       // One tap can change the state several times, and the last write stores all of it.
       cancelActiveListeners();
-      // Serializing years of records can drop a frame, so a zero timeout lets the screen update first. Timeouts stop in
-      // the background, where the write starts at once.
-      if (selectIsForeground(getState())) await condition(appBackgrounded.match, 0);
-      await runSerially(() => dispatch(writeStoredData()));
+      dispatch(writeRequested());
+      try {
+        // Serializing years of records can drop a frame, so a zero timeout lets the screen update first. Timeouts stop
+        // in the background, where the write starts at once.
+        if (selectIsForeground(getState())) await condition(appBackgrounded.match, 0);
+        await runSerially(() => dispatch(writeStoredData()));
+      } finally {
+        // `condition` throws in a cancelled listener.
+        dispatch(writeSettled());
+      }
     },
   });
 

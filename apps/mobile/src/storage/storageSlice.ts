@@ -11,9 +11,11 @@ type StorageState = {
   status: "loading" | "ready" | "unreadable";
   readError: ReadError | null;
   writeError: WriteError | null;
+  /** Requested writes that have neither succeeded nor failed yet. */
+  pendingWriteCount: number;
 };
 
-const initialState: StorageState = { status: "loading", readError: null, writeError: null };
+const initialState: StorageState = { status: "loading", readError: null, writeError: null, pendingWriteCount: 0 };
 
 const storageSlice = createSlice({
   name: "storage",
@@ -22,6 +24,12 @@ const storageSlice = createSlice({
     readFailed(state, action: PayloadAction<ReadError>) {
       state.status = "unreadable";
       state.readError = action.payload;
+    },
+    writeRequested(state) {
+      state.pendingWriteCount += 1;
+    },
+    writeSettled(state) {
+      state.pendingWriteCount -= 1;
     },
     writeFailed(state, action: PayloadAction<WriteError>) {
       state.writeError = action.payload;
@@ -38,9 +46,10 @@ const storageSlice = createSlice({
   },
 });
 
-export const { readFailed, writeFailed, writeSucceeded } = storageSlice.actions;
+export const { readFailed, writeRequested, writeSettled, writeFailed, writeSucceeded } = storageSlice.actions;
 export const storageReducer = storageSlice.reducer;
 
 export const selectStorageStatus = (state: RootState): StorageState["status"] => state.session.storage.status;
 export const selectReadError = (state: RootState): ReadError | null => state.session.storage.readError;
 export const selectWriteError = (state: RootState): WriteError | null => state.session.storage.writeError;
+export const selectIsWritePending = (state: RootState): boolean => state.session.storage.pendingWriteCount > 0;

@@ -24,7 +24,7 @@ export const accountSchema = z.object({
   lastBackupAt: timestampSchema.nullable(),
   /** The `updatedAt` of the last upload that was sent, acknowledged or not. */
   lastSentUpdatedAt: timestampSchema.nullable(),
-  /** The `updatedAt` of the backup that the parent restored or chose to replace, until an upload is acknowledged. */
+  /** The `updatedAt` of the last acknowledged upload, or of a backup that the parent then restored or chose to replace. */
   expectedUpdatedAt: timestampSchema.nullable(),
   isCrashReportingOn: z.boolean(),
 });
