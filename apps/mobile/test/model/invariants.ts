@@ -4,7 +4,7 @@ import { expect } from "vitest";
 import { selectBackupStatus } from "@/account/backupSelectors";
 import { STORAGE_KEY } from "@/storage/storageKey";
 import { selectWriteError } from "@/storage/storageSlice";
-import { selectTodayStatus } from "@/today/todaySelectors";
+import { selectTodayStatus } from "@/schedule/todaySelectors";
 import { describeData, describeModel } from "./calendarModel";
 import type { Run } from "./Command";
 import { listExpectedReminders } from "./reminderModel";
