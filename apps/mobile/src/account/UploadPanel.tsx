@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   badge: {
     position: "absolute",
     top: 0,
-    left: "84%",
+    right: -18,
     width: 38,
     height: 38,
     alignItems: "center",

@@ -34,7 +34,7 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
       )}
       <View>
         <Bed home={home} width={bedWidth} />
-        <View style={[styles.numeral, { height: (bedWidth / BED_ASPECT_RATIO) * 0.9 }]}>
+        <View style={[styles.numeral, { left: bedWidth * 0.3, height: (bedWidth / BED_ASPECT_RATIO) * 0.9 }]}>
           <ChildText
             variant="label"
             allowFontScaling={false}
@@ -52,6 +52,6 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
 const styles = StyleSheet.create({
   button: { alignItems: "center", justifyContent: "flex-end", paddingBottom: 4, borderRadius: 14 },
   smallBeds: { flexDirection: "row", gap: 1, marginLeft: "10%" },
-  numeral: { position: "absolute", top: 0, left: "30%", right: 0, alignItems: "center", justifyContent: "center" },
+  numeral: { position: "absolute", top: 0, right: 0, alignItems: "center", justifyContent: "center" },
   badge: { position: "absolute", top: 0, right: 0 },
 });
