@@ -24,9 +24,9 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       style={[styles.fill, isLocked && styles.locked]}
     >
       <StatusBar style="light" />
-      {/* Android draws edge to edge and does not resize the window for the keyboard, so it needs the padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        {/* Android draws edge to edge and does not resize the window for the keyboard, so it needs the padding too. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           {header && <View style={styles.header}>{header}</View>}
           {isScrollable ? (
             <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.content}>
@@ -36,8 +36,8 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
             <View style={[styles.fill, parentColumnStyle]}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
     </LinearGradient>
   );
 }

@@ -30,7 +30,12 @@ export function BottomSheet({ title, closeLabel, onClose, footer, children }: Pr
   return (
     <SheetLayer label={title} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.md }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already pads.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+      >
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + 12 }, animatedStyle]}
