@@ -10,7 +10,7 @@ import { STORAGE_KEY } from "@/storage/storageKey";
 import { createSampleData } from "../../dev/sample-data/createSampleData";
 import { uploadApproved } from "./accountEvents";
 import { accountScreenClosed, restoreCancelled, restoreStarted, uploadRequested } from "./backupSlice";
-import { restoreCloudCopy } from "./restoreThunks";
+import { restoreCloudCopy, signOutUnlessRestored } from "./restoreThunks";
 
 async function restoreOnNewPhone(server, options = {}) {
   const phone = await startSignedOutPhone(server, { storedJson: null, ...options });
@@ -27,6 +27,15 @@ it("restores 15 years of data identically", async () => {
   const newPhone = await restoreOnNewPhone(oldPhone.server);
 
   expect(readStoredData(newPhone.services).calendar).toEqual(oldPhone.getState().calendar);
+});
+
+it("signs out after an abandoned restore although setup has saved a pattern", async () => {
+  const phone = await startSignedOutPhone();
+  await phone.signIn();
+
+  await phone.dispatch(signOutUnlessRestored());
+
+  expect(phone.getStatus()).toBe("signedOut");
 });
 
 it("takes over a backup that is dated after the new phone's clock", async () => {

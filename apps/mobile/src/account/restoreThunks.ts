@@ -1,8 +1,8 @@
 import { refreshClock } from "@/clock/clockSlice";
-import { selectHasPattern } from "@/schedule/scheduleSelectors";
 import { backupRestored } from "@/store/appEvents";
 import type { AppThunk } from "@/store/types";
 import { uploadApproved } from "./accountEvents";
+import { selectAccount } from "./accountSlice";
 import { selectBackupState } from "./backupSlice";
 import { signOut } from "./signOut";
 
@@ -18,9 +18,9 @@ export function restoreCloudCopy(): AppThunk {
   };
 }
 
-/** A sign-in on a device without a calendar serves only the restore. */
+/** A sign-in from Welcome or the recovery screen serves only the restore, which also approves uploads. */
 export function signOutUnlessRestored(): AppThunk {
   return (dispatch, getState) => {
-    if (!selectHasPattern(getState())) void dispatch(signOut());
+    if (selectAccount(getState())?.uploadState !== "approved") void dispatch(signOut());
   };
 }
