@@ -17,6 +17,7 @@ export * from "./parent/Field";
 export * from "./parent/FieldRow";
 export * from "./parent/FloatingAddButton";
 export * from "./parent/getOptionStyle";
+export * from "./parent/Headline";
 export * from "./parent/IconBadge";
 export * from "./parent/IconButton";
 export * from "./parent/LockContext";

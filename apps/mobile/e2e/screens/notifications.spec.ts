@@ -4,7 +4,7 @@ import { captureScreen } from "../support/captureScreen";
 import { openParentScreen } from "../support/passParentalGate";
 
 test("notifications", async ({ page }) => {
-  const events = [createEvent({ date: "2027-01-19", time: "16:30", remindMinutesBefore: 60 })];
+  const events = [createEvent({ date: "2027-01-19", time: "16:30", icon: "swim", remindMinutesBefore: 60 })];
   await openParentScreen(page, "/parent/notifications", { calendar: { events } });
   await captureScreen(page, "notifications-not-asked");
 

@@ -1,87 +1,73 @@
-import { test, type Page } from "@playwright/test";
+import { test } from "@playwright/test";
 import { createSignedInOptions } from "@test/accountScenario";
 import { createProfile, LONG_NAMES } from "@test/scenario";
 import { EMPTY_CALENDAR_DATA } from "@two-skies/core";
 import { createOverride, createPattern } from "@two-skies/core/test";
-import { captureScreen } from "../support/captureScreen";
+import { STORAGE_KEY } from "@/storage/storageKey";
+import { pressButton } from "../support/accountSteps";
+import { captureState } from "../support/captureState";
 import { openApp } from "../support/openApp";
 import { openParentScreen, passParentalGate, submitGateAnswer } from "../support/passParentalGate";
 
-const clickButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await page.getByText(text).filter({ visible: true }).waitFor();
-  await captureScreen(page, name);
-}
-
-test("math gate", async ({ page }) => {
-  await openApp(page, { path: "/parent" });
-  await clickButton(page, "5");
-  await captureScreen(page, "gate-question");
+test("gate, hub, reset, settings and privacy", async ({ page }) => {
+  const override = createOverride({ label: "Ski weekend", startDate: "2027-01-30", endDate: "2027-01-31" });
+  await openApp(page, { path: "/parent", calendar: { overrides: [override] } });
+  await pressButton(page, "5");
+  await captureState(page, "gate-question", "Answer to open");
   await submitGateAnswer(page, "");
-  await captureWithText(page, "Not quite", "gate-wrong-answer");
+  await captureState(page, "gate-wrong-answer", "Not quite");
   await submitGateAnswer(page, "1");
   await submitGateAnswer(page, "1");
   await page.clock.fastForward(8000);
-  await captureWithText(page, "short break", "gate-lockout");
-});
+  await captureState(page, "gate-lockout", "short break");
 
-test("hub and reset", async ({ page }) => {
-  const override = createOverride({ label: "Ski weekend", startDate: "2027-01-30", endDate: "2027-01-31" });
-  await openParentScreen(page, "/parent", { calendar: { overrides: [override] } });
-  await captureWithText(page, "Next switch", "hub");
-  await clickButton(page, "Reset all data");
+  await page.clock.fastForward(30_000);
   await passParentalGate(page);
-  await captureWithText(page, "Erase everything?", "reset-no-backup");
-});
-
-test("reset with a backup", async ({ page }) => {
-  await openParentScreen(page, "/parent/reset", createSignedInOptions());
+  await captureState(page, "hub", "Next switch");
+  await pressButton(page, "Reset all data");
   await passParentalGate(page);
-  await captureWithText(page, "This calendar is backed up", "reset-backed-up");
-});
+  await captureState(page, "reset-no-backup", "Erase everything?");
+  await pressButton(page, "Cancel");
 
-test("settings and privacy", async ({ page }) => {
-  await openParentScreen(page, "/parent/settings");
-  await captureWithText(page, "Preferences", "settings");
-  await clickButton(page, /^Language/);
-  await captureWithText(page, "Deutsch", "settings-language");
-  await clickButton(page, "Close");
+  await pressButton(page, /^Settings/);
+  await captureState(page, "settings", "Preferences");
+  await pressButton(page, /^Language/);
+  await captureState(page, "settings-language", "Deutsch");
+  await pressButton(page, "Close");
   await page.getByLabel("Moon home").fill("Mom's house");
   await page.clock.fastForward("05:01");
-  await captureWithText(page, "Answer to continue", "gate-over-form");
+  await captureState(page, "gate-over-form", "Answer to continue");
   await passParentalGate(page);
-  await clickButton(page, "Save names");
-  await captureScreen(page, "settings-name-error");
-  await clickButton(page, /^Privacy/);
-  await captureWithText(page, "Your calendar is yours", "privacy");
+  await pressButton(page, "Save names");
+  await captureState(page, "settings-name-error", "different names");
+  await pressButton(page, /^Privacy/);
+  await captureState(page, "privacy", "Your calendar is yours");
 });
 
-test("German with long names and no switch", async ({ page }) => {
+test("German with long names, a backup and no switch", async ({ page }) => {
+  const signedInOptions = createSignedInOptions();
   const calendar = {
+    ...signedInOptions.calendar,
     profile: createProfile(LONG_NAMES),
     patterns: [createPattern({ kind: "custom", cycle: ["A"] })],
     settings: { ...EMPTY_CALENDAR_DATA.settings, language: "de" as const },
   };
-  await openParentScreen(page, "/parent", { calendar });
-  await captureWithText(page, "Nächster Wechsel", "hub-no-switch-german");
-  await clickButton(page, "Alle Daten löschen");
+  await openParentScreen(page, "/parent", { ...signedInOptions, calendar });
+  await captureState(page, "hub-no-switch-german", "Nächster Wechsel");
+  await pressButton(page, "Alle Daten löschen");
   await passParentalGate(page);
-  await captureWithText(page, "Alles löschen?", "reset-german");
-  await clickButton(page, "Abbrechen");
-  await clickButton(page, /^Einstellungen/);
-  await clickButton(page, /^Dieses Handy/);
-  await captureWithText(page, "Bleibt dieses Handy", "settings-device-home-german");
+  await captureState(page, "reset-backed-up-german", "Dieser Kalender ist gesichert");
+  await pressButton(page, "Abbrechen");
+  await pressButton(page, /^Einstellungen/);
+  await pressButton(page, /^Dieses Handy/);
+  await captureState(page, "settings-device-home-german", "Bleibt dieses Handy");
 });
 
-test("recovery from damaged data", async ({ page }) => {
-  await openApp(page, { storedJson: "{" });
-  await captureScreen(page, "recovery-damaged");
-  await clickButton(page, "Try again");
-  await captureWithText(page, "We tried again", "recovery-retry-failed");
-});
-
-test("recovery from newer data", async ({ page }) => {
+test("recovery", async ({ page }) => {
   await openApp(page, { storedJson: '{"schemaVersion":2}' });
-  await captureScreen(page, "recovery-newer-version");
+  await captureState(page, "recovery-newer-version", "needs an update");
+
+  await page.evaluate((key) => localStorage.setItem(key, "{"), STORAGE_KEY);
+  await pressButton(page, "Try again");
+  await captureState(page, "recovery-damaged-after-retry", "We tried again");
 });

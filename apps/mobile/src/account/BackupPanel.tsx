@@ -1,4 +1,4 @@
-import { Button } from "@two-skies/ui";
+import { Button, Headline } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -8,7 +8,6 @@ import { selectBackupState } from "./backupSlice";
 import { CloudPicture } from "./CloudPicture";
 import { ConflictPanel } from "./ConflictPanel";
 import { FetchProgress } from "./FetchProgress";
-import { Headline } from "./Headline";
 import { UploadPanel } from "./UploadPanel";
 
 /** The backup's status on a signed-in device, with the actions that the status allows. */

@@ -1,5 +1,5 @@
 import { getLastEntryTime } from "@two-skies/core";
-import { Button, spacing } from "@two-skies/ui";
+import { Button, Headline, spacing } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +10,6 @@ import { restoreStarted } from "./backupSlice";
 import { CalendarCopyCard } from "./CalendarCopyCard";
 import type { CloudCopy } from "./cloudCopy";
 import { CloudCopyCard } from "./CloudCopyCard";
-import { Headline } from "./Headline";
 import { UnusableCopyNotice } from "./UnusableCopyNotice";
 import { useTimestampFormatter } from "./useTimestampFormatter";
 

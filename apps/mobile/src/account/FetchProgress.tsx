@@ -1,4 +1,4 @@
-import { Button, parentColors, ParentText, spacing } from "@two-skies/ui";
+import { Button, Headline, parentColors, ParentText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -6,7 +6,6 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { fetchRetryRequested, selectBackupState } from "./backupSlice";
 import { CloudPicture } from "./CloudPicture";
 import { ErrorBanner } from "./ErrorBanner";
-import { Headline } from "./Headline";
 
 /** The fetch of the backup while it runs or after it has failed. */
 export function FetchProgress(): ReactNode {

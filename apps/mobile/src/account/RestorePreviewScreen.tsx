@@ -1,4 +1,4 @@
-import { Button, spacing } from "@two-skies/ui";
+import { Button, Headline, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,6 @@ import { selectBackupState } from "./backupSlice";
 import { CloudCopyCard } from "./CloudCopyCard";
 import { CloudPicture } from "./CloudPicture";
 import { FetchProgress } from "./FetchProgress";
-import { Headline } from "./Headline";
 import { restoreCloudCopy } from "./restoreThunks";
 import { signOut } from "./signOut";
 import { UnusableCopyNotice } from "./UnusableCopyNotice";

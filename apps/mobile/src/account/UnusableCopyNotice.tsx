@@ -1,8 +1,8 @@
+import { Headline } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { CloudCopy } from "./cloudCopy";
 import { CloudPicture } from "./CloudPicture";
-import { Headline } from "./Headline";
 
 export function UnusableCopyNotice({ status }: { status: Exclude<CloudCopy["status"], "readable"> }): ReactNode {
   const { t } = useTranslation();

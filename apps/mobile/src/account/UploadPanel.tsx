@@ -1,4 +1,4 @@
-import { Button, Icon, parentColors, ParentText, radius, spacing } from "@two-skies/ui";
+import { Button, Headline, Icon, parentColors, ParentText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,6 @@ import type { ApprovedBackupStatus } from "./backupSelectors";
 import { restoreStarted, selectBackupState, uploadRequested } from "./backupSlice";
 import { CloudPicture } from "./CloudPicture";
 import { ErrorBanner } from "./ErrorBanner";
-import { Headline } from "./Headline";
 import { useTimestampFormatter } from "./useTimestampFormatter";
 
 const BADGES = {

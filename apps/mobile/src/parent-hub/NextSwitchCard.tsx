@@ -1,5 +1,5 @@
 import { HomeIcon } from "@two-skies/artwork";
-import { Card, ParentText } from "@two-skies/ui";
+import { Card, ParentText, useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,6 +12,7 @@ import { selectUpcomingSwitchDay } from "./upcomingSwitchSelectors";
 export function NextSwitchCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateInContext, formatTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const today = useAppSelector(selectToday);
   const homeNames = useAppSelector(selectHomeNames);
   const day = useAppSelector(selectUpcomingSwitchDay);
@@ -22,17 +23,14 @@ export function NextSwitchCard(): ReactNode {
 
   return (
     <Card accessible style={styles.card}>
-      <HomeIcon home={home} size={56} />
+      {!isLargeText && <HomeIcon home={home} size={56} />}
       <View style={styles.text}>
         <ParentText variant="caption" tone="muted">
           {t("parentHub.nextSwitch.title")}
         </ParentText>
         <ParentText variant="heading">
           {switchTime
-            ? t("parentHub.nextSwitch.dateWithTime", {
-                date,
-                time: formatTime(switchTime),
-              })
+            ? t("parentHub.nextSwitch.dateWithTime", { date, time: formatTime(switchTime) })
             : t("parentHub.nextSwitch.none")}
         </ParentText>
         <ParentText variant="caption" tone="muted">

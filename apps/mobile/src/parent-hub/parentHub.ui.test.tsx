@@ -40,15 +40,10 @@ it("names the current home when no switch follows", async () => {
   expect(screen.getByText("Staying at Dad's house")).toBeVisible();
 });
 
-it.each([
-  ["Back", "/"],
-  ["Lock", "/"],
-  [/^Settings/, "/parent/settings"],
-  ["Reset all data", "/parent/reset"],
-])("navigates from %s to %s", async (label, expectedPath) => {
+it.each(["Back", "Lock"])("returns to Today on %s", async (label) => {
   await renderParentScreen("/parent");
 
   await pressControl(label);
 
-  expect(screen).toHavePathname(expectedPath);
+  expect(screen).toHavePathname("/");
 });

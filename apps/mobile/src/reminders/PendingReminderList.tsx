@@ -1,16 +1,22 @@
 import { ReminderBell } from "@two-skies/artwork";
-import { Button, EmptyState, MenuGroup, ParentText, spacing } from "@two-skies/ui";
-import { useState, type ReactNode } from "react";
+import { planReminders } from "@two-skies/core";
+import { Button, EmptyState, MenuGroup } from "@two-skies/ui";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useDateFormatter } from "@/locale/useDateFormatter";
+import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
-import { selectPendingReminders, type PendingReminder } from "./remindersSlice";
+import { PendingReminderRow } from "./PendingReminderRow";
+import { selectNotificationSources } from "./plannedNotifications";
+import { selectPendingReminders } from "./remindersSlice";
 
 const COLLAPSED_ROW_COUNT = 6;
 
 export function PendingReminderList(): ReactNode {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const sources = useAppSelector(selectNotificationSources);
+  // The notifier reports only text, so the plan supplies each row's home or event.
+  const plan = useMemo(() => planReminders(sources, clock.getEpochMs()), [clock, sources]);
   const reminders = useAppSelector(selectPendingReminders);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleReminders = isExpanded ? reminders : reminders.slice(0, COLLAPSED_ROW_COUNT);
@@ -27,7 +33,7 @@ export function PendingReminderList(): ReactNode {
   return (
     <MenuGroup title={t("reminders.upcoming")}>
       {visibleReminders.map((reminder) => (
-        <ReminderRow key={reminder.id} reminder={reminder} />
+        <PendingReminderRow key={reminder.id} reminder={reminder} planned={plan.find(({ id }) => id === reminder.id)} />
       ))}
       {visibleReminders.length < reminders.length && (
         <Button
@@ -39,21 +45,3 @@ export function PendingReminderList(): ReactNode {
     </MenuGroup>
   );
 }
-
-function ReminderRow({ reminder: { dueAt, title, body } }: { reminder: PendingReminder }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDateInContext, formatTime } = useDateFormatter();
-  return (
-    <View accessible style={styles.row}>
-      <ParentText variant="label" tone="primary">
-        {t("reminders.dateWithTime", { date: formatDateInContext(dueAt.date, "short"), time: formatTime(dueAt.time) })}
-      </ParentText>
-      <ParentText variant="bodyBold">{title}</ParentText>
-      <ParentText variant="caption" tone="muted">
-        {body}
-      </ParentText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm + spacing.xs } });

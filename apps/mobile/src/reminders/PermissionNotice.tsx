@@ -1,4 +1,4 @@
-import { Banner, Button } from "@two-skies/ui";
+import { Banner, Button, Icon, MenuGroup, parentColors, Row } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/ServicesContext";
@@ -6,13 +6,14 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectPermissionStatus } from "./remindersSlice";
 import { requestNotificationPermission } from "./reminderThunks";
 
-/** Says why no reminder can arrive and offers the way to change that. Renders nothing with permission. */
+/** The status of the notification permission, with the action that changes it. */
 export function PermissionNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { notifier } = useServices();
   const status = useAppSelector(selectPermissionStatus);
 
+  if (status === null) return null;
   if (status === "undetermined") {
     return (
       <Banner tone="warning" message={t("reminders.permission.undetermined")}>
@@ -32,5 +33,14 @@ export function PermissionNotice(): ReactNode {
       </Banner>
     );
   }
-  return null;
+  return (
+    <MenuGroup>
+      <Row
+        icon="phone-portrait"
+        title={t("reminders.permission.title")}
+        detail={t("reminders.permission.granted")}
+        trailing={<Icon name="checkmark-circle" color={parentColors.success} size={26} />}
+      />
+    </MenuGroup>
+  );
 }

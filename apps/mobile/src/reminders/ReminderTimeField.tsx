@@ -13,7 +13,6 @@ export function ReminderTimeField(): ReactNode {
     <DateTimeField
       mode="time"
       label={t("reminders.time")}
-      hint={t("reminders.timeHint")}
       value={switchReminderTime}
       onChange={(time) => dispatch(settingsChanged({ switchReminderTime: time }))}
     />

@@ -1,4 +1,4 @@
-import { Card, IconBadge, ParentText, spacing } from "@two-skies/ui";
+import { Card, Headline, IconBadge, ParentText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,15 +20,11 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <ParentScreen title={t("privacy.title")}>
-      <View style={styles.summary}>
-        <IconBadge icon="shield-checkmark" isLarge />
-        <ParentText variant="title" role="heading" isCentered>
-          {t("privacy.summary.title")}
-        </ParentText>
-        <ParentText tone="muted" isCentered>
-          {t("privacy.summary.body")}
-        </ParentText>
-      </View>
+      <Headline
+        picture={<IconBadge icon="shield-checkmark" isLarge />}
+        title={t("privacy.summary.title")}
+        message={t("privacy.summary.body")}
+      />
       {SECTIONS.map(({ name, icon }) => (
         <Card key={name}>
           <View style={styles.sectionHeader}>
@@ -45,7 +41,6 @@ export function PrivacyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.sm },
   sectionHeader: { flexDirection: "row", alignItems: "center", gap: 12 },
   sectionTitle: { flex: 1 },
 });

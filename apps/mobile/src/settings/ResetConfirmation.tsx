@@ -1,7 +1,6 @@
-import { Banner, Button, IconBadge, MenuGroup, Row, spacing } from "@two-skies/ui";
+import { Banner, Button, FieldRow, IconBadge, MenuGroup, Row } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Sheet } from "@/forms/Sheet";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { resetAllData } from "./resetAllData";
@@ -25,14 +24,10 @@ export function ResetConfirmation({ onCancel }: { onCancel: () => void }): React
 
   // Cancel takes the position of the keypad's submit key, so that a double tap on that key cannot erase anything.
   const footer = (
-    <View style={styles.buttons}>
-      <View style={styles.button}>
-        <Button label={t("settings.reset.confirm")} variant="danger" isLoading={isResetting} onPress={confirmReset} />
-      </View>
-      <View style={styles.button}>
-        <Button label={t("common.cancel")} variant="secondary" isDisabled={isResetting} onPress={cancelReset} />
-      </View>
-    </View>
+    <FieldRow>
+      <Button label={t("settings.reset.confirm")} variant="danger" isLoading={isResetting} onPress={confirmReset} />
+      <Button label={t("common.cancel")} variant="secondary" isDisabled={isResetting} onPress={cancelReset} />
+    </FieldRow>
   );
   return (
     <Sheet title={t("settings.reset.confirmTitle")} onClose={cancelReset} footer={footer}>
@@ -55,8 +50,3 @@ export function ResetConfirmation({ onCancel }: { onCancel: () => void }): React
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -3,7 +3,6 @@ export const reminders = {
   switchReminder: "Wechsel-Erinnerung",
   switchReminderDetail: "Am Abend vor jedem Wechsel",
   time: "Uhrzeit der Erinnerung",
-  timeHint: "Am Tag vor dem Wechsel",
   upcoming: "Nächste Erinnerungen",
   showAll: "Alle {{total}} anzeigen",
   emptyTitle: "Keine Erinnerungen geplant",

@@ -29,7 +29,7 @@ export const account = {
   },
   email: {
     screenTitle: "Sign in",
-    title: "What’s your e-mail?",
+    title: "Your e-mail address",
     message: "We’ll send you a 6-digit code. There is no password to remember.",
     restoreMessage: "Use the address that you backed up with. We’ll send it a 6-digit code.",
     label: "E-mail address",
@@ -37,7 +37,7 @@ export const account = {
     haveCode: "I already have a code",
   },
   code: {
-    title: "Check your e-mail",
+    title: "Check your inbox",
     message: "Enter the code sent to {{email}}.",
     label: "6-digit code",
     hint: "It works for {{minutes}} minutes. Can’t find it? Have a look in your spam folder.",

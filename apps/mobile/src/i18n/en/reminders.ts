@@ -3,7 +3,6 @@ export const reminders = {
   switchReminder: "Switch reminder",
   switchReminderDetail: "The evening before each switch",
   time: "Reminder time",
-  timeHint: "On the day before the switch",
   upcoming: "Upcoming reminders",
   showAll: "Show all {{total}}",
   emptyTitle: "No reminders waiting",

@@ -1,5 +1,5 @@
 export const account = {
-  title: "Cuenta y copia de seguridad",
+  title: "Cuenta y copia",
   time: { today: "hoy, {{time}}", otherDay: "{{date}}, {{time}}" },
   hub: {
     unavailable: "No disponible en esta versión",

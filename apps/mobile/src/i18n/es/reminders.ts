@@ -1,9 +1,8 @@
 export const reminders = {
   title: "Notificaciones",
-  switchReminder: "Recordatorio de cambio",
+  switchReminder: "Recordar el cambio",
   switchReminderDetail: "La tarde antes de cada cambio",
   time: "Hora del recordatorio",
-  timeHint: "El día anterior al cambio",
   upcoming: "Próximos recordatorios",
   showAll: "Ver todos ({{total}})",
   emptyTitle: "No hay recordatorios",

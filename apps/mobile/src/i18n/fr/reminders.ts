@@ -3,7 +3,6 @@ export const reminders = {
   switchReminder: "Rappel de changement",
   switchReminderDetail: "La veille de chaque changement",
   time: "Heure du rappel",
-  timeHint: "La veille du changement",
   upcoming: "Prochains rappels",
   showAll: "Tout afficher ({{total}})",
   emptyTitle: "Aucun rappel prévu",

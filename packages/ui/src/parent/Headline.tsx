@@ -1,6 +1,8 @@
-import { ParentText, spacing, useAnnouncement } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { spacing } from "../theme";
+import { useAnnouncement } from "../useAnnouncement";
+import { ParentText } from "./ParentText";
 
 type Props = { picture?: ReactNode; title: string; message: string };
 
@@ -10,7 +12,7 @@ export function Headline({ picture, title, message }: Props): ReactNode {
   return (
     <View style={styles.headline}>
       {picture && <View style={styles.picture}>{picture}</View>}
-      <ParentText variant="title" role="heading" isCentered>
+      <ParentText variant="title" role="heading" maxFontSizeMultiplier={1.6} isCentered>
         {title}
       </ParentText>
       <ParentText tone="muted" isCentered>
