@@ -37,7 +37,6 @@ function parseVersioned<Data>(schema: z.ZodType<Data>, input: unknown): ParseRes
   const version = versionSchema.safeParse(input);
   if (!version.success) return { ok: false, error: "damaged" };
   if (version.data.schemaVersion > SCHEMA_VERSION) return { ok: false, error: "newerVersion" };
-  // Launch waits for this, and a compiled schema validates years of records several times faster.
-  const result = z.compile(schema).safeParse(input);
+  const result = schema.safeParse(input);
   return result.success ? { ok: true, data: result.data } : { ok: false, error: "damaged" };
 }
