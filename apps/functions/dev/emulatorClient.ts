@@ -10,7 +10,7 @@ import { connectEmulators } from "./connectEmulators";
 import { EMULATOR_FIREBASE_OPTIONS } from "./emulatorAddresses";
 import { readLatestCode } from "./inboxClient";
 
-/** Creates a client with its own session, like the app on one phone. */
+/** Creates a client with its own session, like the app on one device. */
 export function createEmulatorClient(appName: string = randomUUID()): BackendClient {
   return createBackendClient({
     firebaseOptions: EMULATOR_FIREBASE_OPTIONS,

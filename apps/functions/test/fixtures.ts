@@ -6,7 +6,7 @@ export const TUESDAY = "2027-01-12T08:00:00.000Z";
 export const WEDNESDAY = "2027-01-13T08:00:00.000Z";
 
 export function createUpload(fields: Partial<CallableInput<"putBackup">> = {}) {
-  return { schemaVersion: 1, payload: { childName: "Mia" }, updatedAt: MONDAY, deviceId: "first-phone", ...fields };
+  return { schemaVersion: 1, payload: { childName: "Mia" }, updatedAt: MONDAY, deviceId: "first-device", ...fields };
 }
 
 export function createFailure(reason: BackendErrorReason) {

@@ -36,7 +36,7 @@ export function createBackup(fields: Partial<Backup> = {}) {
 }
 
 /**
- * Options for `startStore` and `renderApp`: a signed-in phone that owns the account's backup. Today's check-in is
+ * Options for `startStore` and `renderApp`: a signed-in device that owns the account's backup. Today's check-in is
  * already stored, so the launch changes nothing.
  */
 export function createSignedInOptions(accountFields: Partial<Account> = {}) {

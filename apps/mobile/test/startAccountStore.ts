@@ -1,24 +1,24 @@
 import { createEvent } from "@two-skies/core/test";
 import { requestCode, signIn } from "@/account/accountThunks";
-import { selectBackupStatus } from "@/account/backupSelectors";
-import { selectBackupState } from "@/account/backupSlice";
+import { selectBackupStatus } from "@/account/backup/backupSelectors";
+import { selectBackupState } from "@/account/backup/backupSlice";
 import { eventSaved } from "@/events/eventsSlice";
 import { createSignedInOptions, PARENT_EMAIL } from "./accountScenario";
 import { createFakeBackend } from "./fakes/createFakeBackend";
 import type { FakeServicesOptions } from "./fakes/createFakeServices";
 import { advanceTime, startStore } from "./startStore";
 
-export async function startSignedInPhone(options: FakeServicesOptions = createSignedInOptions()) {
-  return createPhone(await startStore(options));
+export async function startSignedInDevice(options: FakeServicesOptions = createSignedInOptions()) {
+  return createDevice(await startStore(options));
 }
 
-/** Without `server`, the phone has a server of its own that holds nothing. */
-export async function startSignedOutPhone(server?, options: FakeServicesOptions = {}) {
-  return createPhone(await startStore({ ...options, services: { backend: createFakeBackend(server) } }));
+/** Without `server`, the device has a server of its own that holds nothing. */
+export async function startSignedOutDevice(server?, options: FakeServicesOptions = {}) {
+  return createDevice(await startStore({ ...options, services: { backend: createFakeBackend(server) } }));
 }
 
 /** The steps and queries that the account's logic tests share. Each step lets the listeners finish. */
-function createPhone({ store, services, relaunchStore }) {
+function createDevice({ store, services, relaunchStore }) {
   const { backend } = services;
   const { server } = backend;
 
@@ -37,7 +37,7 @@ function createPhone({ store, services, relaunchStore }) {
     getBackupState: () => selectBackupState(store.getState()),
     countUploads: () => backend.calls.filter((name) => name === "putBackup").length,
     listLocalEventIds: () => store.getState().calendar.events.map(({ id }) => id),
-    listCloudEventIds: () => server.backups.get(PARENT_EMAIL).payload.events.map(({ id }) => id),
+    listBackupEventIds: () => server.backups.get(PARENT_EMAIL).payload.events.map(({ id }) => id),
     addEvent: (id: string) => dispatch(eventSaved(createEvent({ id }))),
     async signIn(email = PARENT_EMAIL) {
       await dispatch(requestCode(email, "signIn"));
@@ -47,6 +47,6 @@ function createPhone({ store, services, relaunchStore }) {
       services.lifecycle.setForeground(isForeground);
       await advanceTime();
     },
-    relaunchApp: async () => createPhone(await relaunchStore()),
+    relaunchApp: async () => createDevice(await relaunchStore()),
   };
 }

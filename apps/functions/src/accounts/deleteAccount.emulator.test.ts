@@ -58,13 +58,13 @@ describe("after a deletion", () => {
   });
 });
 
-it("asks a second phone of the deleted account to sign in again", async () => {
+it("asks a second device of the deleted account to sign in again", async () => {
   const account = await createSignedInAccount();
-  const secondPhone = await createSignedInAccount(account.email);
+  const secondDevice = await createSignedInAccount(account.email);
 
   await deleteAccount(account);
 
-  expect(await secondPhone.client.putBackup(createUpload())).toEqual(createFailure("signInRequired"));
+  expect(await secondDevice.client.putBackup(createUpload())).toEqual(createFailure("signInRequired"));
 });
 
 it("gives the address an empty account on the next sign-in", async () => {

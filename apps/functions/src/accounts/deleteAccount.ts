@@ -6,7 +6,7 @@ import { consumeCode } from "../codes/activeCode";
 import { getBackupRef, getCodeRecordRef } from "../collections";
 import { hmacSecret } from "../params";
 
-/** Requires an e-mailed code besides the ID token, because the signed-in phone visits both homes. */
+/** Requires an e-mailed code besides the ID token, because the signed-in device visits both homes. */
 export const deleteAccount = defineCallable(
   { name: "deleteAccount", secrets: [hmacSecret] },
   async ({ code }, request) => {

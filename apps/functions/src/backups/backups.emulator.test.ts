@@ -40,7 +40,7 @@ describe("storage", () => {
       schemaVersion: 1,
       payload: { childName: "Mia" },
       updatedAt: MONDAY,
-      deviceId: "first-phone",
+      deviceId: "first-device",
     });
   });
 
@@ -140,7 +140,7 @@ describe("conflicts", () => {
     ["a newer upload without a deviceId", { updatedAt: WEDNESDAY, deviceId: undefined }],
     [
       "another device's upload that expects the stored backup",
-      { updatedAt: WEDNESDAY, deviceId: "new-phone", expectedUpdatedAt: TUESDAY },
+      { updatedAt: WEDNESDAY, deviceId: "new-device", expectedUpdatedAt: TUESDAY },
     ],
   ])("stores %s", async (_description, fields) => {
     expect(await putBackup({ payload, ...fields })).toEqual({ conflict: false, updatedAt: fields.updatedAt });
@@ -153,19 +153,19 @@ describe("conflicts", () => {
     ["a newer upload after a reinstall or reset", { updatedAt: WEDNESDAY, deviceId: "new-installation" }],
     [
       "another device's upload that expects an earlier backup",
-      { updatedAt: WEDNESDAY, deviceId: "new-phone", expectedUpdatedAt: MONDAY },
+      { updatedAt: WEDNESDAY, deviceId: "new-device", expectedUpdatedAt: MONDAY },
     ],
   ])("keeps the stored backup for %s", async (_description, fields) => {
     expect(await putBackup({ payload, ...fields })).toEqual({ conflict: true, updatedAt: TUESDAY });
     expect((await getBackup()).payload).toEqual({ childName: "Mia" });
   });
 
-  it("keeps the new phone's backup when the old phone uploads again", async () => {
-    await putBackup({ payload, updatedAt: WEDNESDAY, deviceId: "new-phone", expectedUpdatedAt: TUESDAY });
+  it("keeps the new device's backup when the old device uploads again", async () => {
+    await putBackup({ payload, updatedAt: WEDNESDAY, deviceId: "new-device", expectedUpdatedAt: TUESDAY });
 
     await putBackup({ updatedAt: "2027-02-01T08:00:00.000Z", expectedUpdatedAt: TUESDAY });
 
-    expect(await getBackup()).toMatchObject({ deviceId: "new-phone", payload: { childName: "Noah" } });
+    expect(await getBackup()).toMatchObject({ deviceId: "new-device", payload: { childName: "Noah" } });
   });
 
   it("stores an upload dated 1 ms after a backup from a clock set to 2030", async () => {
@@ -178,7 +178,7 @@ describe("conflicts", () => {
 
   it("lets only one of two concurrent devices replace the backup", async () => {
     const responses = await Promise.all(
-      ["second-phone", "third-phone"].map((deviceId) =>
+      ["second-device", "third-device"].map((deviceId) =>
         postUpload({ deviceId, updatedAt: WEDNESDAY, expectedUpdatedAt: TUESDAY }),
       ),
     );

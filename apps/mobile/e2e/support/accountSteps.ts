@@ -39,7 +39,7 @@ export async function signInToAccount(page: Page, email: string, scenario = {}) 
   await signIn(page, email);
 }
 
-/** Creates an account whose backup another phone has uploaded, and returns its address. */
+/** Creates an account whose backup another device has uploaded, and returns its address. */
 export async function createAccountWithBackup(payload) {
   const email = createUniqueEmail();
   const client = createEmulatorClient();
@@ -49,7 +49,7 @@ export async function createAccountWithBackup(payload) {
       schemaVersion: SCHEMA_VERSION,
       payload,
       updatedAt: "2027-01-12T14:30:00.000Z",
-      deviceId: "other-phone",
+      deviceId: "other-device",
     }),
   );
   return email;

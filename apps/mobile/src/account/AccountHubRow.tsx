@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "./accountSlice";
-import { selectBackupStatus } from "./backupSelectors";
+import { selectBackupStatus } from "./backup/backupSelectors";
 import { useTimestampFormatter } from "./useTimestampFormatter";
 
 const ATTENTION_APPEARANCE = { icon: "alert-circle", detailTone: "danger" } as const;

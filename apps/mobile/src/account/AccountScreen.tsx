@@ -5,11 +5,11 @@ import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { AccountSettings } from "./AccountSettings";
 import { selectAccount } from "./accountSlice";
-import { BackupPanel } from "./BackupPanel";
-import { DeleteAccountFlow } from "./DeleteAccountFlow";
-import { RestoreSheet } from "./RestoreSheet";
+import { BackupPanel } from "./backup/BackupPanel";
+import { RestoreSheet } from "./restore/RestoreSheet";
+import { DeleteAccountFlow } from "./sign-in/DeleteAccountFlow";
+import { SignInFlow } from "./sign-in/SignInFlow";
 import { SignedOutScreen } from "./SignedOutScreen";
-import { SignInFlow } from "./SignInFlow";
 import { UnavailableScreen } from "./UnavailableScreen";
 import { useAccountScreenLifecycle } from "./useAccountScreenLifecycle";
 

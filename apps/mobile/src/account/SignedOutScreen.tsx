@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ParentScreen } from "@/navigation/ParentScreen";
-import { CloudPicture } from "./CloudPicture";
+import { BackupPicture } from "./BackupPicture";
 
 export function SignedOutScreen({ onSignIn }: { onSignIn: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function SignedOutScreen({ onSignIn }: { onSignIn: () => void }): ReactNo
       title={t("account.title")}
       footer={<Button label={t("account.intro.signIn")} icon="mail" onPress={onSignIn} />}
     >
-      <Headline picture={<CloudPicture />} title={t("account.intro.title")} message={t("account.intro.message")} />
+      <Headline picture={<BackupPicture />} title={t("account.intro.title")} message={t("account.intro.message")} />
       <MenuGroup>
         <Row icon="cloud-upload" title={t("account.intro.contentsTitle")} detail={t("account.intro.contentsDetail")} />
         <Row icon="heart" title={t("account.intro.optionalTitle")} detail={t("account.intro.optionalDetail")} />

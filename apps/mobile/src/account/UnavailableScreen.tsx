@@ -2,7 +2,7 @@ import { EmptyState } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ParentScreen } from "@/navigation/ParentScreen";
-import { CloudPicture } from "./CloudPicture";
+import { BackupPicture } from "./BackupPicture";
 
 /** Shown in a build without Firebase settings. */
 export function UnavailableScreen(screenProps: { title: string; onBack?: () => void }): ReactNode {
@@ -10,7 +10,7 @@ export function UnavailableScreen(screenProps: { title: string; onBack?: () => v
   return (
     <ParentScreen {...screenProps}>
       <EmptyState
-        picture={<CloudPicture isPuzzled />}
+        picture={<BackupPicture hasError />}
         title={t("account.unavailable.title")}
         message={t("account.unavailable.message")}
       />

@@ -10,11 +10,11 @@ import { screen } from "@testing-library/react-native";
 import { createEvent } from "@two-skies/core/test";
 
 const OFFLINE_MESSAGE = "No connection, your calendar is safe on this device.";
-const CLOUD_EVENTS = [createEvent({ id: "swim" }), createEvent({ id: "dentist" })];
+const BACKUP_EVENTS = [createEvent({ id: "swim" }), createEvent({ id: "dentist" })];
 
 function createBackendWithBackup(fields = {}) {
   const backend = createFakeBackend();
-  const payload = createCalendarData({ events: CLOUD_EVENTS });
+  const payload = createCalendarData({ events: BACKUP_EVENTS });
   backend.server.backups.set(PARENT_EMAIL, createBackup({ payload, updatedAt: "2027-01-12T14:30:00.000Z", ...fields }));
   return backend;
 }
@@ -207,7 +207,7 @@ describe("a conflict", () => {
     expect(readStoredData(services).calendar.events).toEqual([]);
     await pressControl("Restore this calendar");
 
-    expect(readStoredData(services).calendar.events).toEqual(CLOUD_EVENTS);
+    expect(readStoredData(services).calendar.events).toEqual(BACKUP_EVENTS);
   });
 
   it("offers the choice again after a cancelled restore", async () => {
@@ -223,7 +223,7 @@ describe("a conflict", () => {
     const { server } = (await signInToAccount(createBackendWithBackup())).backend;
 
     await pressControl("Replace it with this phone’s calendar");
-    expect(server.backups.get(PARENT_EMAIL).payload.events).toEqual(CLOUD_EVENTS);
+    expect(server.backups.get(PARENT_EMAIL).payload.events).toEqual(BACKUP_EVENTS);
     await pressControl("Replace the backup");
 
     expect(server.backups.get(PARENT_EMAIL).payload.events).toEqual([]);
@@ -280,7 +280,7 @@ describe("the account's settings", () => {
     await pressControl("Delete account and backup");
   }
 
-  it("delete the account with a fresh code and keep the phone's calendar", async () => {
+  it("delete the account with a fresh code and keep the device's calendar", async () => {
     const services = await renderAccount();
 
     await submitDeletionCode("123456");

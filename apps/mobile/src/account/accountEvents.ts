@@ -1,12 +1,12 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { BackendErrorReason, SignedInUser } from "@two-skies/backend-client";
 import type { Timestamp } from "@two-skies/core";
-import type { CloudCopy } from "./cloudCopy";
+import type { FetchedBackup } from "./backup/fetchedBackup";
 
 export const signedIn = createAction<SignedInUser>("account/signedIn");
 export const signedOut = createAction("account/signedOut");
 
-export const cloudCopyFetched = createAction<CloudCopy>("account/cloudCopyFetched");
+export const backupFetched = createAction<FetchedBackup>("account/backupFetched");
 export const requestFailed = createAction<BackendErrorReason>("account/requestFailed");
 
 /** `expectedUpdatedAt` is that of the backup to replace, or null if the account has none. */

@@ -3,11 +3,11 @@ import { selectIsWritePending } from "@/storage/storageSlice";
 import { appBackgrounded, appForegrounded, storedDataLoaded } from "@/store/appEvents";
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { AppStartListening, RootState } from "@/store/types";
-import { cloudCopyFetched, uploadApproved } from "./accountEvents";
+import { backupFetched, uploadApproved } from "./accountEvents";
 import { calendarChanged, selectAccount } from "./accountSlice";
-import { selectNextRequest } from "./backupSelectors";
-import { selectBackupState, uploadRequested } from "./backupSlice";
-import { sendNextRequest } from "./sendNextRequest";
+import { selectNextRequest } from "./backup/backupSelectors";
+import { selectBackupState, uploadRequested } from "./backup/backupSlice";
+import { sendNextRequest } from "./backup/sendNextRequest";
 
 const UPLOAD_DEBOUNCE_MS = 60_000;
 
@@ -68,7 +68,7 @@ function shouldRestartDebounce(action: UnknownAction, state: RootState, previous
 }
 
 function shouldSendRequest(action: UnknownAction, state: RootState, previousState: RootState): boolean {
-  const hasResumed = cloudCopyFetched.match(action) && selectAccount(previousState)?.uploadState === "resuming";
+  const hasResumed = backupFetched.match(action) && selectAccount(previousState)?.uploadState === "resuming";
   return isRequestTrigger(action) || hasResumed || (selectIsFetchDue(state) && !selectIsFetchDue(previousState));
 }
 

@@ -1,7 +1,7 @@
 import { PARENT_EMAIL } from "@test/accountScenario";
 import { readStoredData } from "@test/readStoredData";
 import { createProfile } from "@test/scenario";
-import { startSignedInPhone, startSignedOutPhone } from "@test/startAccountStore";
+import { startSignedInDevice, startSignedOutDevice } from "@test/startAccountStore";
 import { advanceTime } from "@test/startStore";
 import { EMPTY_DEVICE_STATE } from "@two-skies/core";
 import { createPattern } from "@two-skies/core/test";
@@ -13,264 +13,264 @@ import { dataReset } from "@/store/appEvents";
 import { uploadApproved } from "./accountEvents";
 import { crashReportingToggled } from "./accountSlice";
 import { requestCode } from "./accountThunks";
-import { restoreStarted, uploadRequested } from "./backupSlice";
+import { restoreStarted, uploadRequested } from "./backup/backupSlice";
 import { signOut } from "./signOut";
 
 const OTHER_EMAIL = "other@example.com";
 
 describe("a sign-in", () => {
   it("keeps the backup intact after a reinstall, a new setup and a mood", async () => {
-    const { server } = await startSignedInPhone();
+    const { server } = await startSignedInDevice();
     const backup = structuredClone(server.backups.get(PARENT_EMAIL));
-    const phone = await startSignedOutPhone(server, { storedJson: null });
+    const device = await startSignedOutDevice(server, { storedJson: null });
 
-    await phone.dispatch(setupSaved({ profile: createProfile(), pattern: createPattern() }));
-    await phone.signIn();
-    await phone.dispatch(logMood("happy"));
+    await device.dispatch(setupSaved({ profile: createProfile(), pattern: createPattern() }));
+    await device.signIn();
+    await device.dispatch(logMood("happy"));
     await advanceTime(60_000);
 
     expect(server.backups.get(PARENT_EMAIL)).toEqual(backup);
-    expect(phone.getStatus()).toBe("conflict");
+    expect(device.getStatus()).toBe("conflict");
   });
 
   it("uploads nothing to an empty account before the parent approves", async () => {
-    const phone = await startSignedOutPhone();
+    const device = await startSignedOutDevice();
 
-    await phone.signIn();
-    await phone.addEvent("swim");
+    await device.signIn();
+    await device.addEvent("swim");
     await advanceTime(60_000);
-    await phone.setForeground(false);
+    await device.setForeground(false);
 
-    expect(phone.backend.calls).toEqual(["requestCode", "signIn", "getBackup"]);
+    expect(device.backend.calls).toEqual(["requestCode", "signIn", "getBackup"]);
   });
 
   it("uploads at once when the parent approves", async () => {
-    const phone = await startSignedOutPhone();
-    await phone.addEvent("swim");
-    await phone.signIn();
+    const device = await startSignedOutDevice();
+    await device.addEvent("swim");
+    await device.signIn();
 
-    await phone.dispatch(uploadApproved({ expectedUpdatedAt: null }));
+    await device.dispatch(uploadApproved({ expectedUpdatedAt: null }));
 
-    expect(phone.listCloudEventIds()).toEqual(["swim"]);
+    expect(device.listBackupEventIds()).toEqual(["swim"]);
   });
 
   it("repeats a failed fetch once per lifecycle event and uploads nothing", async () => {
-    const phone = await startSignedOutPhone();
-    phone.backend.errors.getBackup = { reason: "serverError" };
-    await phone.signIn();
+    const device = await startSignedOutDevice();
+    device.backend.errors.getBackup = { reason: "serverError" };
+    await device.signIn();
 
-    await phone.setForeground(false);
+    await device.setForeground(false);
     await advanceTime(600_000);
 
-    expect(phone.backend.calls).toEqual(["requestCode", "signIn", "getBackup", "getBackup"]);
+    expect(device.backend.calls).toEqual(["requestCode", "signIn", "getBackup", "getBackup"]);
   });
 
   it("fetches on launch if the app was closed before the fetch succeeded", async () => {
-    const { server } = await startSignedInPhone();
-    const phone = await startSignedOutPhone(server);
-    phone.backend.errors.getBackup = { reason: "offline" };
-    await phone.signIn();
-    phone.backend.errors = {};
+    const { server } = await startSignedInDevice();
+    const device = await startSignedOutDevice(server);
+    device.backend.errors.getBackup = { reason: "offline" };
+    await device.signIn();
+    device.backend.errors = {};
 
-    const relaunchedPhone = await phone.relaunchApp();
+    const relaunchedDevice = await device.relaunchApp();
 
-    expect(relaunchedPhone.getStatus()).toBe("conflict");
-    expect(relaunchedPhone.countUploads()).toBe(0);
+    expect(relaunchedDevice.getStatus()).toBe("conflict");
+    expect(relaunchedDevice.countUploads()).toBe(0);
   });
 
   it("requests the e-mail in the app's language", async () => {
-    const phone = await startSignedOutPhone();
-    await phone.dispatch(settingsChanged({ language: "fr" }));
+    const device = await startSignedOutDevice();
+    await device.dispatch(settingsChanged({ language: "fr" }));
 
-    await phone.dispatch(requestCode(PARENT_EMAIL, "signIn"));
+    await device.dispatch(requestCode(PARENT_EMAIL, "signIn"));
 
-    expect(phone.server.sentEmails[0].language).toBe("fr");
+    expect(device.server.sentEmails[0].language).toBe("fr");
   });
 
   it.each([
     ["a sign-out", signOut],
     ["a reset", dataReset],
   ])("is undone if it succeeds after %s", async (_description, createAction) => {
-    const phone = await startSignedOutPhone();
-    phone.backend.responseDelayMs = 5000;
-    await phone.signIn();
+    const device = await startSignedOutDevice();
+    device.backend.responseDelayMs = 5000;
+    await device.signIn();
 
-    await phone.dispatch(createAction());
+    await device.dispatch(createAction());
     await advanceTime(5000);
 
-    expect(phone.getStatus()).toBe("signedOut");
-    expect(phone.backend.session).toBeNull();
+    expect(device.getStatus()).toBe("signedOut");
+    expect(device.backend.session).toBeNull();
   });
 });
 
 describe("a sign-out", () => {
   it("cancels the pending upload", async () => {
-    const phone = await startSignedInPhone();
-    await phone.addEvent("swim");
+    const device = await startSignedInDevice();
+    await device.addEvent("swim");
 
-    await phone.dispatch(signOut());
+    await device.dispatch(signOut());
     await advanceTime(60_000);
 
-    expect(phone.backend.calls).toEqual(["signOut"]);
+    expect(device.backend.calls).toEqual(["signOut"]);
   });
 
   it("does not call the backend when already signed out", async () => {
-    const phone = await startSignedOutPhone();
+    const device = await startSignedOutDevice();
 
-    await phone.dispatch(signOut());
+    await device.dispatch(signOut());
 
-    expect(phone.backend.calls).toEqual([]);
+    expect(device.backend.calls).toEqual([]);
   });
 
   it("takes effect even if the backend fails", async () => {
-    const phone = await startSignedInPhone();
-    phone.backend.errors.signOut = { reason: "serverError" };
+    const device = await startSignedInDevice();
+    device.backend.errors.signOut = { reason: "serverError" };
 
-    await phone.dispatch(signOut());
+    await device.dispatch(signOut());
 
-    expect(readStoredData(phone.services).device.account).toBeNull();
+    expect(readStoredData(device.services).device.account).toBeNull();
   });
 
   it("clears the approval, so the same user is asked again", async () => {
-    const phone = await startSignedInPhone();
+    const device = await startSignedInDevice();
 
-    await phone.dispatch(signOut());
-    await phone.signIn();
+    await device.dispatch(signOut());
+    await device.signIn();
 
-    expect(phone.getStatus()).toBe("conflict");
+    expect(device.getStatus()).toBe("conflict");
   });
 
   it("keeps a late upload response out of the next user's account", async () => {
-    const phone = await startSignedInPhone();
-    phone.backend.responseDelayMs = 5000;
-    await phone.dispatch(uploadRequested());
-    phone.backend.responseDelayMs = 0;
+    const device = await startSignedInDevice();
+    device.backend.responseDelayMs = 5000;
+    await device.dispatch(uploadRequested());
+    device.backend.responseDelayMs = 0;
 
-    await phone.dispatch(signOut());
-    await phone.signIn(OTHER_EMAIL);
+    await device.dispatch(signOut());
+    await device.signIn(OTHER_EMAIL);
     await advanceTime(5000);
 
-    expect(phone.getState().device.account).toMatchObject({ lastBackupAt: null, hasPendingChanges: true });
+    expect(device.getState().device.account).toMatchObject({ lastBackupAt: null, hasPendingChanges: true });
   });
 
   it("keeps a late fetch response from the next user", async () => {
-    const phone = await startSignedInPhone();
-    phone.backend.responseDelayMs = 5000;
-    await phone.dispatch(restoreStarted());
-    phone.backend.responseDelayMs = 0;
+    const device = await startSignedInDevice();
+    device.backend.responseDelayMs = 5000;
+    await device.dispatch(restoreStarted());
+    device.backend.responseDelayMs = 0;
 
-    await phone.dispatch(signOut());
-    await phone.signIn(OTHER_EMAIL);
+    await device.dispatch(signOut());
+    await device.signIn(OTHER_EMAIL);
     await advanceTime(5000);
 
-    expect(phone.getBackupState().cloudCopy).toEqual({ status: "missing" });
+    expect(device.getBackupState().fetchedBackup).toEqual({ status: "missing" });
   });
 });
 
 describe("a reset", () => {
   it("leaves the backup untouched when an upload is pending", async () => {
-    const phone = await startSignedInPhone();
-    const backup = structuredClone(phone.server.backups.get(PARENT_EMAIL));
-    await phone.addEvent("swim");
+    const device = await startSignedInDevice();
+    const backup = structuredClone(device.server.backups.get(PARENT_EMAIL));
+    await device.addEvent("swim");
 
-    await phone.dispatch(dataReset());
+    await device.dispatch(dataReset());
     await advanceTime(60_000);
-    await phone.setForeground(false);
+    await device.setForeground(false);
 
-    expect(phone.server.backups.get(PARENT_EMAIL)).toEqual(backup);
+    expect(device.server.backups.get(PARENT_EMAIL)).toEqual(backup);
   });
 
   it("ignores the response of an upload in flight", async () => {
-    const phone = await startSignedInPhone();
-    phone.backend.responseDelayMs = 5000;
-    await phone.dispatch(uploadRequested());
+    const device = await startSignedInDevice();
+    device.backend.responseDelayMs = 5000;
+    await device.dispatch(uploadRequested());
 
-    await phone.dispatch(dataReset());
+    await device.dispatch(dataReset());
     await advanceTime(5000);
 
-    expect(readStoredData(phone.services).device).toEqual(EMPTY_DEVICE_STATE);
+    expect(readStoredData(device.services).device).toEqual(EMPTY_DEVICE_STATE);
   });
 });
 
 describe("after an HTTP 401", () => {
-  async function startPhoneWithExpiredSession() {
-    const phone = await startSignedInPhone();
-    phone.backend.session = null;
-    await phone.addEvent("swim");
+  async function startDeviceWithExpiredSession() {
+    const device = await startSignedInDevice();
+    device.backend.session = null;
+    await device.addEvent("swim");
     await advanceTime(60_000);
-    return phone;
+    return device;
   }
 
   it("makes no further request, even after a relaunch", async () => {
-    const phone = await (await startPhoneWithExpiredSession()).relaunchApp();
+    const device = await (await startDeviceWithExpiredSession()).relaunchApp();
 
-    expect(phone.getStatus()).toBe("signInRequired");
-    expect(phone.backend.calls).toEqual(["putBackup"]);
+    expect(device.getStatus()).toBe("signInRequired");
+    expect(device.backend.calls).toEqual(["putBackup"]);
   });
 
   it("fetches and then uploads the pending changes when the same user signs in", async () => {
-    const phone = await startPhoneWithExpiredSession();
+    const device = await startDeviceWithExpiredSession();
 
-    await phone.signIn();
+    await device.signIn();
 
-    expect(phone.backend.calls.slice(-2)).toEqual(["getBackup", "putBackup"]);
-    expect(phone.listCloudEventIds()).toEqual(["swim"]);
+    expect(device.backend.calls.slice(-2)).toEqual(["getBackup", "putBackup"]);
+    expect(device.listBackupEventIds()).toEqual(["swim"]);
   });
 
-  it("offers the choice if another phone has taken over the backup meanwhile", async () => {
-    const phone = await startPhoneWithExpiredSession();
-    phone.server.backups.get(PARENT_EMAIL).deviceId = "device-2";
+  it("offers the choice if another device has taken over the backup meanwhile", async () => {
+    const device = await startDeviceWithExpiredSession();
+    device.server.backups.get(PARENT_EMAIL).deviceId = "device-2";
 
-    await phone.signIn();
+    await device.signIn();
 
-    expect(phone.getStatus()).toBe("conflict");
-    expect(phone.countUploads()).toBe(1);
+    expect(device.getStatus()).toBe("conflict");
+    expect(device.countUploads()).toBe(1);
   });
 
   it("does not pass the approval to another user", async () => {
-    const phone = await startPhoneWithExpiredSession();
+    const device = await startDeviceWithExpiredSession();
 
-    await phone.signIn(OTHER_EMAIL);
-    await phone.setForeground(false);
+    await device.signIn(OTHER_EMAIL);
+    await device.setForeground(false);
 
-    expect(phone.getStatus()).toBe("unapproved");
-    expect(phone.server.backups.has(OTHER_EMAIL)).toBe(false);
+    expect(device.getStatus()).toBe("unapproved");
+    expect(device.server.backups.has(OTHER_EMAIL)).toBe(false);
   });
 });
 
 it("asks for a sign-in and recreates no backup once the user is deleted", async () => {
-  const phone = await startSignedInPhone();
-  phone.server.deleteUser(PARENT_EMAIL);
+  const device = await startSignedInDevice();
+  device.server.deleteUser(PARENT_EMAIL);
 
-  await phone.dispatch(uploadRequested());
+  await device.dispatch(uploadRequested());
 
-  expect(phone.getStatus()).toBe("signInRequired");
-  expect(phone.server.backups.size).toBe(0);
+  expect(device.getStatus()).toBe("signInRequired");
+  expect(device.server.backups.size).toBe(0);
 });
 
 it("uploads nothing if Firebase's session belongs to another user than the stored account", async () => {
-  const phone = await startSignedInPhone();
-  phone.backend.session = { userId: phone.server.findOrCreateUserId(OTHER_EMAIL), email: OTHER_EMAIL };
+  const device = await startSignedInDevice();
+  device.backend.session = { userId: device.server.findOrCreateUserId(OTHER_EMAIL), email: OTHER_EMAIL };
 
-  await phone.dispatch(uploadRequested());
+  await device.dispatch(uploadRequested());
 
-  expect(phone.server.backups.has(OTHER_EMAIL)).toBe(false);
+  expect(device.server.backups.has(OTHER_EMAIL)).toBe(false);
 });
 
 describe("crash reporting", () => {
   it("starts on sign-in and not before", async () => {
-    const phone = await startSignedOutPhone();
-    expect(phone.services.crashReporter.isRunning).toBe(false);
+    const device = await startSignedOutDevice();
+    expect(device.services.crashReporter.isRunning).toBe(false);
 
-    await phone.signIn();
+    await device.signIn();
 
-    expect(phone.services.crashReporter.isRunning).toBe(true);
+    expect(device.services.crashReporter.isRunning).toBe(true);
   });
 
   it("starts on a signed-in launch", async () => {
-    const phone = await startSignedInPhone();
+    const device = await startSignedInDevice();
 
-    expect(phone.services.crashReporter.isRunning).toBe(true);
+    expect(device.services.crashReporter.isRunning).toBe(true);
   });
 
   it.each([
@@ -278,19 +278,19 @@ describe("crash reporting", () => {
     ["a reset", dataReset()],
     ["the switch", crashReportingToggled(false)],
   ])("is stopped by %s", async (_description, action) => {
-    const phone = await startSignedInPhone();
+    const device = await startSignedInDevice();
 
-    await phone.dispatch(action);
+    await device.dispatch(action);
 
-    expect(phone.services.crashReporter.isRunning).toBe(false);
+    expect(device.services.crashReporter.isRunning).toBe(false);
   });
 
   it("stays off after a relaunch once switched off", async () => {
-    const phone = await startSignedInPhone();
-    await phone.dispatch(crashReportingToggled(false));
+    const device = await startSignedInDevice();
+    await device.dispatch(crashReportingToggled(false));
 
-    await phone.relaunchApp();
+    await device.relaunchApp();
 
-    expect(phone.services.crashReporter.isRunning).toBe(false);
+    expect(device.services.crashReporter.isRunning).toBe(false);
   });
 });

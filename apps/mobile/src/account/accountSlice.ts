@@ -4,7 +4,7 @@ import { EMPTY_DEVICE_STATE, type Account, type UploadState } from "@two-skies/c
 import { backupRestored } from "@/store/appEvents";
 import type { RootState } from "@/store/types";
 import {
-  cloudCopyFetched,
+  backupFetched,
   requestFailed,
   signedIn,
   signedOut,
@@ -13,7 +13,7 @@ import {
   uploadStarted,
   uploadSucceeded,
 } from "./accountEvents";
-import type { CloudCopy } from "./cloudCopy";
+import type { FetchedBackup } from "./backup/fetchedBackup";
 
 const accountSlice = createSlice({
   name: "account",
@@ -33,8 +33,8 @@ const accountSlice = createSlice({
       .addCase(requestFailed, (account, { payload: reason }) => {
         if (account && reason === "signInRequired") account.isSessionExpired = true;
       })
-      .addCase(cloudCopyFetched, (account, { payload: cloudCopy }) => {
-        if (account) account.uploadState = getUploadStateAfterFetch(account, cloudCopy);
+      .addCase(backupFetched, (account, { payload: fetchedBackup }) => {
+        if (account) account.uploadState = getUploadStateAfterFetch(account, fetchedBackup);
       })
       .addCase(uploadApproved, (account, { payload }) => {
         if (!account) return;
@@ -76,10 +76,10 @@ function getAccountAfterSignIn(previous: Account | null, { userId, email }: Sign
   };
 }
 
-function getUploadStateAfterFetch({ uploadState }: Account, cloudCopy: CloudCopy): UploadState {
+function getUploadStateAfterFetch({ uploadState }: Account, fetchedBackup: FetchedBackup): UploadState {
   if (uploadState === "approved") return "approved";
-  if (cloudCopy.status === "missing") return "unapproved";
-  return uploadState === "resuming" && cloudCopy.isFromThisDevice ? "approved" : "conflict";
+  if (fetchedBackup.status === "missing") return "unapproved";
+  return uploadState === "resuming" && fetchedBackup.isFromThisDevice ? "approved" : "conflict";
 }
 
 export const { calendarChanged, crashReportingToggled } = accountSlice.actions;

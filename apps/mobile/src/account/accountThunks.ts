@@ -3,7 +3,7 @@ import type { CodePurpose } from "@two-skies/core";
 import { selectLanguage } from "@/locale/localeSelectors";
 import type { AppThunk } from "@/store/types";
 import { requestFailed, signedIn, signedOut } from "./accountEvents";
-import { selectGeneration } from "./backupSlice";
+import { selectGeneration } from "./backup/backupSlice";
 
 export type RequestResult = BackendResult<unknown>;
 type RequestThunk = AppThunk<Promise<RequestResult>>;

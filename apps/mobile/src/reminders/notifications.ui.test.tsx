@@ -45,7 +45,7 @@ it("schedules the reminders once permission is given", async () => {
   expect(screen.getByText("Switch on Monday, January 18")).toBeOnTheScreen();
 });
 
-it("opens the phone's settings after a denial", async () => {
+it("opens the device's settings after a denial", async () => {
   const { notifier } = await renderNotifications("denied");
 
   await pressControl("Open phone settings");
@@ -53,7 +53,7 @@ it("opens the phone's settings after a denial", async () => {
   expect(notifier.settingsOpenCount).toBe(1);
 });
 
-it("reads the permission again on return from the phone's settings", async () => {
+it("reads the permission again on return from the device's settings", async () => {
   const services = await renderNotifications("denied");
 
   services.notifier.status = "granted";

@@ -5,7 +5,7 @@ import { dataReset } from "@/store/appEvents";
 import type { AppThunk } from "@/store/types";
 
 /**
- * Signs out first, so that no upload can replace the cloud backup. A failed step does not stop the reset: `dataReset`
+ * Signs out first, so that no upload can replace the backup. A failed step does not stop the reset: `dataReset`
  * erases the account too, and the reminder listener then cancels whatever is still pending.
  */
 export function resetAllData(): AppThunk<Promise<void>> {

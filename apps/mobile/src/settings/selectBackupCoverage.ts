@@ -2,7 +2,7 @@ import { selectAccount } from "@/account/accountSlice";
 import { selectStorageStatus } from "@/storage/storageSlice";
 import type { RootState } from "@/store/types";
 
-/** How much of this device's calendar the cloud backup holds, as far as the device knows. */
+/** How much of this device's calendar the backup holds, as far as the device knows. */
 export function selectBackupCoverage(state: RootState): "complete" | "partial" | "none" | "unknown" {
   if (selectStorageStatus(state) === "unreadable") return "unknown";
   const account = selectAccount(state);

@@ -2,7 +2,7 @@ import { createPatternDraft, validateNames } from "@two-skies/core";
 import { Banner, DoubleTapGuard } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RestoreScreen } from "@/account/RestoreScreen";
+import { RestoreScreen } from "@/account/restore/RestoreScreen";
 import { selectToday } from "@/clock/clockSlice";
 import { useDraft } from "@/forms/useDraft";
 import { ReminderSetupStep } from "@/reminders/ReminderSetupStep";

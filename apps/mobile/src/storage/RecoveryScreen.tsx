@@ -3,7 +3,7 @@ import { Banner, Button, EmptyState, Screen, Sway } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { RestoreScreen } from "@/account/RestoreScreen";
+import { RestoreScreen } from "@/account/restore/RestoreScreen";
 import { ParentalGuard } from "@/parental-gate/ParentalGuard";
 import { ResetFlow } from "@/settings/ResetFlow";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

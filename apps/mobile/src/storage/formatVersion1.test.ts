@@ -2,7 +2,7 @@ import { createBackup, PARENT_EMAIL } from "@test/accountScenario";
 import releasedIds from "@test/fixtures/idsVersion1.json";
 import fixture from "@test/fixtures/storedDataVersion1.json";
 import { readStoredData } from "@test/readStoredData";
-import { startSignedOutPhone } from "@test/startAccountStore";
+import { startSignedOutDevice } from "@test/startAccountStore";
 import { startStore } from "@test/startStore";
 import {
   BACKGROUND_IDS,
@@ -16,7 +16,7 @@ import {
   STICKER_PACK_IDS,
 } from "@two-skies/core";
 import { expect, it } from "vitest";
-import { restoreCloudCopy } from "@/account/restoreThunks";
+import { restoreFetchedBackup } from "@/account/restore/restoreThunks";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
 
 // The fixtures represent released data and never change. If a test here fails, add a migration.
@@ -35,13 +35,13 @@ it("loads the whole device state of a stored value", async () => {
 });
 
 it("restores the whole calendar of a backup", async () => {
-  const phone = await startSignedOutPhone(undefined, { storedJson: null });
-  phone.server.backups.set(PARENT_EMAIL, createBackup({ schemaVersion: 1, payload: fixture.calendar }));
-  await phone.signIn();
+  const device = await startSignedOutDevice(undefined, { storedJson: null });
+  device.server.backups.set(PARENT_EMAIL, createBackup({ schemaVersion: 1, payload: fixture.calendar }));
+  await device.signIn();
 
-  await phone.dispatch(restoreCloudCopy());
+  await device.dispatch(restoreFetchedBackup());
 
-  expect(readStoredData(phone.services).calendar).toEqual(fixture.calendar);
+  expect(readStoredData(device.services).calendar).toEqual(fixture.calendar);
 });
 
 it.each([

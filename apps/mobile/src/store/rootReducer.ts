@@ -1,7 +1,7 @@
 import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 import { EMPTY_CALENDAR_DATA, EMPTY_DEVICE_STATE, type CalendarData, type DeviceState } from "@two-skies/core";
 import { accountReducer, deviceIdReducer } from "@/account/accountSlice";
-import { backupReducer } from "@/account/backupSlice";
+import { backupReducer } from "@/account/backup/backupSlice";
 import { clockReducer } from "@/clock/clockSlice";
 import { eventsReducer } from "@/events/eventsSlice";
 import { holidayRulesReducer } from "@/holidays/holidayRulesSlice";

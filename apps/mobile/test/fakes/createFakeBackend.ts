@@ -8,7 +8,7 @@ const createSuccess = (data = null) => ({ ok: true, data });
 const createFailure = (reason: BackendError["reason"]) => ({ ok: false, error: { reason } });
 const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 
-/** The backend client of one phone. Pass `otherBackend.server` for a second phone. */
+/** The backend client of one device. Pass `otherBackend.server` for a second device. */
 export function createFakeBackend(server = createFakeServer()) {
   const backend = {
     server,

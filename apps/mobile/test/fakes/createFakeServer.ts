@@ -2,7 +2,7 @@ import type { Backup, CodePurpose } from "@two-skies/core";
 
 type SentEmail = { email: string; code: string; purpose: CodePurpose; language: string; isUsed: boolean };
 
-/** The data of the backend, which the fake backends of several phones can share. It has no rate limits. */
+/** The data of the backend, which the fake backends of several devices can share. It has no rate limits. */
 export function createFakeServer() {
   const userIds = new Map<string, string>();
   let createdUserCount = 0;

@@ -18,7 +18,7 @@ import {
 export type FakeServicesOptions = Scenario & { timeZone?: string; services?: Partial<Services> };
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
-/** One phone. It imports nothing from React Native, so logic tests and screen tests share it. */
+/** One device. It imports nothing from React Native, so logic tests and screen tests share it. */
 export function createFakeServices(options: FakeServicesOptions = {}) {
   const storage = createFakeStorage();
   const storedJson = getStoredJson(options);

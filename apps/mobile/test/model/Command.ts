@@ -3,7 +3,7 @@ import type { startRun } from "./startRun";
 
 export type Run = Awaited<ReturnType<typeof startRun>>;
 
-/** One kind of step. `execute` applies it to both the phone and the model. */
+/** One kind of step. `execute` applies it to both the device and the model. */
 export type Command = {
   weight: number;
   inputs?: Record<string, Arbitrary<unknown>>;

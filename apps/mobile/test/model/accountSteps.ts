@@ -1,8 +1,8 @@
 import { PARENT_EMAIL } from "@test/accountScenario";
 import { advanceTime } from "@test/startStore";
 import { requestCode, signIn } from "@/account/accountThunks";
-import { uploadRequested } from "@/account/backupSlice";
-import { restoreCloudCopy } from "@/account/restoreThunks";
+import { uploadRequested } from "@/account/backup/backupSlice";
+import { restoreFetchedBackup } from "@/account/restore/restoreThunks";
 import { signOut } from "@/account/signOut";
 import { saveEvent } from "@/events/saveEvent";
 import { createAppStore } from "@/store/createAppStore";
@@ -17,15 +17,21 @@ export async function signInWithEmailedCode(dispatch, _getState, { backend }) {
   if (result.ok) await dispatch(signIn(PARENT_EMAIL, backend.server.findLatestEmail(PARENT_EMAIL).code));
 }
 
-/** A fresh install restores the backup, adds `event` and backs up. The first phone is offline meanwhile. */
-export async function addEventOnSecondPhone({ backend, clock, network }: Run["phone"], event) {
+/** A fresh install restores the backup, adds `event` and backs up. The first device is offline meanwhile. */
+export async function addEventOnSecondDevice({ backend, clock, network }: Run["device"], event) {
   const wasConnected = network.isConnected;
   network.isConnected = false;
   const services = { clock, backend: createFakeBackend(backend.server) };
   const { dispatch } = createAppStore(createFakeServices({ storedJson: null, services }));
   const stopApp = dispatch(startApp());
 
-  for (const action of [signInWithEmailedCode, restoreCloudCopy(), saveEvent(event), uploadRequested(), signOut()]) {
+  for (const action of [
+    signInWithEmailedCode,
+    restoreFetchedBackup(),
+    saveEvent(event),
+    uploadRequested(),
+    signOut(),
+  ]) {
     await advanceTime();
     await dispatch(action);
   }

@@ -13,24 +13,24 @@ const WRITE_RETRY_DELAY_MS = 5000;
 // Reminders are due on the hour, so none falls due in the few minutes that pass between two changes of the clock.
 const timeArbitrary = fc.constantFrom("00:10", "07:10", "12:10", "17:10", "19:10", "23:10");
 
-async function moveClock({ phone }: Run, { dayOffset, time }) {
-  phone.clock.setLocalTime(`${addDays(phone.getToday(), dayOffset)}T${time}`);
+async function moveClock({ device }: Run, { dayOffset, time }) {
+  device.clock.setLocalTime(`${addDays(device.getToday(), dayOffset)}T${time}`);
   await advanceTime(MINUTE_MS);
 }
 
-function setForeground({ model, phone }: Run, isForeground: boolean) {
-  phone.lifecycle.setForeground(isForeground);
+function setForeground({ model, device }: Run, isForeground: boolean) {
+  device.lifecycle.setForeground(isForeground);
   model.isForeground = isForeground;
 }
 
-async function relaunchApp({ model, phone }: Run) {
-  model.hasWriteFailedSinceApproval ||= phone.storage.isWriting;
-  await phone.relaunchApp();
+async function relaunchApp({ model, device }: Run) {
+  model.hasWriteFailedSinceApproval ||= device.storage.isWriting;
+  await device.relaunchApp();
   Object.assign(model, structuredClone(model.stored), { isForeground: true });
 }
 
 const isInBackground = ({ model }: Run) => !model.isForeground;
-const isStorageIdle = ({ phone }: Run) => !phone.storage.isWriting;
+const isStorageIdle = ({ device }: Run) => !device.storage.isWriting;
 
 export const deviceCommands: Record<string, Command> = {
   waitOneMinute: { weight: 5, execute: () => advanceTime(MINUTE_MS) },
@@ -44,8 +44,8 @@ export const deviceCommands: Record<string, Command> = {
   changeTimeZone: {
     weight: 3,
     inputs: { timeZone: fc.constantFrom(...TIME_ZONES) },
-    async execute({ phone }, { timeZone }) {
-      phone.clock.timeZone = timeZone;
+    async execute({ device }, { timeZone }) {
+      device.clock.timeZone = timeZone;
       await advanceTime(MINUTE_MS);
     },
   },
@@ -53,7 +53,7 @@ export const deviceCommands: Record<string, Command> = {
     weight: 6,
     inputs: { status: fc.constantFrom("granted", "granted", "granted", "denied") },
     isEnabled: isInBackground,
-    execute: ({ phone }, { status }) => void (phone.notifier.status = status),
+    execute: ({ device }, { status }) => void (device.notifier.status = status),
   },
   enterBackground: {
     weight: 8,
@@ -65,32 +65,32 @@ export const deviceCommands: Record<string, Command> = {
   relaunchWithFailedRead: {
     weight: 1,
     async execute(run) {
-      run.phone.storage.failsToRead = true;
+      run.device.storage.failsToRead = true;
       await relaunchApp(run);
-      run.phone.storage.failsToRead = false;
-      await run.phone.dispatch(loadStoredData());
+      run.device.storage.failsToRead = false;
+      await run.device.dispatch(loadStoredData());
     },
   },
   delayNextWrite: {
     weight: 4,
     isEnabled: isStorageIdle,
-    execute: ({ phone }) => void (phone.storage.nextWriteDelayMs = WRITE_DELAY_MS),
+    execute: ({ device }) => void (device.storage.nextWriteDelayMs = WRITE_DELAY_MS),
   },
   startFailingWrites: {
     weight: 2,
     isEnabled: isStorageIdle,
-    execute({ model, phone }) {
-      phone.storage.failsToWrite = true;
+    execute({ model, device }) {
+      device.storage.failsToWrite = true;
       model.hasWriteFailedSinceApproval = true;
     },
   },
   stopFailingWrites: {
     weight: 8,
-    isEnabled: ({ phone }) => phone.storage.failsToWrite,
-    async execute({ phone }) {
-      phone.storage.failsToWrite = false;
+    isEnabled: ({ device }) => device.storage.failsToWrite,
+    async execute({ device }) {
+      device.storage.failsToWrite = false;
       await advanceTime(WRITE_RETRY_DELAY_MS + 2 * WRITE_DELAY_MS);
-      expect(selectWriteError(phone.getState()), "write error after the retry").toBeNull();
+      expect(selectWriteError(device.getState()), "write error after the retry").toBeNull();
     },
   },
 };

@@ -1,7 +1,7 @@
 import { PARENT_EMAIL } from "@test/accountScenario";
 import { countDaysBetween, EMPTY_CALENDAR_DATA, parseBackupPayload, parseStoredData } from "@two-skies/core";
 import { expect } from "vitest";
-import { selectBackupStatus } from "@/account/backupSelectors";
+import { selectBackupStatus } from "@/account/backup/backupSelectors";
 import { STORAGE_KEY } from "@/storage/storageKey";
 import { selectWriteError } from "@/storage/storageSlice";
 import { selectTodayStatus } from "@/schedule/todaySelectors";
@@ -20,23 +20,23 @@ function unwrapParseResult(result, name: string) {
 }
 
 /** The model keys check-ins by date and never removes a pack, so a second check-in or a locked pack fails here. */
-export function checkMemory({ model, phone }: Run) {
-  expectEqualCalendars(phone.getState().calendar, model.calendar, "calendar in memory");
+export function checkMemory({ model, device }: Run) {
+  expectEqualCalendars(device.getState().calendar, model.calendar, "calendar in memory");
 }
 
 /** A change is acknowledged once no write is running and the app shows no write error. */
-export function checkStorage({ model, phone }: Run) {
-  if (!phone.storage.isWriting && selectWriteError(phone.getState()) === null) {
+export function checkStorage({ model, device }: Run) {
+  if (!device.storage.isWriting && selectWriteError(device.getState()) === null) {
     model.stored = { calendar: structuredClone(model.calendar), mayUpload: model.mayUpload };
   }
-  const json = phone.storage.values.get(STORAGE_KEY);
+  const json = device.storage.values.get(STORAGE_KEY);
   const calendar = json ? unwrapParseResult(parseStoredData(json), "stored value").calendar : EMPTY_CALENDAR_DATA;
   expectEqualCalendars(calendar, model.stored.calendar, "stored calendar");
 }
 
 /** The backup changes only with the parent's approval, and only to the calendar from before or after the step. */
-export function checkCloud({ model, phone }: Run, previousCalendar) {
-  const backup = phone.backend.server.backups.get(PARENT_EMAIL);
+export function checkCloud({ model, device }: Run, previousCalendar) {
+  const backup = device.backend.server.backups.get(PARENT_EMAIL);
   if (!backup) return;
   const description = describeData(unwrapParseResult(parseBackupPayload(backup), "backup"));
   const isBackedUp = (calendar) => calendar !== null && describeModel(calendar) === description;
@@ -48,15 +48,15 @@ export function checkCloud({ model, phone }: Run, previousCalendar) {
     // A relaunch would now return to a calendar that is older than the backup.
     if (!isBackedUp(model.stored.calendar)) model.stored.mayUpload = false;
   }
-  if (model.mayUpload && selectBackupStatus(phone.getState()) === "upToDate") {
+  if (model.mayUpload && selectBackupStatus(device.getState()) === "upToDate") {
     expect(description, "backup that is shown as up to date").toBe(describeModel(model.calendar));
   }
 }
 
-export function checkToday({ model: { calendar }, phone }: Run) {
-  const today = phone.getToday();
+export function checkToday({ model: { calendar }, device }: Run) {
+  const today = device.getToday();
   const [switchDate] = listSwitchDates(calendar, today, 1);
-  const { day, nextSwitch } = selectTodayStatus(phone.getState());
+  const { day, nextSwitch } = selectTodayStatus(device.getState());
 
   expect({ date: day.date, home: day.home, daysUntilSwitch: nextSwitch?.daysUntilSwitch }, "Today").toEqual({
     date: today,
@@ -65,12 +65,12 @@ export function checkToday({ model: { calendar }, phone }: Run) {
   });
 }
 
-export async function checkReminders({ model: { calendar }, phone }: Run) {
-  const pending = await phone.notifier.listScheduled();
-  const canRemind = calendar.profile !== null && phone.notifier.status === "granted";
+export async function checkReminders({ model: { calendar }, device }: Run) {
+  const pending = await device.notifier.listScheduled();
+  const canRemind = calendar.profile !== null && device.notifier.status === "granted";
 
-  expect(pending.map(({ at, id }) => `${phone.formatLocalTime(at)} ${id}`).sort(), "pending reminders").toEqual(
-    canRemind ? listExpectedReminders(calendar, phone.getLocalTime()) : [],
+  expect(pending.map(({ at, id }) => `${device.formatLocalTime(at)} ${id}`).sort(), "pending reminders").toEqual(
+    canRemind ? listExpectedReminders(calendar, device.getLocalTime()) : [],
   );
   expect(
     pending.filter(({ isSilent }) => isSilent !== calendar.profile.muted),

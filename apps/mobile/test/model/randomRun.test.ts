@@ -29,7 +29,7 @@ async function executeStep(run: Run, { name, inputs }) {
   const previousCalendar = structuredClone(run.model.calendar);
   await COMMANDS[name].execute(run, inputs);
   await advanceTime();
-  if (isCalendarOpen(run)) awardStickers(run.model.calendar, run.phone.getToday());
+  if (isCalendarOpen(run)) awardStickers(run.model.calendar, run.device.getToday());
 
   checkMemory(run);
   checkCloud(run, previousCalendar);

@@ -11,8 +11,8 @@ import { removeById } from "./calendarModel";
 import { isCalendarOpen, type Command, type Run } from "./Command";
 import { findPattern, isSwitchDay } from "./scheduleModel";
 
-function findPackingDate({ model: { calendar }, phone }: Run) {
-  const [today, time] = phone.getLocalTime().split("T");
+function findPackingDate({ model: { calendar }, device }: Run) {
+  const [today, time] = device.getLocalTime().split("T");
   const tomorrow = addDays(today, 1);
   const dates = time < findPattern(calendar.patterns, today).switchTime ? [today, tomorrow] : [tomorrow];
   return dates.find((date) => isSwitchDay(calendar, date));
@@ -23,9 +23,9 @@ export const recordCommands: Record<string, Command> = {
     weight: 25,
     inputs: { mood: fc.constantFrom(...MOODS) },
     isEnabled: isCalendarOpen,
-    execute({ model, phone }, { mood }) {
-      phone.dispatch(logMood(mood));
-      model.calendar.moodsByDate[phone.getToday()] = mood;
+    execute({ model, device }, { mood }) {
+      device.dispatch(logMood(mood));
+      model.calendar.moodsByDate[device.getToday()] = mood;
     },
   },
   saveEvent: {
@@ -38,34 +38,34 @@ export const recordCommands: Record<string, Command> = {
       isWeekly: fc.boolean(),
     },
     isEnabled: isCalendarOpen,
-    execute({ model: { calendar }, phone }, { hour, dayOffset, remindMinutesBefore, isWeekly }) {
-      const date = addDays(phone.getToday(), dayOffset);
+    execute({ model: { calendar }, device }, { hour, dayOffset, remindMinutesBefore, isWeekly }) {
+      const date = addDays(device.getToday(), dayOffset);
       const time = hour === 9 ? undefined : `${hour}:00`;
       const recurrence = isWeekly && { frequency: "weekly", endDate: addDays(date, 90) };
       const event = { id: `event-${hour}`, title: "Swim lesson", date, time, remindMinutesBefore, ...recurrence };
-      phone.dispatch(saveEvent({ ...event, skippedDates: [] }));
+      device.dispatch(saveEvent({ ...event, skippedDates: [] }));
       calendar.events = [event, ...removeById(calendar.events, event.id)];
     },
   },
   deleteNewestEvent: {
     weight: 1,
     isEnabled: (run) => isCalendarOpen(run) && run.model.calendar.events.length > 0,
-    execute: ({ model, phone }) => void phone.dispatch(eventDeleted(model.calendar.events.shift().id)),
+    execute: ({ model, device }) => void device.dispatch(eventDeleted(model.calendar.events.shift().id)),
   },
   addPackingItem: {
     weight: 2,
     inputs: { id: fc.uuid(), icon: fc.constantFrom(...PACKING_ICON_IDS) },
     isEnabled: isCalendarOpen,
-    execute({ model, phone }, { id, icon }) {
-      phone.dispatch(packingItemSaved({ id, icon }));
+    execute({ model, device }, { id, icon }) {
+      device.dispatch(packingItemSaved({ id, icon }));
       model.calendar.packing.items.push({ id, icon });
     },
   },
   deleteFirstPackingItem: {
     weight: 2,
     isEnabled: (run) => isCalendarOpen(run) && run.model.calendar.packing.items.length > 1,
-    execute({ model, phone }) {
-      phone.dispatch(packingItemDeleted(model.calendar.packing.items.shift().id));
+    execute({ model, device }) {
+      device.dispatch(packingItemDeleted(model.calendar.packing.items.shift().id));
       model.calendar.packing.checkedItemIds = [];
     },
   },
@@ -76,7 +76,7 @@ export const recordCommands: Record<string, Command> = {
     execute(run) {
       const { packing } = run.model.calendar;
       const [{ id }] = packing.items;
-      run.phone.dispatch(toggleChecklistItem(id));
+      run.device.dispatch(toggleChecklistItem(id));
       const switchDate = findPackingDate(run);
       const wasChecked = packing.switchDate === switchDate && packing.checkedItemIds.includes(id);
       Object.assign(packing, { switchDate, checkedItemIds: wasChecked ? [] : [id] });
@@ -93,16 +93,16 @@ export const recordCommands: Record<string, Command> = {
       ),
     },
     isEnabled: isCalendarOpen,
-    execute({ model, phone }, { change }) {
-      phone.dispatch(settingsChanged(change));
+    execute({ model, device }, { change }) {
+      device.dispatch(settingsChanged(change));
       Object.assign(model.calendar.settings, change);
     },
   },
   toggleMute: {
     weight: 1,
     isEnabled: isCalendarOpen,
-    execute({ model, phone }) {
-      phone.dispatch(muteToggled());
+    execute({ model, device }) {
+      device.dispatch(muteToggled());
       model.calendar.profile.muted = !model.calendar.profile.muted;
     },
   },
@@ -110,8 +110,8 @@ export const recordCommands: Record<string, Command> = {
     weight: 1,
     inputs: { backgroundId: fc.constantFrom(...BACKGROUND_IDS) },
     isEnabled: isCalendarOpen,
-    execute({ model, phone }, { backgroundId }) {
-      phone.dispatch(backgroundSelected(backgroundId));
+    execute({ model, device }, { backgroundId }) {
+      device.dispatch(backgroundSelected(backgroundId));
       model.calendar.profile.backgroundId = backgroundId;
     },
   },

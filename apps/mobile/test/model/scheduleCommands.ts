@@ -31,10 +31,10 @@ export const scheduleCommands: Record<string, Command> = {
     weight: 10,
     inputs: patternInputs,
     isEnabled: ({ model }) => model.isForeground && model.calendar.profile === null,
-    execute({ model, phone }, inputs) {
+    execute({ model, device }, inputs) {
       const names = { childName: "Mia", homeAName: "Mom's house", homeBName: "Dad's house" };
-      const { draft, pattern } = createPattern(phone.getToday(), inputs);
-      phone.dispatch(saveSetup({ ...names, ...draft }));
+      const { draft, pattern } = createPattern(device.getToday(), inputs);
+      device.dispatch(saveSetup({ ...names, ...draft }));
       model.calendar.profile = { ...names, backgroundId: "clouds", muted: false };
       model.calendar.patterns = [pattern];
     },
@@ -43,23 +43,23 @@ export const scheduleCommands: Record<string, Command> = {
     weight: 2,
     inputs: patternInputs,
     isEnabled: isCalendarOpen,
-    execute({ model: { calendar }, phone }, inputs) {
-      const { draft, pattern } = createPattern(phone.getToday(), inputs);
-      const [change] = phone.dispatch(preparePatternChanges(draft));
-      phone.dispatch(patternsChanged(change.patterns));
-      calendar.patterns = addPattern(calendar.patterns, pattern, phone.getToday());
+    execute({ model: { calendar }, device }, inputs) {
+      const { draft, pattern } = createPattern(device.getToday(), inputs);
+      const [change] = device.dispatch(preparePatternChanges(draft));
+      device.dispatch(patternsChanged(change.patterns));
+      calendar.patterns = addPattern(calendar.patterns, pattern, device.getToday());
     },
   },
   saveOverride: {
     weight: 6,
     inputs: { index: fc.nat(11), dayOffset: fc.integer({ min: -3, max: 10 }), span: fc.nat(9), home: homeArbitrary },
     isEnabled: isCalendarOpen,
-    execute({ model: { calendar }, phone }, { index, dayOffset, span, home }) {
+    execute({ model: { calendar }, device }, { index, dayOffset, span, home }) {
       const id = `override-${index}`;
-      const startDate = addDays(phone.getToday(), dayOffset);
+      const startDate = addDays(device.getToday(), dayOffset);
       const endDate = addDays(startDate, span);
       const override = { id, startDate, endDate, home, label: "" };
-      phone.dispatch(saveOverride(override));
+      device.dispatch(saveOverride(override));
 
       const saved = calendar.overrides.find((record) => record.id === id);
       if (saved?.startDate === startDate && saved.endDate === endDate && saved.home === home) saved.label = "";
@@ -70,16 +70,16 @@ export const scheduleCommands: Record<string, Command> = {
     weight: 2,
     inputs: { label: fc.string({ unit: "grapheme-composite", maxLength: 40 }) },
     isEnabled: (run) => isCalendarOpen(run) && run.model.calendar.overrides.length > 1,
-    execute({ model, phone }, { label }) {
+    execute({ model, device }, { label }) {
       const override = model.calendar.overrides[1];
-      phone.dispatch(saveOverride({ ...override, label }));
+      device.dispatch(saveOverride({ ...override, label }));
       override.label = label.trim();
     },
   },
   deleteNewestOverride: {
     weight: 1,
     isEnabled: (run) => isCalendarOpen(run) && run.model.calendar.overrides.length > 0,
-    execute: ({ model, phone }) => void phone.dispatch(overrideDeleted(model.calendar.overrides.shift().id)),
+    execute: ({ model, device }) => void device.dispatch(overrideDeleted(model.calendar.overrides.shift().id)),
   },
   addHoliday: {
     weight: 2,
@@ -90,18 +90,18 @@ export const scheduleCommands: Record<string, Command> = {
       homes: fc.record({ evenYearHome: homeArbitrary, oddYearHome: homeArbitrary }),
     },
     isEnabled: isCalendarOpen,
-    execute({ model, phone }, { id, day, nightCount, homes }) {
-      const today = phone.getToday();
+    execute({ model, device }, { id, day, nightCount, homes }) {
+      const today = device.getToday();
       const { month } = getDateParts(addDays(today, 10));
       const timing = { anchor: { kind: "fixed_date", month, day }, startOffsetDays: 0, nightCount };
       const draft = createHolidayDraft({ id, label: "School break", entryMode: "custom" }, timing, today);
-      phone.dispatch(saveHolidayRule({ ...draft, ...homes }));
+      device.dispatch(saveHolidayRule({ ...draft, ...homes }));
       model.calendar.holidays.unshift({ id, month, day, nightCount, ...homes, creationDate: today });
     },
   },
   deleteOldestHoliday: {
     weight: 2,
     isEnabled: (run) => isCalendarOpen(run) && run.model.calendar.holidays.length > 1,
-    execute: ({ model, phone }) => void phone.dispatch(holidayRuleDeleted(model.calendar.holidays.pop().id)),
+    execute: ({ model, device }) => void device.dispatch(holidayRuleDeleted(model.calendar.holidays.pop().id)),
   },
 };

@@ -14,12 +14,12 @@ const FORMATTERS = Object.fromEntries(
   ]),
 );
 
-/** A fresh install, `phone`, and the `model` of what it should hold. */
+/** A fresh install, `device`, and the `model` of what it should hold. */
 export async function startRun() {
   const model = {
     calendar: createCalendarModel(),
     isForeground: true,
-    /** True from the parent's approval until a sign-out, a reset or another phone's upload. */
+    /** True from the parent's approval until a sign-out, a reset or another device's upload. */
     mayUpload: false,
     /** What a relaunch returns to: the state when the app last showed no write error. */
     stored: { calendar: createCalendarModel(), mayUpload: false },
@@ -28,10 +28,10 @@ export async function startRun() {
     /** A failed or interrupted write can end in a conflict, which stops uploads until the next approval. */
     hasWriteFailedSinceApproval: false,
   };
-  return { model, phone: await startPhone() };
+  return { model, device: await startDevice() };
 }
 
-async function startPhone() {
+async function startDevice() {
   let app = await startStore({
     storedJson: null,
     localTime: "2027-01-15T09:10",
@@ -39,13 +39,13 @@ async function startPhone() {
   });
   const { services } = app;
 
-  const phone = {
+  const device = {
     ...services,
     getState: () => app.store.getState(),
     dispatch: (action) => app.store.dispatch(action),
     formatLocalTime: (time) => FORMATTERS[services.clock.timeZone].format(time).replace(" ", "T"),
-    getLocalTime: () => phone.formatLocalTime(services.clock.getEpochMs()),
-    getToday: () => phone.getLocalTime().slice(0, 10),
+    getLocalTime: () => device.formatLocalTime(services.clock.getEpochMs()),
+    getToday: () => device.getLocalTime().slice(0, 10),
     /** Long enough for a slow write, the request in flight and the one queued after it. */
     waitForResponses: () => advanceTime(WRITE_DELAY_MS + 2 * services.backend.responseDelayMs + 5),
     async relaunchApp() {
@@ -53,7 +53,7 @@ async function startPhone() {
       app = await app.relaunchStore();
     },
   };
-  return phone;
+  return device;
 }
 
 function createSlowStorage() {

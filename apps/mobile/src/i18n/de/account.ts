@@ -99,8 +99,8 @@ export const account = {
     replaceMessage: "Die Sicherung wird endgültig gelöscht und durch den Kalender dieses Handys ersetzt.",
     replaceConfirm: "Sicherung ersetzen",
   },
-  copy: {
-    cloud: "Die Sicherung",
+  summary: {
+    backup: "Die Sicherung",
     device: "Dieses Handy",
     savedAt: "Gesichert {{time}}",
     unknownDate: "Datum unbekannt",

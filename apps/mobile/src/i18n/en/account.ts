@@ -94,8 +94,8 @@ export const account = {
     replaceMessage: "The backup will be erased for good, and this phone’s calendar will take its place.",
     replaceConfirm: "Replace the backup",
   },
-  copy: {
-    cloud: "The backup",
+  summary: {
+    backup: "The backup",
     device: "This phone",
     savedAt: "Saved {{time}}",
     unknownDate: "Date unknown",

@@ -101,8 +101,8 @@ export const account = {
     replaceMessage: "La copia se borrará para siempre y el calendario de este teléfono ocupará su lugar.",
     replaceConfirm: "Sustituir la copia",
   },
-  copy: {
-    cloud: "La copia",
+  summary: {
+    backup: "La copia",
     device: "Este teléfono",
     savedAt: "Guardada: {{time}}",
     unknownDate: "Fecha desconocida",

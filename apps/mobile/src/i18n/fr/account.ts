@@ -101,8 +101,8 @@ export const account = {
     replaceMessage: "La sauvegarde sera définitivement effacée, et le calendrier de ce téléphone prendra sa place.",
     replaceConfirm: "Remplacer la sauvegarde",
   },
-  copy: {
-    cloud: "La sauvegarde",
+  summary: {
+    backup: "La sauvegarde",
     device: "Ce téléphone",
     savedAt: "Enregistrée {{time}}",
     unknownDate: "Date inconnue",

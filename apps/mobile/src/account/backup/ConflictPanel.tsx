@@ -5,35 +5,39 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Confirmation } from "@/forms/Confirmation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { uploadApproved } from "./accountEvents";
+import { uploadApproved } from "../accountEvents";
+import { useTimestampFormatter } from "../useTimestampFormatter";
 import { restoreStarted } from "./backupSlice";
-import { CalendarCopyCard } from "./CalendarCopyCard";
-import type { CloudCopy } from "./cloudCopy";
-import { CloudCopyCard } from "./CloudCopyCard";
-import { UnusableCopyNotice } from "./UnusableCopyNotice";
-import { useTimestampFormatter } from "./useTimestampFormatter";
+import { BackupSummaryCard } from "./BackupSummaryCard";
+import { CalendarSummaryCard } from "./CalendarSummaryCard";
+import type { FetchedBackup } from "./fetchedBackup";
+import { UnusableBackupNotice } from "./UnusableBackupNotice";
 
 /** The choice between the account's backup and this device's calendar. */
-export function ConflictPanel({ cloudCopy }: { cloudCopy: Exclude<CloudCopy, { status: "missing" }> }): ReactNode {
+export function ConflictPanel({
+  fetchedBackup,
+}: {
+  fetchedBackup: Exclude<FetchedBackup, { status: "missing" }>;
+}): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
-  const isReadable = cloudCopy.status === "readable";
+  const isReadable = fetchedBackup.status === "readable";
 
   // The server refuses to replace the backup of a newer app.
-  if (cloudCopy.status === "newerVersion") return <UnusableCopyNotice status="newerVersion" />;
+  if (fetchedBackup.status === "newerVersion") return <UnusableBackupNotice status="newerVersion" />;
   return (
     <>
       {isReadable ? (
         <>
           <Headline title={t("account.conflict.title")} message={t("account.conflict.message")} />
           <View style={styles.stack}>
-            <CloudCopyCard cloudCopy={cloudCopy} />
-            <DeviceCopyCard />
+            <BackupSummaryCard fetchedBackup={fetchedBackup} />
+            <DeviceSummaryCard />
           </View>
         </>
       ) : (
-        <UnusableCopyNotice status="damaged" />
+        <UnusableBackupNotice status="damaged" />
       )}
       <View style={styles.stack}>
         {isReadable && (
@@ -55,23 +59,28 @@ export function ConflictPanel({ cloudCopy }: { cloudCopy: Exclude<CloudCopy, { s
           message={t("account.conflict.replaceMessage")}
           confirmLabel={t("account.conflict.replaceConfirm")}
           isDestructive
-          onConfirm={() => dispatch(uploadApproved({ expectedUpdatedAt: cloudCopy.updatedAt }))}
+          onConfirm={() => dispatch(uploadApproved({ expectedUpdatedAt: fetchedBackup.updatedAt }))}
           onCancel={() => setIsConfirmingReplace(false)}
         >
-          {isReadable && <CloudCopyCard cloudCopy={cloudCopy} />}
+          {isReadable && <BackupSummaryCard fetchedBackup={fetchedBackup} />}
         </Confirmation>
       )}
     </>
   );
 }
 
-function DeviceCopyCard(): ReactNode {
+function DeviceSummaryCard(): ReactNode {
   const { t } = useTranslation();
   const formatTimestamp = useTimestampFormatter();
   const calendar = useAppSelector((state) => state.calendar);
-  const detail = t("account.copy.lastEntryAt", { time: formatTimestamp(getLastEntryTime(calendar)) });
+  const detail = t("account.summary.lastEntryAt", { time: formatTimestamp(getLastEntryTime(calendar)) });
   return (
-    <CalendarCopyCard icon="phone-portrait" title={t("account.copy.device")} detail={detail} calendar={calendar} />
+    <CalendarSummaryCard
+      icon="phone-portrait"
+      title={t("account.summary.device")}
+      detail={detail}
+      calendar={calendar}
+    />
   );
 }
 

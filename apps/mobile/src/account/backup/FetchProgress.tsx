@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { BackupPicture } from "../BackupPicture";
+import { ErrorBanner } from "../ErrorBanner";
 import { fetchRetryRequested, selectBackupState } from "./backupSlice";
-import { CloudPicture } from "./CloudPicture";
-import { ErrorBanner } from "./ErrorBanner";
 
 /** The fetch of the backup while it runs or after it has failed. */
 export function FetchProgress(): ReactNode {
@@ -17,7 +17,7 @@ export function FetchProgress(): ReactNode {
     return (
       <>
         <Headline
-          picture={<CloudPicture isPuzzled />}
+          picture={<BackupPicture hasError />}
           title={t("account.checkFailed.title")}
           message={t("account.checkFailed.message")}
         />
@@ -28,7 +28,7 @@ export function FetchProgress(): ReactNode {
   }
   return (
     <View style={styles.progress}>
-      <CloudPicture />
+      <BackupPicture />
       <ParentText variant="heading" isCentered>
         {t("account.checking")}
       </ParentText>

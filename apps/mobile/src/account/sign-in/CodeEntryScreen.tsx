@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ParentScreen } from "@/navigation/ParentScreen";
 import { useHardwareBack } from "@/navigation/useHardwareBack";
-import { ErrorBanner } from "./ErrorBanner";
+import { ErrorBanner } from "../ErrorBanner";
 import { FormHeadline } from "./FormHeadline";
 import { ResendButton } from "./ResendButton";
 import type { CodeFlow } from "./useCodeFlow";

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 type Props = Pick<RowProps, "icon" | "title" | "detail"> & { calendar: CalendarData };
 
 /** The names and record counts of a calendar. */
-export function CalendarCopyCard({ calendar, title, ...rowProps }: Props): ReactNode {
+export function CalendarSummaryCard({ calendar, title, ...rowProps }: Props): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { profile, events, overrides, stickers } = calendar;
@@ -40,7 +40,7 @@ export function CalendarCopyCard({ calendar, title, ...rowProps }: Props): React
           <View key={kind} style={styles.count}>
             <ParentText variant="caption" tone="muted" isCentered style={styles.countLabel}>
               <ParentText variant="heading">{count}</ParentText>
-              {`\n${t(`account.copy.${kind}`, { count })}`}
+              {`\n${t(`account.summary.${kind}`, { count })}`}
             </ParentText>
           </View>
         ))}

@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LENGTH } from "@two-skies/core";
 import { useReducer } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "@/services/ServicesContext";
-import type { RequestResult } from "./accountThunks";
+import type { RequestResult } from "../accountThunks";
 import { codeFlowReducer, INITIAL_CODE_FLOW_STATE, isRequestPending, type CodeFlowState } from "./codeFlow";
 
 type Options = {
@@ -26,7 +26,7 @@ export function useCodeFlow({ onSend, onVerify, onVerified, verifiesAutomaticall
   const [state, dispatch] = useReducer(codeFlowReducer, INITIAL_CODE_FLOW_STATE);
 
   function showError(error: BackendError): void {
-    // Any other error appears in a banner, which the keyboard would cover on a small phone.
+    // Any other error appears in a banner, which the keyboard would cover on a small device.
     if (error.reason !== "invalidEmail" && error.reason !== "invalidCode") Keyboard.dismiss();
     dispatch({ type: "requestFailed", error });
   }

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectAccount } from "./accountSlice";
+import { selectAccount } from "../accountSlice";
+import { BackupPicture } from "../BackupPicture";
+import { ErrorBanner } from "../ErrorBanner";
+import { useTimestampFormatter } from "../useTimestampFormatter";
 import type { ApprovedBackupStatus } from "./backupSelectors";
 import { restoreStarted, selectBackupState, uploadRequested } from "./backupSlice";
-import { CloudPicture } from "./CloudPicture";
-import { ErrorBanner } from "./ErrorBanner";
-import { useTimestampFormatter } from "./useTimestampFormatter";
 
 const BADGES = {
   uploading: { icon: "arrow-up", color: parentColors.primary },
@@ -26,7 +26,7 @@ export function UploadPanel({ status }: { status: ApprovedBackupStatus }): React
 
   const picture = (
     <View>
-      <CloudPicture />
+      <BackupPicture />
       <View style={[styles.badge, { backgroundColor: BADGES[status].color }]}>
         <Icon name={BADGES[status].icon} color={parentColors.onPrimary} />
       </View>

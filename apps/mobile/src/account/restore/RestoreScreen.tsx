@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useHardwareBack } from "@/navigation/useHardwareBack";
 import { useServices } from "@/services/ServicesContext";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectAccount } from "./accountSlice";
+import { selectAccount } from "../accountSlice";
+import { SignInFlow } from "../sign-in/SignInFlow";
+import { UnavailableScreen } from "../UnavailableScreen";
+import { useAccountScreenLifecycle } from "../useAccountScreenLifecycle";
 import { RestorePreviewScreen } from "./RestorePreviewScreen";
 import { signOutUnlessRestored } from "./restoreThunks";
-import { SignInFlow } from "./SignInFlow";
-import { UnavailableScreen } from "./UnavailableScreen";
-import { useAccountScreenLifecycle } from "./useAccountScreenLifecycle";
 
 /** Signs in and restores on a device without a calendar. Leaving it without restoring signs out again. */
 export function RestoreScreen({ onBack }: { onBack: () => void }): ReactNode {

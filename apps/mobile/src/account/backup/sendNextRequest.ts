@@ -2,11 +2,11 @@ import type { BackendClient } from "@two-skies/backend-client";
 import { getNextTimestamp, SCHEMA_VERSION, toTimestamp, type Account } from "@two-skies/core";
 import { selectWriteError } from "@/storage/storageSlice";
 import type { AppThunk } from "@/store/types";
-import { cloudCopyFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "./accountEvents";
-import { selectAccount, selectDeviceId } from "./accountSlice";
+import { backupFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "../accountEvents";
+import { selectAccount, selectDeviceId } from "../accountSlice";
 import { selectNextRequest } from "./backupSelectors";
 import { selectGeneration } from "./backupSlice";
-import { toCloudCopy } from "./cloudCopy";
+import { toFetchedBackup } from "./fetchedBackup";
 
 /** Sends the request that `selectNextRequest` names, if any. Calls must not overlap. */
 export function sendNextRequest(): AppThunk<Promise<void>> {
@@ -20,18 +20,18 @@ export function sendNextRequest(): AppThunk<Promise<void>> {
     if (!request || !account) return;
 
     if (isOffline) dispatch(requestFailed("offline"));
-    else if (request === "fetch") await dispatch(fetchCloudCopy(backend, account));
+    else if (request === "fetch") await dispatch(fetchBackup(backend, account));
     else await dispatch(uploadCalendar(backend, account));
   };
 }
 
-function fetchCloudCopy(backend: BackendClient, { accountUserId }: Account): AppThunk<Promise<void>> {
+function fetchBackup(backend: BackendClient, { accountUserId }: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const generation = selectGeneration(getState());
     const result = await backend.getBackup(accountUserId);
     if (selectGeneration(getState()) !== generation) return;
 
-    if (result.ok) dispatch(cloudCopyFetched(toCloudCopy(result.data, selectDeviceId(getState()))));
+    if (result.ok) dispatch(backupFetched(toFetchedBackup(result.data, selectDeviceId(getState()))));
     else dispatch(requestFailed(result.error.reason));
   };
 }

@@ -2,10 +2,10 @@ import { Button, Headline } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { uploadApproved } from "./accountEvents";
+import { uploadApproved } from "../accountEvents";
+import { BackupPicture } from "../BackupPicture";
 import { selectBackupStatus } from "./backupSelectors";
 import { selectBackupState } from "./backupSlice";
-import { CloudPicture } from "./CloudPicture";
 import { ConflictPanel } from "./ConflictPanel";
 import { FetchProgress } from "./FetchProgress";
 import { UploadPanel } from "./UploadPanel";
@@ -15,14 +15,14 @@ export function BackupPanel({ onSignIn }: { onSignIn: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectBackupStatus);
-  const { cloudCopy, isRestoring } = useAppSelector(selectBackupState);
+  const { fetchedBackup, isRestoring } = useAppSelector(selectBackupState);
 
   if (status === "signedOut") return null;
   if (status === "signInRequired") {
     return (
       <>
         <Headline
-          picture={<CloudPicture isPuzzled />}
+          picture={<BackupPicture hasError />}
           title={t("account.expired.title")}
           message={t("account.expired.message")}
         />
@@ -32,12 +32,12 @@ export function BackupPanel({ onSignIn }: { onSignIn: () => void }): ReactNode {
   }
   if (status !== "unapproved" && status !== "conflict") return <UploadPanel status={status} />;
   // During a restore, the sheet shows the fetch.
-  if (!cloudCopy) return isRestoring ? null : <FetchProgress />;
-  if (cloudCopy.status !== "missing") return <ConflictPanel cloudCopy={cloudCopy} />;
+  if (!fetchedBackup) return isRestoring ? null : <FetchProgress />;
+  if (fetchedBackup.status !== "missing") return <ConflictPanel fetchedBackup={fetchedBackup} />;
   return (
     <>
       <Headline
-        picture={<CloudPicture />}
+        picture={<BackupPicture />}
         title={t("account.firstBackup.title")}
         message={t("account.firstBackup.message")}
       />

@@ -1,20 +1,20 @@
 import { refreshClock } from "@/clock/clockSlice";
 import { backupRestored } from "@/store/appEvents";
 import type { AppThunk } from "@/store/types";
-import { uploadApproved } from "./accountEvents";
-import { selectAccount } from "./accountSlice";
-import { selectBackupState } from "./backupSlice";
-import { signOut } from "./signOut";
+import { uploadApproved } from "../accountEvents";
+import { selectAccount } from "../accountSlice";
+import { selectBackupState } from "../backup/backupSlice";
+import { signOut } from "../signOut";
 
 /** Replaces the calendar with the fetched backup, then uploads it, which makes this device the backup's owner. */
-export function restoreCloudCopy(): AppThunk {
+export function restoreFetchedBackup(): AppThunk {
   return (dispatch, getState) => {
-    const { cloudCopy } = selectBackupState(getState());
-    if (cloudCopy?.status !== "readable") return;
+    const { fetchedBackup } = selectBackupState(getState());
+    if (fetchedBackup?.status !== "readable") return;
 
     dispatch(refreshClock());
-    dispatch(backupRestored(cloudCopy.calendar));
-    dispatch(uploadApproved({ expectedUpdatedAt: cloudCopy.updatedAt }));
+    dispatch(backupRestored(fetchedBackup.calendar));
+    dispatch(uploadApproved({ expectedUpdatedAt: fetchedBackup.updatedAt }));
   };
 }
 

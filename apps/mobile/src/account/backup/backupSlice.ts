@@ -3,7 +3,7 @@ import type { BackendErrorReason } from "@two-skies/backend-client";
 import { dataReset, storedDataLoaded } from "@/store/appEvents";
 import type { RootState } from "@/store/types";
 import {
-  cloudCopyFetched,
+  backupFetched,
   requestFailed,
   signedIn,
   signedOut,
@@ -11,8 +11,8 @@ import {
   uploadConflicted,
   uploadStarted,
   uploadSucceeded,
-} from "./accountEvents";
-import type { CloudCopy } from "./cloudCopy";
+} from "../accountEvents";
+import type { FetchedBackup } from "./fetchedBackup";
 
 type BackupState = {
   /** Increases whenever the account is replaced. A response to a request of an earlier generation is ignored. */
@@ -23,12 +23,12 @@ type BackupState = {
   /** True from the tap on Restore until the restore ends or is cancelled. No upload starts meanwhile. */
   isRestoring: boolean;
   /** Null until fetched, and again once it may be out of date. */
-  cloudCopy: CloudCopy | null;
+  fetchedBackup: FetchedBackup | null;
   /** Why the last fetch or upload failed. */
   error: BackendErrorReason | null;
 };
 
-const IDLE_STATE = { uploadStep: "idle", isRestoring: false, cloudCopy: null, error: null } as const;
+const IDLE_STATE = { uploadStep: "idle", isRestoring: false, fetchedBackup: null, error: null } as const;
 
 const initialState: BackupState = { generation: 0, isAccountScreenOpen: false, ...IDLE_STATE };
 
@@ -38,10 +38,10 @@ const backupSlice = createSlice({
   reducers: {
     accountScreenOpened(state) {
       state.isAccountScreenOpen = true;
-      state.cloudCopy = null;
+      state.fetchedBackup = null;
       if (state.error === "offline") state.error = null;
     },
-    accountScreenClosed: (state) => ({ ...state, isAccountScreenOpen: false, isRestoring: false, cloudCopy: null }),
+    accountScreenClosed: (state) => ({ ...state, isAccountScreenOpen: false, isRestoring: false, fetchedBackup: null }),
     uploadRequested: (state) => ({ ...state, uploadStep: "requested", error: null }),
     fetchRetryRequested: (state) => ({ ...state, error: null }),
     restoreStarted: (state) => ({ ...state, ...IDLE_STATE, isRestoring: true }),
@@ -49,9 +49,9 @@ const backupSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(cloudCopyFetched, (state, action) => ({ ...state, cloudCopy: action.payload, error: null }))
+      .addCase(backupFetched, (state, action) => ({ ...state, fetchedBackup: action.payload, error: null }))
       .addCase(uploadApproved, (state) => ({ ...state, ...IDLE_STATE, uploadStep: "requested" }))
-      .addCase(uploadStarted, (state) => ({ ...state, uploadStep: "running", cloudCopy: null, error: null }))
+      .addCase(uploadStarted, (state) => ({ ...state, uploadStep: "running", fetchedBackup: null, error: null }))
       .addCase(requestFailed, (state, { payload: reason }) => {
         state.uploadStep = "idle";
         state.error = reason;

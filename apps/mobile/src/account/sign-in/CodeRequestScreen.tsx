@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ParentScreen } from "@/navigation/ParentScreen";
 import { useHardwareBack } from "@/navigation/useHardwareBack";
-import { ErrorBanner } from "./ErrorBanner";
+import { ErrorBanner } from "../ErrorBanner";
 import type { CodeFlow } from "./useCodeFlow";
 
 type Props = { title: string; flow: CodeFlow; onBack: () => void; children: ReactNode };

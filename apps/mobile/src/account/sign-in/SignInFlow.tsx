@@ -2,7 +2,7 @@ import { TextField } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/store/hooks";
-import { requestCode, signIn } from "./accountThunks";
+import { requestCode, signIn } from "../accountThunks";
 import { CodeEntryScreen } from "./CodeEntryScreen";
 import { CodeRequestScreen } from "./CodeRequestScreen";
 import { FormHeadline } from "./FormHeadline";

@@ -1,6 +1,6 @@
 import { selectHasPattern } from "@/schedule/scheduleSelectors";
 import type { RootState } from "@/store/types";
-import { selectAccount } from "./accountSlice";
+import { selectAccount } from "../accountSlice";
 import { selectBackupState } from "./backupSlice";
 
 export type ApprovedBackupStatus = "uploading" | "failed" | "pending" | "upToDate";
@@ -21,7 +21,7 @@ export function selectBackupStatus(state: RootState): BackupStatus {
 /** The request that the backup protocol allows and needs in this state. */
 export function selectNextRequest(state: RootState): "fetch" | "upload" | null {
   const account = selectAccount(state);
-  const { uploadStep, isRestoring, isAccountScreenOpen, cloudCopy } = selectBackupState(state);
+  const { uploadStep, isRestoring, isAccountScreenOpen, fetchedBackup } = selectBackupState(state);
   if (!account || account.isSessionExpired) return null;
 
   if (account.uploadState === "approved" && !isRestoring) {
@@ -29,6 +29,6 @@ export function selectNextRequest(state: RootState): "fetch" | "upload" | null {
     return needsUpload && selectHasPattern(state) ? "upload" : null;
   }
   // A conflict can last for weeks, so its backup is downloaded only when a parent looks at it.
-  const needsCloudCopy = account.uploadState !== "conflict" || isAccountScreenOpen || isRestoring;
-  return needsCloudCopy && cloudCopy === null ? "fetch" : null;
+  const needsBackup = account.uploadState !== "conflict" || isAccountScreenOpen || isRestoring;
+  return needsBackup && fetchedBackup === null ? "fetch" : null;
 }

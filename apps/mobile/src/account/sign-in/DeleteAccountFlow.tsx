@@ -3,12 +3,12 @@ import { Banner, EmptyState, IconBadge, useToast } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/store/hooks";
-import { deleteAccount, requestCode } from "./accountThunks";
+import { deleteAccount, requestCode } from "../accountThunks";
 import { CodeEntryScreen } from "./CodeEntryScreen";
 import { CodeRequestScreen } from "./CodeRequestScreen";
 import { useCodeFlow } from "./useCodeFlow";
 
-/** Needs a fresh e-mailed code, because the signed-in phone visits both homes. */
+/** Needs a fresh e-mailed code, because the signed-in device visits both homes. */
 export function DeleteAccountFlow({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

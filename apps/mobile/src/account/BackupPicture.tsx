@@ -2,7 +2,7 @@ import { BackupCloud, PuzzledCloud } from "@two-skies/artwork";
 import type { ReactNode } from "react";
 import { useIsShortWindow } from "./useIsShortWindow";
 
-export function CloudPicture({ isPuzzled }: { isPuzzled?: boolean }): ReactNode {
+export function BackupPicture({ hasError }: { hasError?: boolean }): ReactNode {
   const size = useIsShortWindow() ? 88 : 140;
-  return isPuzzled ? <PuzzledCloud size={size} /> : <BackupCloud size={size} />;
+  return hasError ? <PuzzledCloud size={size} /> : <BackupCloud size={size} />;
 }

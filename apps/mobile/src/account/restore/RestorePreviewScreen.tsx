@@ -4,20 +4,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ParentScreen } from "@/navigation/ParentScreen";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectBackupState } from "./backupSlice";
-import { CloudCopyCard } from "./CloudCopyCard";
-import { CloudPicture } from "./CloudPicture";
-import { FetchProgress } from "./FetchProgress";
-import { restoreCloudCopy } from "./restoreThunks";
-import { signOut } from "./signOut";
-import { UnusableCopyNotice } from "./UnusableCopyNotice";
+import { selectBackupState } from "../backup/backupSlice";
+import { BackupSummaryCard } from "../backup/BackupSummaryCard";
+import { FetchProgress } from "../backup/FetchProgress";
+import { UnusableBackupNotice } from "../backup/UnusableBackupNotice";
+import { BackupPicture } from "../BackupPicture";
+import { signOut } from "../signOut";
+import { restoreFetchedBackup } from "./restoreThunks";
 
 /** The step after the sign-in, which shows what the account's backup holds. */
 export function RestorePreviewScreen(screenProps: { title: string; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { cloudCopy } = useAppSelector(selectBackupState);
-  const isReadable = cloudCopy?.status === "readable";
+  const { fetchedBackup } = useAppSelector(selectBackupState);
+  const isReadable = fetchedBackup?.status === "readable";
 
   const footer = (
     <>
@@ -25,12 +25,12 @@ export function RestorePreviewScreen(screenProps: { title: string; onBack: () =>
         <Button
           label={t("account.restore.confirm")}
           icon="cloud-download"
-          onPress={() => dispatch(restoreCloudCopy())}
+          onPress={() => dispatch(restoreFetchedBackup())}
         />
       )}
       <Button
         label={t("account.restore.otherAddress")}
-        variant={cloudCopy?.status === "missing" ? "primary" : "text"}
+        variant={fetchedBackup?.status === "missing" ? "primary" : "text"}
         onPress={() => void dispatch(signOut())}
       />
     </>
@@ -42,15 +42,15 @@ export function RestorePreviewScreen(screenProps: { title: string; onBack: () =>
         {isReadable && (
           <>
             <Headline
-              picture={<CloudPicture />}
+              picture={<BackupPicture />}
               title={t("account.restore.foundTitle")}
               message={t("account.restore.foundMessage")}
             />
-            <CloudCopyCard cloudCopy={cloudCopy} />
+            <BackupSummaryCard fetchedBackup={fetchedBackup} />
           </>
         )}
-        {cloudCopy && !isReadable && <UnusableCopyNotice status={cloudCopy.status} />}
-        {!cloudCopy && <FetchProgress />}
+        {fetchedBackup && !isReadable && <UnusableBackupNotice status={fetchedBackup.status} />}
+        {!fetchedBackup && <FetchProgress />}
       </View>
     </ParentScreen>
   );

@@ -1,14 +1,14 @@
 import { Headline } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { CloudCopy } from "./cloudCopy";
-import { CloudPicture } from "./CloudPicture";
+import { BackupPicture } from "../BackupPicture";
+import type { FetchedBackup } from "./fetchedBackup";
 
-export function UnusableCopyNotice({ status }: { status: Exclude<CloudCopy["status"], "readable"> }): ReactNode {
+export function UnusableBackupNotice({ status }: { status: Exclude<FetchedBackup["status"], "readable"> }): ReactNode {
   const { t } = useTranslation();
   return (
     <Headline
-      picture={<CloudPicture isPuzzled />}
+      picture={<BackupPicture hasError />}
       title={t(`account.unusable.${status}.title`)}
       message={t(`account.unusable.${status}.message`)}
     />
