@@ -47,6 +47,7 @@ test("changing the mood on a dark background with every sticker earned", async (
   await page.getByText("Sound is off").waitFor();
   await captureScreen(page, "mood-muted");
 
+  await page.clock.fastForward(2500);
   await page.getByText("Sound is off").waitFor({ state: "hidden" });
   await pickMood(page, "Sad");
   await captureScreen(page, "mood-reward-duplicate");
@@ -83,7 +84,8 @@ test("complete sticker book on a dark background", async ({ page }) => {
   await openTab(page, "Magic land");
   await captureScreen(page, "stickers-complete");
 
-  await page.goto("/mood");
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Feelings" }).click();
   await pickMood(page, "Great");
   await captureScreen(page, "mood-reward-complete");
 });
@@ -101,7 +103,8 @@ test("long streak in German", async ({ page }) => {
   await openTab(page, "Zauberland");
   await captureScreen(page, "stickers-locked-german");
 
-  await page.goto("/mood");
+  await page.getByRole("button", { name: "Zurück" }).click();
+  await page.getByRole("button", { name: "Gefühle" }).click();
   await pickMood(page, "Traurig");
   await captureScreen(page, "mood-reward-german");
 });

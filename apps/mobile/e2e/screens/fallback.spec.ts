@@ -2,13 +2,11 @@ import { test } from "@playwright/test";
 import { captureScreen } from "../support/captureScreen";
 import { openApp } from "../support/openApp";
 
-test("not-found screen", async ({ page }) => {
+test("not-found screen and failed write", async ({ page }) => {
   await openApp(page, { path: "/no-such-screen" });
   await captureScreen(page, "not-found");
-});
 
-test("failed write", async ({ page }) => {
-  await openApp(page);
+  await page.getByRole("button", { name: "Today" }).click();
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new Error("quota exceeded");

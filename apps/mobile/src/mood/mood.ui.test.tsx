@@ -99,7 +99,7 @@ describe("a double tap on a face", () => {
 });
 
 describe("around midnight", () => {
-  async function openAt2359AndTapAt0001() {
+  async function pickMoodAfterMidnight() {
     const services = await renderApp({ path: "/mood", localTime: "2027-01-15T23:59" });
     services.clock.setLocalTime("2027-01-16T00:01");
     await pickMood("Okay");
@@ -107,11 +107,11 @@ describe("around midnight", () => {
   }
 
   it("gives a mood tapped at 00:01 to the new day", async () => {
-    expect((await openAt2359AndTapAt0001()).moodEntries).toMatchObject([{ date: "2027-01-16", mood: "okay" }]);
+    expect((await pickMoodAfterMidnight()).moodEntries).toMatchObject([{ date: "2027-01-16", mood: "okay" }]);
   });
 
   it("shows the sticker of the new day's own check-in", async () => {
-    const { stickers } = await openAt2359AndTapAt0001();
+    const { stickers } = await pickMoodAfterMidnight();
 
     expect(stickers.checkIns.at(-1)).toEqual({ date: "2027-01-16", stickerId: "leaf" });
     expect(screen.getByText("Leaf")).toBeOnTheScreen();
