@@ -24,7 +24,7 @@ export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
       {entries.map(({ label, picture }, index) => (
         <View key={index} style={[styles.entry, !isTablet && styles.halfWidth]}>
           <View style={[styles.picture, { width: iconSize }]}>{picture}</View>
-          <ChildText variant={isCompact ? "caption" : "label"} style={styles.label}>
+          <ChildText variant={isTablet ? "caption" : "label"} style={styles.label}>
             {label}
           </ChildText>
         </View>

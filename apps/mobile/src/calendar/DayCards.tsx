@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { DayEventList } from "@/child/DayEventList";
 import { ExceptionBadge } from "@/child/ExceptionBadge";
 import { HomeHeadline } from "@/child/HomeHeadline";
-import { useCardMetrics } from "@/child/useCardMetrics";
+import { useChildLayout } from "@/child/useChildLayout";
 import { CARD_GAP } from "@/child/useContentSize";
 import type { DayDetails } from "./calendarSelectors";
 import { DayCountdown } from "./DayCountdown";
@@ -18,7 +18,7 @@ const CARD_PADDING = 12;
 /** The cards of a day: its home, its mood and its events. */
 export function DayCards({ day, width }: { day: DayDetails; width: number }): ReactNode {
   const { t } = useTranslation();
-  const { rowPictureSize, fontSizes } = useCardMetrics();
+  const { rowPictureSize } = useChildLayout();
   const contentWidth = width - 2 * CARD_PADDING;
 
   return (
@@ -32,7 +32,7 @@ export function DayCards({ day, width }: { day: DayDetails; width: number }): Re
       {day.mood && (
         <ChildCard style={styles.moodCard}>
           <MoodFace mood={day.mood} size={rowPictureSize} />
-          <ChildText variant="bodyBold" style={[styles.moodText, { fontSize: fontSizes.body }]}>
+          <ChildText variant="bodyBold" style={styles.moodText}>
             {t(`calendar.pastMood.${day.mood}`)}
           </ChildText>
         </ChildCard>

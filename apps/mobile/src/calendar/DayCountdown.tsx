@@ -3,7 +3,6 @@ import { ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { NightCounter } from "@/child/NightCounter";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectToday } from "@/clock/clockSlice";
 import { selectSchedule } from "@/schedule/scheduleSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -12,7 +11,6 @@ import { describeDayOffset } from "./describeDayDetails";
 
 /** How far the day is from today. A future day also has a bed for each night until then. */
 export function DayCountdown({ day, width }: { day: DayDetails; width: number }): ReactNode {
-  const { fontSizes } = useCardMetrics();
   const schedule = useAppSelector(selectSchedule);
   const today = useAppSelector(selectToday);
 
@@ -26,7 +24,7 @@ export function DayCountdown({ day, width }: { day: DayDetails; width: number })
           width={width}
         />
       )}
-      <ChildText variant="heading" isCentered style={{ fontSize: fontSizes.heading }}>
+      <ChildText variant="heading" isCentered>
         {describeDayOffset(day.dayOffset)}
       </ChildText>
     </View>

@@ -23,7 +23,7 @@ import { PaginationBar, type Pagination } from "./PaginationBar";
 import { SwipeArea } from "./SwipeArea";
 
 /** The scene takes the height that the cards leave, and at least this share of the window's. */
-const MIN_SCENE_RATIO = 0.22;
+const MIN_SCENE_RATIO = 0.2;
 /** The horizon's height above the foot of the house, in house widths. It keeps the landmarks behind the date sign. */
 const HORIZON_OFFSET_RATIO = 0.36;
 
@@ -48,6 +48,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const minSceneHeight = window.height * MIN_SCENE_RATIO;
   const { ref: sceneRef, onLayout: measureScene, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
   const { houseWidth } = getHomeSceneGeometry(width, sceneHeight);
+  const horizonY = insets.top + HEADER_HEIGHT + sceneHeight - houseWidth * HORIZON_OFFSET_RATIO;
   const pagination: Pagination = {
     canGoBack: day.date > range.startDate,
     canGoForward: day.date < range.endDate,
@@ -58,7 +59,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
     <ChildScreen
       title={capitalizeText(formatter.formatDate(day.date, "weekdayLong"))}
       parentHref="/calendar"
-      horizonY={insets.top + HEADER_HEIGHT + sceneHeight - houseWidth * HORIZON_OFFSET_RATIO}
+      backgroundLayout={{ horizonY, isLeftGroundClear: day.switchTime !== null }}
       getSpeechText={(context) => describeDayDetails(day, formatter, context)}
       footer={
         <PaginationBar

@@ -1,5 +1,5 @@
 import type { CalendarMonth, IsoDate, MonthDay } from "@two-skies/core";
-import { childColors, fontFamilies } from "@two-skies/ui";
+import { childColors, fontFamilies, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { getCellMetrics } from "./cellMetrics";
@@ -22,13 +22,14 @@ type Props = {
 
 export function MonthGrid(props: Props): ReactNode {
   const { month, width, height, today, selectedDate, weekdayLabels, getDayLabel, onDayPress } = props;
+  const weekdayFontSize = useChildFontSizes().label;
   const metrics = getCellMetrics(width / 7, (height - WEEKDAY_ROW_HEIGHT) / month.rowCount);
 
   return (
     <View style={{ width, height }}>
       <View aria-hidden style={styles.weekdayRow}>
         {weekdayLabels.map((label, columnIndex) => (
-          <Text key={columnIndex} maxFontSizeMultiplier={1.2} style={styles.weekday}>
+          <Text key={columnIndex} maxFontSizeMultiplier={1.2} style={[styles.weekday, { fontSize: weekdayFontSize }]}>
             {label}
           </Text>
         ))}
@@ -53,5 +54,5 @@ export function MonthGrid(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   weekdayRow: { height: WEEKDAY_ROW_HEIGHT, flexDirection: "row", alignItems: "center" },
-  weekday: { flex: 1, color: childColors.text, fontFamily: fontFamilies.child, fontSize: 15, textAlign: "center" },
+  weekday: { flex: 1, color: childColors.text, fontFamily: fontFamilies.child, textAlign: "center" },
 });

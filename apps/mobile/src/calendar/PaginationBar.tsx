@@ -8,8 +8,6 @@ import { RoundButton } from "@/child/RoundButton";
 import { selectTodayStatus } from "@/schedule/todaySelectors";
 import { useAppSelector } from "@/store/hooks";
 
-export const PAGINATION_BAR_HEIGHT = touchTarget.child + spacing.sm;
-
 export type Pagination = { canGoBack: boolean; canGoForward: boolean; onStep: (direction: -1 | 1) => void };
 
 type Props = Pagination & { previousLabel: string; nextLabel: string; onTodayPress: () => void };
@@ -39,7 +37,7 @@ export function PaginationBar(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", justifyContent: "space-between", paddingTop: spacing.sm },
+  bar: { flexDirection: "row", justifyContent: "space-between" },
   todayButton: {
     ...childCardStyle,
     minWidth: 148,

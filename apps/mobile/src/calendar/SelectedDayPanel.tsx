@@ -9,7 +9,9 @@ import type { DayDetails } from "./calendarSelectors";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 
-const SCENE_HEIGHTS = { row: 260, column: 210 };
+const SCENE_HEIGHTS = { row: 260, column: 200 };
+/** The scene's share of the width when the cards are beside it. */
+const ROW_SCENE_RATIO = 0.42;
 
 type Props = { day: DayDetails; width: number; direction: "row" | "column" };
 
@@ -17,24 +19,25 @@ type Props = { day: DayDetails; width: number; direction: "row" | "column" };
 export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
   const { formatDate } = useDateFormatter();
   const sceneHeight = SCENE_HEIGHTS[direction];
-  const columnWidth = direction === "row" ? (width - CARD_GAP) / 2 : width;
+  const sceneWidth = direction === "row" ? width * ROW_SCENE_RATIO : width;
+  const cardsWidth = direction === "row" ? width - sceneWidth - CARD_GAP : width;
 
   return (
     <View style={[styles.panel, { width, flexDirection: direction }]}>
-      <ChildCard style={[styles.sceneCard, { width: columnWidth, backgroundColor: HOME_COLORS[day.home].tint }]}>
-        <ChildText variant="title" role="heading" isCentered>
+      <ChildCard style={[styles.sceneCard, { width: sceneWidth, backgroundColor: HOME_COLORS[day.home].tint }]}>
+        <ChildText variant="heading" role="heading" isCentered>
           {capitalizeText(formatDate(day.date, "long"))}
         </ChildText>
         <View style={{ height: sceneHeight }}>
-          <DayScene day={day} width={columnWidth - 2 * spacing.md} height={sceneHeight} arrowColor={childColors.text} />
+          <DayScene day={day} width={sceneWidth - 2 * spacing.md} height={sceneHeight} arrowColor={childColors.text} />
         </View>
       </ChildCard>
-      <DayCards day={day} width={columnWidth} />
+      <DayCards day={day} width={cardsWidth} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: CARD_GAP },
-  sceneCard: { gap: spacing.sm },
+  sceneCard: { gap: spacing.xs },
 });

@@ -1,11 +1,10 @@
 import { HOME_COLORS, HomeIcon } from "@two-skies/artwork";
 import { getOtherHome } from "@two-skies/core";
-import { childColors, ChildText, Icon } from "@two-skies/ui";
+import { childColors, ChildText, Icon, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { badgeStyle } from "@/child/badgeStyle";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -16,7 +15,7 @@ import { describeSwitch } from "./describeDayDetails";
 export function SwitchBadge({ day }: { day: DayDetails }): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
-  const { fontSizes } = useCardMetrics();
+  const fontSizes = useChildFontSizes();
   const homeNames = useAppSelector(selectHomeNames);
   if (day.switchTime === null) return null;
 
@@ -29,11 +28,7 @@ export function SwitchBadge({ day }: { day: DayDetails }): ReactNode {
         <Icon name="arrow-forward" color={childColors.text} size={fontSizes.label} />
         <HomeIcon home={day.home} size={fontSizes.title} />
       </View>
-      <ChildText
-        variant="bodyBold"
-        aria-label={describeSwitch(day, homeNames, formatter)}
-        style={[styles.text, { fontSize: fontSizes.body }]}
-      >
+      <ChildText variant="bodyBold" aria-label={describeSwitch(day, homeNames, formatter)} style={styles.text}>
         {t(day.isSwitchPast ? "calendar.pastSwitch" : "calendar.futureSwitch", { time })}
       </ChildText>
     </View>

@@ -2,14 +2,13 @@ import { spacing, touchTarget } from "@two-skies/ui";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize, type Size } from "@/child/useContentSize";
 import { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
-import { PAGINATION_BAR_HEIGHT } from "./PaginationBar";
 
 const MIN_GRID_WIDTH = 7 * touchTarget.minimum;
 const MIN_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * touchTarget.minimum;
 /** The legend and the gap above it, at the default text size. */
 const LEGEND_HEIGHTS = { compact: 64, phone: 98, tablet: 62 };
 /** On a tablet the selected day takes the rest of the width in landscape, and of the height in portrait. */
-const TABLET_MONTH_RATIO = 0.61;
+const TABLET_MONTH_RATIO = 0.6;
 const MAX_PHONE_HEIGHT_RATIO = 1.6;
 
 export type MonthCardSize = Size & { padding: number };
@@ -19,7 +18,7 @@ export function useMonthCardSize(): MonthCardSize {
   const { isCompact, isTablet, isLandscape, margin } = useChildLayout();
   const { width, height: contentHeight } = useContentSize({
     maxContentWidth: Infinity,
-    footerHeight: PAGINATION_BAR_HEIGHT,
+    footerHeight: touchTarget.child,
   });
   const padding = spacing.sm;
 

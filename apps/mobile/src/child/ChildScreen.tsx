@@ -1,4 +1,4 @@
-import { ChildText, spacing, touchTarget } from "@two-skies/ui";
+import { ChildText, spacing, useChildFontSizes } from "@two-skies/ui";
 import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useGoBack } from "@/navigation/useGoBack";
 import { RoundButton } from "./RoundButton";
-import { SceneBackground, useSkyTextColor } from "./SceneBackground";
+import { SceneBackground, useSkyTextColor, type BackgroundLayout } from "./SceneBackground";
 import { TextToSpeechButton } from "./TextToSpeechButton";
 import { useChildLayout } from "./useChildLayout";
 import { CARD_GAP, DEFAULT_MAX_CONTENT_WIDTH, HEADER_HEIGHT } from "./useContentSize";
@@ -18,8 +18,9 @@ type Props = {
   /** Where the back button leads when the screen was opened by a link. */
   parentHref?: Href;
   maxContentWidth?: number;
-  /** The background's ground line, in points from the top of the window. */
-  horizonY?: number;
+  backgroundLayout?: BackgroundLayout;
+  /** A new value scrolls the content back to the top. */
+  contentKey?: string;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,7 +31,8 @@ export function ChildScreen({
   title,
   getSpeechText,
   parentHref = "/",
-  horizonY,
+  backgroundLayout,
+  contentKey,
   maxContentWidth = DEFAULT_MAX_CONTENT_WIDTH,
   footer,
   children,
@@ -38,32 +40,40 @@ export function ChildScreen({
   const { t } = useTranslation();
   const goBack = useGoBack(parentHref);
   const titleColor = useSkyTextColor();
-  const { isCompact, margin } = useChildLayout();
-  const columnStyle = [styles.column, { maxWidth: maxContentWidth, paddingHorizontal: margin, paddingBottom: margin }];
+  const fontSizes = useChildFontSizes();
+  const { margin } = useChildLayout();
+  const columnStyle = [styles.column, { maxWidth: maxContentWidth, paddingHorizontal: margin }];
+  // Half of the space above a footer stays free when the content scrolls.
+  const footerGap = footer ? margin / 2 : 0;
 
   return (
-    <SceneBackground horizonY={horizonY}>
+    <SceneBackground {...backgroundLayout}>
       <SafeAreaView style={styles.fill}>
         <View style={[styles.header, { paddingHorizontal: margin }]}>
           <RoundButton icon="chevron-back" label={t("common.back")} onPress={goBack} />
           {title !== undefined && (
             <ChildText
-              variant={isCompact ? "heading" : "title"}
+              variant="title"
               role="heading"
               color={titleColor}
               isCentered
               maxFontSizeMultiplier={1.3}
-              style={styles.title}
+              style={[styles.fill, { lineHeight: fontSizes.title + 2 }]}
             >
               {title}
             </ChildText>
           )}
           <TextToSpeechButton getText={getSpeechText} hintPosition="below" />
         </View>
-        <ScrollView tabIndex={0} contentContainerStyle={[columnStyle, styles.content]}>
+        <ScrollView
+          key={contentKey}
+          persistentScrollbar
+          tabIndex={0}
+          contentContainerStyle={[columnStyle, styles.content, { paddingBottom: margin - footerGap }]}
+        >
           {children}
         </ScrollView>
-        {footer && <View style={columnStyle}>{footer}</View>}
+        {footer && <View style={[columnStyle, { paddingTop: footerGap, paddingBottom: margin }]}>{footer}</View>}
       </SafeAreaView>
     </SceneBackground>
   );
@@ -80,8 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     minHeight: HEADER_HEIGHT - spacing.xs,
   },
-  // Two lines are as tall as the buttons.
-  title: { flex: 1, lineHeight: touchTarget.child / 2 },
   column: { width: "100%", alignSelf: "center" },
   // The top padding keeps the ring of a selected card inside the scroll view, which clips.
   content: { flexGrow: 1, gap: CARD_GAP, paddingTop: spacing.xs },

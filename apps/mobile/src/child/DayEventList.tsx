@@ -5,14 +5,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDateFormatter } from "@/locale/useDateFormatter";
-import { useCardMetrics } from "./useCardMetrics";
+import { useChildLayout } from "./useChildLayout";
 import { useDayEvents } from "./useDayEvents";
 
 /** A card with the events of `date` in time order. Renders nothing when there are none. */
 export function DayEventList({ date }: { date: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
-  const { rowPictureSize, fontSizes } = useCardMetrics();
+  const { rowPictureSize } = useChildLayout();
   const events = useDayEvents(date);
   if (events.length === 0) return null;
 
@@ -22,10 +22,10 @@ export function DayEventList({ date }: { date: IsoDate }): ReactNode {
         <View key={id} accessible role="listitem" style={styles.row}>
           <EventIcon iconId={icon} size={rowPictureSize} />
           <View style={styles.text}>
-            <ChildText variant="bodyBold" style={[styles.title, { fontSize: fontSizes.body }]}>
+            <ChildText variant="bodyBold" style={styles.title}>
               {title}
             </ChildText>
-            {time !== undefined && <ChildText style={{ fontSize: fontSizes.body }}>{formatTime(time)}</ChildText>}
+            {time !== undefined && <ChildText>{formatTime(time)}</ChildText>}
           </View>
         </View>
       ))}

@@ -1,27 +1,24 @@
 import { HOME_COLORS } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildText } from "@two-skies/ui";
+import { ChildText, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { fitFontSize } from "./fitFontSize";
-import { useCardMetrics } from "./useCardMetrics";
 
 type Props = { prefix: string; home: Home; width: number };
 
 /** `prefix` above the home's name, which is as large as one line of `width` points allows. */
 export function HomeHeadline({ prefix, home, width }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const { fontSizes } = useCardMetrics();
+  const fontSizes = useChildFontSizes();
   const name = useAppSelector(selectHomeNames)[home];
   const nameFontSize = fitFontSize(name, width / fontScale, { min: fontSizes.heading, max: fontSizes.display });
 
   return (
     <View accessible>
-      <ChildText isCentered style={{ fontSize: fontSizes.body }}>
-        {prefix}
-      </ChildText>
+      <ChildText isCentered>{prefix}</ChildText>
       <ChildText variant="display" color={HOME_COLORS[home].text} isCentered style={{ fontSize: nameFontSize }}>
         {name}
       </ChildText>

@@ -1,4 +1,4 @@
-import { CheckBadge, childCardStyle, childColors, ChildText, radius, spacing } from "@two-skies/ui";
+import { CheckBadge, childCardStyle, childColors, ChildText, radius, spacing, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SoundName } from "@/services/feedbackServices";
@@ -7,8 +7,9 @@ import { selectedCardStyle } from "./selectedCardStyle";
 import { CARD_GAP, type Size } from "./useContentSize";
 
 const BORDER_WIDTH = 4;
-const LARGE_LABEL = { variant: "heading", height: 38, minTileHeight: 160 } as const;
-const SMALL_LABEL = { variant: "label", height: 26 } as const;
+const MIN_LARGE_TILE_HEIGHT = 160;
+/** The height under a picture, in font sizes of its label. */
+const LABEL_HEIGHT_RATIO = 1.8;
 
 type Props<Value> = {
   label: string;
@@ -35,10 +36,12 @@ export function PictureChoiceGrid<Value extends string>({
   renderPicture,
   onSelect,
 }: Props<Value>): ReactNode {
+  const fontSizes = useChildFontSizes();
   const width = getTileLength(size.width, columnCount);
   const height = getTileLength(size.height, Math.ceil(values.length / columnCount));
-  const labelStyle = height >= LARGE_LABEL.minTileHeight ? LARGE_LABEL : SMALL_LABEL;
-  const pictureSize = { width: width - 2 * BORDER_WIDTH, height: height - 2 * BORDER_WIDTH - labelStyle.height };
+  const labelVariant = height >= MIN_LARGE_TILE_HEIGHT ? "heading" : "bodyBold";
+  const labelHeight = Math.ceil(fontSizes[labelVariant] * LABEL_HEIGHT_RATIO);
+  const pictureSize = { width: width - 2 * BORDER_WIDTH, height: height - 2 * BORDER_WIDTH - labelHeight };
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -55,7 +58,7 @@ export function PictureChoiceGrid<Value extends string>({
             style={[styles.tile, { width, minHeight: height }, isSelected && selectedCardStyle]}
           >
             <View style={[styles.picture, pictureSize]}>{renderPicture(value, pictureSize)}</View>
-            <ChildText variant={labelStyle.variant} isCentered maxFontSizeMultiplier={1.3}>
+            <ChildText variant={labelVariant} isCentered maxFontSizeMultiplier={1.3}>
               {getLabel(value)}
             </ChildText>
             {isSelected && <CheckBadge size={30} style={styles.checkMark} />}

@@ -1,7 +1,6 @@
 import { ChildCard, ChildText, spacing, Sway } from "@two-skies/ui";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useCardMetrics } from "./useCardMetrics";
 
 const PICTURE_HEIGHT_RATIO = 0.3;
 
@@ -10,7 +9,6 @@ type Props = { Picture: ComponentType<{ size: number }>; title: string; message:
 /** An empty or error state. The picture shrinks to make room for large text. */
 export function PictureMessage({ Picture, title, message }: Props): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const { fontSizes } = useCardMetrics();
 
   return (
     <View style={styles.container}>
@@ -18,12 +16,10 @@ export function PictureMessage({ Picture, title, message }: Props): ReactNode {
         <Picture size={(height * PICTURE_HEIGHT_RATIO) / fontScale} />
       </Sway>
       <ChildCard style={styles.card}>
-        <ChildText variant="title" role="heading" isCentered style={{ fontSize: fontSizes.title }}>
+        <ChildText variant="title" role="heading" isCentered>
           {title}
         </ChildText>
-        <ChildText isCentered style={{ fontSize: fontSizes.body }}>
-          {message}
-        </ChildText>
+        <ChildText isCentered>{message}</ChildText>
       </ChildCard>
     </View>
   );

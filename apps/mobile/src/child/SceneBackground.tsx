@@ -8,11 +8,12 @@ import { useAppSelector } from "@/store/hooks";
 
 const DEFAULT_HORIZON_RATIO = 0.86;
 
-type Props = SceneClearance & {
+export type BackgroundLayout = SceneClearance & {
   /** The ground line, in points from the top of the window. */
   horizonY?: number;
-  children: ReactNode;
 };
+
+type Props = BackgroundLayout & { children: ReactNode };
 
 /** Fills the window with the child's chosen background and sets the status bar to match. */
 export function SceneBackground({ horizonY, children, ...clearance }: Props): ReactNode {

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   hintAnchor: {
     position: "absolute",
-    width: 200,
+    width: 260,
     alignItems: "flex-end",
     pointerEvents: "none",
   },

@@ -50,7 +50,9 @@ export function MoodPickerScreen(): ReactNode {
   ) : (
     <View style={[styles.footer, { minHeight: footerHeight }]}>
       <View style={styles.note}>
-        <ChildText isCentered>{t("mood.note")}</ChildText>
+        <ChildText isCentered maxFontSizeMultiplier={1.3}>
+          {t("mood.note")}
+        </ChildText>
       </View>
     </View>
   );
@@ -59,6 +61,7 @@ export function MoodPickerScreen(): ReactNode {
     <ChildScreen
       title={rewardMood ? t("mood.rewardTitle") : t("mood.title")}
       getSpeechText={() => rewardSpeechText ?? getPickerSpeechText()}
+      contentKey={rewardMood ? "reward" : "picker"}
       footer={footer}
     >
       {rewardMood ? (

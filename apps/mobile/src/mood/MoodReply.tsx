@@ -4,15 +4,12 @@ import { childCardStyle, childColors, ChildText, PopIn, radius, spacing, Sway } 
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
 
 const TAIL_SIZE = 20;
 
 /** The chosen face with its reply in a speech bubble. */
 export function MoodReply({ mood, faceSize }: { mood: Mood; faceSize: number }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isTablet } = useChildLayout();
-  const phoneVariant = isCompact ? "bodyBold" : "heading";
 
   return (
     <View style={styles.reply}>
@@ -23,7 +20,7 @@ export function MoodReply({ mood, faceSize }: { mood: Mood; faceSize: number }):
       </PopIn>
       <View style={[styles.bubble, { minHeight: faceSize }]}>
         <View style={styles.tail} />
-        <ChildText variant={isTablet ? "title" : phoneVariant} isCentered>
+        <ChildText variant="heading" isCentered>
           {t(`mood.replies.${mood}`)}
         </ChildText>
       </View>

@@ -1,5 +1,6 @@
 import { STICKER_PACKS, type Mood } from "@two-skies/core";
 import { useEffect, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { CARD_GAP, type Size } from "@/child/useContentSize";
 import { packCelebrationEnded, selectNewPackIds } from "@/stickers/celebrationSlice";
 import { NewPackCard } from "@/stickers/NewPackCard";
@@ -14,10 +15,12 @@ const PACK_CARD_HEIGHT_RATIO = 0.26;
 /** The reply to `mood`, the day's sticker, and the newly unlocked packs or else the progress to the next one. */
 export function MoodReward({ mood, size }: { mood: Mood; size: Size }): ReactNode {
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const newPackIds = useAppSelector(selectNewPackIds);
   const newPacks = STICKER_PACKS.filter((pack) => newPackIds.includes(pack.id));
   const hasPackCard = useAppSelector(selectNextLockedPack) !== undefined || newPacks.length > 0;
-  const faceSize = Math.min(size.width * 0.3, size.height * 0.21);
+  // Large text needs the width more than the face does.
+  const faceSize = Math.min((size.width * 0.3) / fontScale, size.height * 0.21);
   const packCardHeight = hasPackCard ? size.height * PACK_CARD_HEIGHT_RATIO : 0;
 
   useEffect(() => () => void dispatch(packCelebrationEnded()), [dispatch]);

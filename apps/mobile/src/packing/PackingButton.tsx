@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
-import { useCardMetrics } from "@/child/useCardMetrics";
+import { useChildLayout } from "@/child/useChildLayout";
 import { useAppSelector } from "@/store/hooks";
 import { formatPackingProgress } from "./describePacking";
 import { selectPackingChecklist } from "./packingSelectors";
@@ -13,7 +13,7 @@ import { selectPackingChecklist } from "./packingSelectors";
 /** Today's link to the checklist. Renders nothing when there is nothing to pack. */
 export function PackingButton(): ReactNode {
   const { t } = useTranslation();
-  const { rowPictureSize, fontSizes } = useCardMetrics();
+  const { rowPictureSize } = useChildLayout();
   const checklist = useAppSelector(selectPackingChecklist);
   if (checklist === null) return null;
 
@@ -29,10 +29,8 @@ export function PackingButton(): ReactNode {
     >
       <BagPicture size={rowPictureSize} />
       <View style={styles.text}>
-        <ChildText variant="bodyBold" style={{ fontSize: fontSizes.body }}>
-          {title}
-        </ChildText>
-        <ChildText style={{ fontSize: fontSizes.body }}>{progress}</ChildText>
+        <ChildText variant="bodyBold">{title}</ChildText>
+        <ChildText>{progress}</ChildText>
       </View>
       {isComplete ? <CheckBadge size={24} /> : <Icon name="chevron-forward" color={childColors.textMuted} size={20} />}
     </ChildButton>

@@ -1,18 +1,19 @@
+import { useSizeClass } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize } from "@/child/useContentSize";
 import { getPackingGridLayout, TILE_GAP } from "./packingGridLayout";
+import { PACKING_PROGRESS_HEIGHTS } from "./PackingProgress";
 import type { PackingChecklist } from "./packingSelectors";
 import { PackingTile } from "./PackingTile";
 
 export const MAX_GRID_WIDTH = 860;
-const FOOTER_HEIGHT = { compact: 96, regular: 106 };
 
 export function PackingGrid({ checklist: { items, uncheckedItems } }: { checklist: PackingChecklist }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const { isCompact, isTablet } = useChildLayout();
-  const footerHeight = isCompact ? FOOTER_HEIGHT.compact : FOOTER_HEIGHT.regular;
+  const { isTablet } = useChildLayout();
+  const footerHeight = PACKING_PROGRESS_HEIGHTS[useSizeClass()];
   const area = useContentSize({ maxContentWidth: MAX_GRID_WIDTH, footerHeight });
   const minTileWidth = (isTablet ? 150 : 92) * fontScale;
   const { tileWidth, pictureSize } = getPackingGridLayout(items.length, area, minTileWidth);

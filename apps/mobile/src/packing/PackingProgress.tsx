@@ -1,28 +1,30 @@
 import { BagPicture, HomeIcon } from "@two-skies/artwork";
-import { ChildCard, childColors, ChildText, PopIn, radius, Sway, useAnnouncement } from "@two-skies/ui";
+import { ChildCard, childColors, ChildText, PopIn, radius, Sway, useAnnouncement, useSizeClass } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { Confetti } from "./Confetti";
 import { formatPackingProgress } from "./describePacking";
 import type { PackingChecklist } from "./packingSelectors";
 
+/** At the default text size. */
+export const PACKING_PROGRESS_HEIGHTS = { compact: 90, regular: 98, large: 122 };
+
 /** A bar that fills from the bag to the home that the child switches to. */
 export function PackingProgress({ checklist }: { checklist: PackingChecklist }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useChildLayout();
+  const height = PACKING_PROGRESS_HEIGHTS[useSizeClass()];
   const homeNames = useAppSelector(selectHomeNames);
   const { switchDay, items, uncheckedItems } = checklist;
   const isComplete = uncheckedItems.length === 0;
-  const pictureSize = isCompact ? 52 : 68;
+  const pictureSize = height * 0.64;
   const bag = <BagPicture size={pictureSize} />;
   useAnnouncement(isComplete ? t("packing.complete") : undefined);
 
   return (
-    <ChildCard style={styles.card}>
+    <ChildCard style={[styles.card, { minHeight: height }]}>
       {isComplete ? (
         <PopIn>
           <Sway>{bag}</Sway>
@@ -32,7 +34,8 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
       )}
       <View accessible style={styles.status}>
         <ChildText
-          variant={isCompact ? "heading" : "title"}
+          variant="title"
+          maxFontSizeMultiplier={1.3}
           color={isComplete ? childColors.success : childColors.text}
           isCentered
         >
@@ -41,7 +44,7 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${100 * (1 - uncheckedItems.length / items.length)}%` }]} />
         </View>
-        <ChildText variant={isCompact ? "caption" : "label"} color={childColors.textMuted} isCentered>
+        <ChildText variant="label" maxFontSizeMultiplier={1.3} color={childColors.textMuted} isCentered>
           {t("packing.destination", { home: homeNames[switchDay.home] })}
         </ChildText>
       </View>
@@ -52,7 +55,7 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 10, marginTop: 8, padding: 12 },
+  card: { flexDirection: "row", alignItems: "center", gap: 10, padding: 12 },
   status: { flex: 1, gap: 4 },
   track: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: childColors.success },
   bar: { height: 8, borderRadius: radius.pill, backgroundColor: childColors.success },

@@ -2,7 +2,7 @@ import type { Size } from "@/child/useContentSize";
 
 export const TILE_GAP = 10;
 const MIN_COLUMN_COUNT = 2;
-const MAX_TILE_WIDTH = 280;
+const MAX_TILE_WIDTH = 390;
 /** A tile may be this much wider than tall before another column is added. */
 const MAX_TILE_ASPECT_RATIO = 1.4;
 const PICTURE_WIDTH_RATIO = 0.68;

@@ -1,10 +1,17 @@
-import { childCardStyle, childColors, ChildText, PopIn, spacing, useAnnouncement } from "@two-skies/ui";
+import {
+  childCardStyle,
+  childColors,
+  ChildText,
+  PopIn,
+  spacing,
+  useAnnouncement,
+  useChildFontSizes,
+} from "@two-skies/ui";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { playSound } from "@/child/soundEffects";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import type { Size } from "@/child/useContentSize";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { checkInCelebrationEnded, checkInCelebrationStarted, selectCheckInCelebrationStatus } from "./celebrationSlice";
@@ -18,7 +25,7 @@ const LINE_HEIGHT_RATIO = 1.1;
 export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const { fontSizes } = useCardMetrics();
+  const fontSizes = useChildFontSizes();
   const status = useAppSelector(selectCheckInCelebrationStatus);
   const todaySticker = useTodaySticker();
   const sticker = status === "visible" ? todaySticker : undefined;

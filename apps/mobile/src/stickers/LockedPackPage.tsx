@@ -10,7 +10,7 @@ import { StreakProgress } from "./StreakProgress";
 
 export function LockedPackPage({ pack, size }: { pack: StickerPack; size: Size }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isTablet } = useChildLayout();
+  const { isCompact } = useChildLayout();
   const innerWidth = size.width - spacing.xl;
   const pictureSize = Math.min(innerWidth * 0.48, size.height * 0.34);
 
@@ -27,7 +27,7 @@ export function LockedPackPage({ pack, size }: { pack: StickerPack; size: Size }
   return (
     <View style={styles.page}>
       <View style={styles.preview}>
-        <ChildText variant={isCompact ? "title" : "display"} role="heading" isCentered maxFontSizeMultiplier={1.2}>
+        <ChildText variant="display" role="heading" isCentered maxFontSizeMultiplier={1.2}>
           {t(`stickers.packNames.${pack.id}`)}
         </ChildText>
         <View style={styles.pictures}>
@@ -37,7 +37,7 @@ export function LockedPackPage({ pack, size }: { pack: StickerPack; size: Size }
           </Sway>
           {renderOutlines(pack.stickerIds.slice(2, 4))}
         </View>
-        <ChildText variant={isTablet ? "heading" : "body"} isCentered style={styles.hint}>
+        <ChildText isCentered style={styles.hint}>
           {t("stickers.unlockHint", { dayCount: pack.unlockStreak })}
         </ChildText>
       </View>

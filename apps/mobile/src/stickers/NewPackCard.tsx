@@ -5,7 +5,6 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { playSound } from "@/child/soundEffects";
-import { useChildLayout } from "@/child/useChildLayout";
 import { useAppDispatch } from "@/store/hooks";
 
 const CARD_DELAY_MS = 900;
@@ -15,7 +14,6 @@ const PREVIEW_STICKER_COUNT = 4;
 export function NewPackCard({ pack, stickerSize }: { pack: StickerPack; stickerSize: number }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isCompact } = useChildLayout();
 
   useEffect(() => {
     const timeoutId = setTimeout(() => dispatch(playSound("packUnlocked")), CARD_DELAY_MS);
@@ -24,7 +22,7 @@ export function NewPackCard({ pack, stickerSize }: { pack: StickerPack; stickerS
 
   return (
     <PopIn delayMs={CARD_DELAY_MS} style={styles.card}>
-      <ChildText variant={isCompact ? "bodyBold" : "heading"} color={childColors.textOnDark} isCentered>
+      <ChildText variant="heading" color={childColors.textOnDark} isCentered>
         {t("stickers.newPack", { pack: t(`stickers.packNames.${pack.id}`) })}
       </ChildText>
       <View style={styles.stickers}>

@@ -1,9 +1,8 @@
 import type { StickerId, StickerPack } from "@two-skies/core";
-import { childCardStyle, childColors, ChildText, Icon, spacing } from "@two-skies/ui";
+import { CheckBadge, childCardStyle, childColors, ChildText, spacing, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
 import type { Size } from "@/child/useContentSize";
 import { useAppSelector } from "@/store/hooks";
 import { StickerCell } from "./StickerCell";
@@ -15,10 +14,10 @@ type Props = { pack: StickerPack; size: Size; onPressSticker: (stickerId: Sticke
 
 export function PackPage({ pack, size, onPressSticker }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useChildLayout();
+  const fontSizes = useChildFontSizes();
   const earnedCount = useAppSelector((state) => selectEarnedCount(state, pack));
   const total = pack.stickerIds.length;
-  const headerHeight = isCompact ? 36 : 44;
+  const headerHeight = fontSizes.title + spacing.md;
   const gridWidth = size.width - 2 * PADDING;
   const gridHeight = size.height - 2 * PADDING - headerHeight;
   const columnCount = gridWidth > gridHeight ? 4 : 3;
@@ -30,14 +29,12 @@ export function PackPage({ pack, size, onPressSticker }: Props): ReactNode {
   return (
     <View style={styles.page}>
       <View style={[styles.header, { minHeight: headerHeight }]}>
-        <ChildText variant={isCompact ? "heading" : "title"} role="heading" maxFontSizeMultiplier={1.6}>
+        <ChildText variant="title" role="heading" maxFontSizeMultiplier={1.6}>
           {t(`stickers.packNames.${pack.id}`)}
         </ChildText>
         <View style={styles.count}>
-          {earnedCount === total && <Icon name="checkmark-circle" color={childColors.success} />}
-          <ChildText variant={isCompact ? "label" : "bodyBold"}>
-            {t("stickers.earnedCount", { earnedCount, total })}
-          </ChildText>
+          {earnedCount === total && <CheckBadge size={fontSizes.heading} />}
+          <ChildText variant="bodyBold">{t("stickers.earnedCount", { earnedCount, total })}</ChildText>
         </View>
       </View>
       <View style={styles.grid}>

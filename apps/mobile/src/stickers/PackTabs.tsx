@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { selectedCardStyle } from "@/child/selectedCardStyle";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { useChildLayout } from "@/child/useChildLayout";
 import type { Size } from "@/child/useContentSize";
 import { useAppSelector } from "@/store/hooks";
@@ -17,7 +16,6 @@ type Props = { selectedPack: StickerPack; size: Size; onSelect: (pack: StickerPa
 export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useChildLayout();
-  const { fontSizes } = useCardMetrics();
   const unlockedPackIds = useAppSelector(selectUnlockedPackIds);
   const pictureSize = Math.min(size.height * 0.56, size.width * 0.14);
 
@@ -42,13 +40,7 @@ export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
             ) : (
               <LockedPackPicture size={pictureSize} />
             )}
-            <ChildText
-              variant="label"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-              style={{ fontSize: fontSizes.caption }}
-            >
+            <ChildText variant="caption" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
               {isUnlocked ? t(`stickers.shortPackNames.${pack.id}`) : t("stickers.lockedTab", { dayCount })}
             </ChildText>
           </ChildButton>

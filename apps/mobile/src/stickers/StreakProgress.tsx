@@ -4,7 +4,6 @@ import { childColors, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useChildLayout } from "@/child/useChildLayout";
 import type { Size } from "@/child/useContentSize";
 import { selectStreakEntries } from "@/mood/moodSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -22,7 +21,6 @@ type Props = {
 /** One slot for each day that the pack needs: the child's face of that day, or a dashed circle. Then the pack. */
 export function StreakProgress({ lockedPack, maxSize }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isTablet } = useChildLayout();
   const entries = useAppSelector(selectStreakEntries);
   const progressText = useProgressText(lockedPack);
   const slotCount = lockedPack.unlockStreak;
@@ -51,7 +49,7 @@ export function StreakProgress({ lockedPack, maxSize }: Props): ReactNode {
         </View>
         <LockedPackPicture size={packPictureSize} />
       </View>
-      <ChildText variant={isTablet ? "heading" : "label"} isCentered>
+      <ChildText variant="label" isCentered>
         {progressText}
       </ChildText>
     </View>

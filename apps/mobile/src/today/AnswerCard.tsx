@@ -1,6 +1,6 @@
 import { Bed, HOME_COLORS } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildCard, ChildText, spacing, touchTarget } from "@two-skies/ui";
+import { ChildCard, ChildText, spacing, touchTarget, useChildFontSizes } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -9,7 +9,6 @@ import { ExceptionBadge } from "@/child/ExceptionBadge";
 import { fitFontSize } from "@/child/fitFontSize";
 import { HomeHeadline } from "@/child/HomeHeadline";
 import { NightCounter } from "@/child/NightCounter";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import type { TodayStatus } from "@/schedule/todaySelectors";
@@ -23,8 +22,8 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
   const { formatTime } = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
   const { fontScale } = useWindowDimensions();
-  const { answerWidth, speechButtonOffset } = useTodayMetrics();
-  const { cardPadding, fontSizes } = useCardMetrics();
+  const { answerWidth, cardPadding, speechButtonOffset } = useTodayMetrics();
+  const fontSizes = useChildFontSizes();
   const { day, nextSwitch, pendingSwitchTime } = status;
   const contentWidth = answerWidth - 2 * cardPadding;
   const countdown = describeCountdown(status, homeNames);
@@ -40,7 +39,7 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
     <ChildCard style={[styles.card, { padding: cardPadding, paddingTop, gap: cardPadding / 3 }]}>
       {pendingSwitchTime !== null && (
         <View style={[styles.switchBadge, { backgroundColor: HOME_COLORS[day.home].tint }]}>
-          <ChildText variant="bodyBold" isCentered style={[styles.switchText, { fontSize: fontSizes.body }]}>
+          <ChildText variant="bodyBold" isCentered style={styles.switchText}>
             {t("today.switching", { time: formatTime(pendingSwitchTime) })}
           </ChildText>
         </View>

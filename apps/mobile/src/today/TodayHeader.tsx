@@ -1,4 +1,4 @@
-import { ChildText, spacing, touchTarget } from "@two-skies/ui";
+import { ChildText, spacing, touchTarget, useChildFontSizes } from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +7,6 @@ import { fitFontSize } from "@/child/fitFontSize";
 import { RoundButton } from "@/child/RoundButton";
 import { useSkyTextColor } from "@/child/SceneBackground";
 import { playSound } from "@/child/soundEffects";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectToday } from "@/clock/clockSlice";
 import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
@@ -25,7 +24,7 @@ export function TodayHeader(): ReactNode {
   const childName = useAppSelector(selectChildName);
   const isMuted = useAppSelector(selectIsMuted);
   const { margin } = useTodayMetrics();
-  const { fontSizes } = useCardMetrics();
+  const fontSizes = useChildFontSizes();
   const textWidth = useWindowDimensions().width - 2 * (margin + touchTarget.child);
   const greeting = childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName");
   const greetingFontSize = fitFontSize(greeting, textWidth, { min: fontSizes.caption, max: fontSizes.title });

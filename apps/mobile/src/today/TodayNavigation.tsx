@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { selectTodayMood } from "@/mood/moodSelectors";
 import { selectTodayStickerId } from "@/stickers/stickerSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -19,8 +18,7 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
   const { t } = useTranslation();
   const mood = useAppSelector(selectTodayMood);
   const stickerId = useAppSelector(selectTodayStickerId) ?? "fox";
-  const { gap, buttonPictureSize: size } = useTodayMetrics();
-  const { cardPadding, fontSizes } = useCardMetrics();
+  const { gap, cardPadding, buttonPictureSize: size } = useTodayMetrics();
 
   const destinations: Destination[] = [
     { routeName: "mood", picture: <MoodPicture mood={mood} size={size} />, hint: mood && t(`mood.names.${mood}`) },
@@ -40,13 +38,7 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
           style={[styles.button, isGrid && styles.gridButton, { paddingVertical: cardPadding * 0.7 }]}
         >
           {picture}
-          <ChildText
-            variant="label"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-            style={{ fontSize: fontSizes.label }}
-          >
+          <ChildText variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
             {t(`today.navigation.${routeName}`)}
           </ChildText>
         </ChildButton>

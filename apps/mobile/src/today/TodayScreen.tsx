@@ -1,8 +1,9 @@
-import { spacing } from "@two-skies/ui";
+import { spacing, touchTarget } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SceneBackground } from "@/child/SceneBackground";
+import { useChildLayout } from "@/child/useChildLayout";
 import { useMeasuredFrame } from "@/child/useMeasuredFrame";
 import { selectTodayStatus } from "@/schedule/todaySelectors";
 import { selectCheckInCelebrationStatus } from "@/stickers/celebrationSlice";
@@ -18,7 +19,8 @@ export function TodayScreen(): ReactNode {
   const status = useAppSelector(selectTodayStatus);
   const hasCelebration = useAppSelector((state) => selectCheckInCelebrationStatus(state) !== "idle");
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { isLandscape } = useChildLayout();
   const { margin, gap, answerWidth, minSceneRatio, speechButtonOffset } = useTodayMetrics();
   const minSceneHeight = height * minSceneRatio;
   const { ref: sceneRef, onLayout: measureScene, y: sceneY, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
@@ -26,10 +28,9 @@ export function TodayScreen(): ReactNode {
 
   const isSwitching = status.pendingSwitchTime !== null;
   const horizonY = sceneY + sceneHeight;
-  const speechButtonPosition = {
-    top: horizonY + gap - speechButtonOffset,
-    right: width - margin - answerWidth + spacing.xs,
-  };
+  // In landscape the answer card's right corner is in front of the house, so the button takes the left one.
+  const speechButtonX = isLandscape ? spacing.xs : answerWidth - touchTarget.child - spacing.xs;
+  const speechButtonPosition = { top: horizonY + gap - speechButtonOffset, left: margin + speechButtonX };
 
   return (
     <SceneBackground horizonY={horizonY} isLeftGroundClear={isSwitching} isRightSkyClear={hasCelebration}>

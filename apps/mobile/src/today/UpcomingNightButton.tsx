@@ -1,13 +1,12 @@
 import { HOME_COLORS, HomeIcon, MARKER_COLORS, OverrideStar } from "@two-skies/artwork";
 import type { ScheduleDay } from "@two-skies/core";
-import { childColors, ChildText, radius } from "@two-skies/ui";
+import { childColors, ChildText, radius, useChildFontSizes } from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChildButton } from "@/child/ChildButton";
 import { describeDay } from "@/child/describeDay";
-import { useCardMetrics } from "@/child/useCardMetrics";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
@@ -20,7 +19,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
   const formatter = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
   const { dayIconSize } = useTodayMetrics();
-  const { fontSizes } = useCardMetrics();
+  const fontSizes = useChildFontSizes();
 
   return (
     <ChildButton
@@ -32,7 +31,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
         variant={isToday ? "label" : "caption"}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={{ fontSize: fontSizes.caption }}
       >
         {isToday ? t("today.firstNightLabel") : formatter.formatDate(day.date, "weekdayShort")}

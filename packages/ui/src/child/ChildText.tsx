@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { childColors, fontFamilies } from "../theme";
+import { useChildFontSizes, type ChildTextVariant } from "./useChildFontSizes";
 
-type Props = TextProps & { variant?: keyof typeof variants; color?: string; isCentered?: boolean };
+type Props = TextProps & { variant?: ChildTextVariant; color?: string; isCentered?: boolean };
 
 export function ChildText({
   variant = "body",
@@ -11,23 +12,16 @@ export function ChildText({
   style,
   ...textProps
 }: Props): ReactNode {
+  const fontSize = useChildFontSizes()[variant];
+  const fontFamily = variant === "body" || variant === "caption" ? fontFamilies.child : fontFamilies.childBold;
+
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[variants[variant], { color }, isCentered && styles.centered, style]}
+      style={[{ fontFamily, fontSize, color }, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
-
-const variants = StyleSheet.create({
-  display: { fontFamily: fontFamilies.childBold, fontSize: 36 },
-  title: { fontFamily: fontFamilies.childBold, fontSize: 26 },
-  heading: { fontFamily: fontFamilies.childBold, fontSize: 20 },
-  bodyBold: { fontFamily: fontFamilies.childBold, fontSize: 17 },
-  body: { fontFamily: fontFamilies.child, fontSize: 17 },
-  label: { fontFamily: fontFamilies.childBold, fontSize: 15 },
-  caption: { fontFamily: fontFamilies.child, fontSize: 13 },
-});
 
 const styles = StyleSheet.create({ centered: { textAlign: "center" } });

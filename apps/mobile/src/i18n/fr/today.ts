@@ -11,7 +11,7 @@ export const today = {
   countdown_other: "Encore {{count}} dodos, puis : {{home}}",
   countdownAfterSwitch_one: "{{count}} dodo là-bas, puis : {{home}}",
   countdownAfterSwitch_other: "{{count}} dodos là-bas, puis : {{home}}",
-  firstNightLabel: "Ce soir",
+  firstNightLabel: "Auj.",
   counter: {
     night: "Dodo {{lastNight}}",
     nightRange: "Dodos {{firstNight}} à {{lastNight}}",
