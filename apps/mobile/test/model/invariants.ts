@@ -1,5 +1,11 @@
 import { PARENT_EMAIL } from "@test/accountScenario";
-import { countDaysBetween, EMPTY_CALENDAR_DATA, parseBackupPayload, parseStoredData } from "@two-skies/core";
+import {
+  calendarDataSchema,
+  countDaysBetween,
+  deviceStateSchema,
+  EMPTY_CALENDAR_DATA,
+  EMPTY_DEVICE_STATE,
+} from "@two-skies/core";
 import { expect } from "vitest";
 import { selectBackupStatus } from "@/account/backup/backupSelectors";
 import { STORAGE_KEY } from "@/storage/storageKey";
@@ -14,11 +20,6 @@ function expectEqualCalendars(data, calendarModel, name: string) {
   expect(describeData(data), name).toBe(describeModel(calendarModel));
 }
 
-function unwrapParseResult(result, name: string) {
-  expect(result.error, `parse error of the ${name}`).toBeUndefined();
-  return result.data;
-}
-
 /** The model keys check-ins by date and never removes a pack, so a second check-in or a locked pack fails here. */
 export function checkMemory({ model, device }: Run) {
   expectEqualCalendars(device.getState().calendar, model.calendar, "calendar in memory");
@@ -30,15 +31,16 @@ export function checkStorage({ model, device }: Run) {
     model.stored = { calendar: structuredClone(model.calendar), mayUpload: model.mayUpload };
   }
   const json = device.storage.values.get(STORAGE_KEY);
-  const calendar = json ? unwrapParseResult(parseStoredData(json), "stored value").calendar : EMPTY_CALENDAR_DATA;
-  expectEqualCalendars(calendar, model.stored.calendar, "stored calendar");
+  const stored = json ? JSON.parse(json) : { calendar: EMPTY_CALENDAR_DATA, device: EMPTY_DEVICE_STATE };
+  expect(deviceStateSchema.safeParse(stored.device).error, "parse error of the stored device state").toBeUndefined();
+  expectEqualCalendars(calendarDataSchema.parse(stored.calendar), model.stored.calendar, "stored calendar");
 }
 
 /** The backup changes only with the parent's approval, and only to the calendar from before or after the step. */
 export function checkCloud({ model, device }: Run, previousCalendar) {
   const backup = device.backend.server.backups.get(PARENT_EMAIL);
   if (!backup) return;
-  const description = describeData(unwrapParseResult(parseBackupPayload(backup), "backup"));
+  const description = describeData(calendarDataSchema.parse(backup.payload));
   const isBackedUp = (calendar) => calendar !== null && describeModel(calendar) === description;
 
   if (!isBackedUp(model.cloudCalendar)) {
