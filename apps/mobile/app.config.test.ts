@@ -55,6 +55,15 @@ describe("the generated Android project", () => {
     expect(application.$["android:allowBackup"]).toBe("false");
   });
 
+  it("excludes the database from a device-to-device transfer", async () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
+    const rulesXml = readProjectFile(
+      `${ANDROID_MAIN}/res/${application.$["android:dataExtractionRules"].slice(1)}.xml`,
+    );
+
+    expect(rulesXml).toMatch(/<device-transfer>.*<exclude domain="database" path="\." \/>/);
+  });
+
   it("has the Maven repository that holds Notifee's core", () => {
     const [, repositoriesJson] = /^android\.extraMavenRepos=(.*)$/m.exec(readProjectFile("android/gradle.properties"));
     const [{ url }] = JSON.parse(repositoriesJson);
@@ -79,6 +88,12 @@ describe("the generated iOS project", () => {
 
   it("excludes the stored data from the system backup", () => {
     expect(readInfoPlist()).toMatch(/<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+  });
+
+  it("writes a source map in a release build", () => {
+    expect(readProjectFile("ios/TwoSkies.xcodeproj/project.pbxproj")).toContain(
+      'SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map";',
+    );
   });
 
   it("bundles the reminder chime", () => {

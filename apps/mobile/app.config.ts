@@ -58,6 +58,8 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "es", "fr", "de"], supportsRTL: false }],
     ["expo-build-properties", { android: { extraMavenRepos: [notifeeMavenRepository] } }],
     "./plugins/withNotificationAssets.ts",
+    "./plugins/withoutDeviceTransfer.ts",
+    "./plugins/withIosSourceMap.ts",
   ],
   experiments: { typedRoutes: true },
 };
