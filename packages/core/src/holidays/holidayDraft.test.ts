@@ -63,6 +63,14 @@ describe("nights", () => {
     expect(draft.nights).toEqual({ startDate: "2027-03-09", endDate: "2027-03-10" });
   });
 
+  it("replaces invalid nights with the night of a new anchor", () => {
+    const invalidDraft = setHolidayNights(createDraft(), { startDate: "2027-12-25", endDate: "2026-01-01" });
+
+    const draft = setHolidayAnchor(invalidDraft, createFixedAnchor(3, 10), TODAY);
+
+    expect(draft.nights).toEqual({ startDate: "2027-03-10", endDate: "2027-03-10" });
+  });
+
   it("turns a fifth weekday into the last of its month", () => {
     expect(createHolidayAnchor("nth_weekday", "2027-01-29")).toEqual({
       kind: "nth_weekday",

@@ -46,8 +46,10 @@ export function toHolidayDraft(rule: HolidayRule, today: IsoDate): HolidayDraft 
   };
 }
 
+/** The nights move with the anchor. Nights with an error become one night. */
 export function setHolidayAnchor(draft: HolidayDraft, anchor: HolidayAnchor, today: IsoDate): HolidayDraft {
-  return { ...draft, anchor, nights: getNextHolidayNights({ ...draft, anchor }, today) };
+  const movedDraft = { ...draft, anchor, nightCount: validateNightRange(draft.nights) ? 1 : draft.nightCount };
+  return { ...movedDraft, nights: getNextHolidayNights(movedDraft, today) };
 }
 
 export function setHolidayNights(draft: HolidayDraft, nights: DateRange): HolidayDraft {
