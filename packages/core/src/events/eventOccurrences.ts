@@ -1,12 +1,8 @@
 import { compareStrings } from "../compareStrings";
-import { isDateInRange, type DateRange } from "../dates/dateRange";
-import { addDays, countDaysBetween, fromDateParts, getDateParts } from "../dates/isoDate";
-import { floorMod } from "../floorMod";
+import type { DateRange } from "../dates/dateRange";
 import type { CalendarEvent } from "../schemas/event";
 import type { IsoDate } from "../schemas/primitives";
-
-/** The longest distance between two consecutive dates of a series. */
-export const MAX_INTERVAL_DAYS = { weekly: 7, biweekly: 14, yearly: 366 } as const;
+import { findSeriesIndex, getSeriesDate } from "./eventSeries";
 
 export type EventOccurrence = { event: CalendarEvent; date: IsoDate };
 
@@ -32,30 +28,12 @@ export function listOccurrenceDates(
   range: DateRange,
 ): IsoDate[] {
   if (!recurrence) return [date];
-  const activeRange = {
-    startDate: date > range.startDate ? date : range.startDate,
-    endDate: recurrence.endDate && recurrence.endDate < range.endDate ? recurrence.endDate : range.endDate,
-  };
-  const dates =
-    recurrence.frequency === "yearly"
-      ? listYearlyDates(date, activeRange)
-      : listIntervalDates(date, MAX_INTERVAL_DAYS[recurrence.frequency], activeRange);
-  return dates.filter((candidate) => !recurrence.skippedDates.includes(candidate));
-}
-
-function listIntervalDates(firstDate: IsoDate, intervalDays: number, range: DateRange): IsoDate[] {
-  const offsetDays = floorMod(countDaysBetween(range.startDate, firstDate), intervalDays);
+  const series = { date, frequency: recurrence.frequency };
+  const endDate = recurrence.endDate && recurrence.endDate < range.endDate ? recurrence.endDate : range.endDate;
   const dates: IsoDate[] = [];
-  for (let date = addDays(range.startDate, offsetDays); date <= range.endDate; date = addDays(date, intervalDays)) {
-    dates.push(date);
+  for (let index = findSeriesIndex(series, range.startDate); ; index++) {
+    const seriesDate = getSeriesDate(series, index);
+    if (seriesDate > endDate) return dates;
+    if (!recurrence.skippedDates.includes(seriesDate)) dates.push(seriesDate);
   }
-  return dates;
-}
-
-function listYearlyDates(firstDate: IsoDate, range: DateRange): IsoDate[] {
-  const dates: IsoDate[] = [];
-  for (let year = getDateParts(range.startDate).year; year <= getDateParts(range.endDate).year; year++) {
-    dates.push(fromDateParts({ ...getDateParts(firstDate), year }));
-  }
-  return dates.filter((date) => isDateInRange(date, range));
 }

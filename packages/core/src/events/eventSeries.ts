@@ -1,7 +1,9 @@
 import { addDays, countDaysBetween, fromDateParts, getDateParts } from "../dates/isoDate";
 import type { RecurrenceFrequency } from "../schemas/event";
 import type { IsoDate } from "../schemas/primitives";
-import { MAX_INTERVAL_DAYS } from "./eventOccurrences";
+
+/** The longest distance between two consecutive dates of a series. */
+export const MAX_INTERVAL_DAYS = { weekly: 7, biweekly: 14, yearly: 366 } as const;
 
 /** The dates of a repeating event, skipped or not. `date` has index 0. */
 export type EventSeries = { date: IsoDate; frequency: RecurrenceFrequency; endDate?: IsoDate };

@@ -1,7 +1,8 @@
 import { addDays } from "../dates/isoDate";
 import type { CalendarEvent } from "../schemas/event";
 import type { IsoDate } from "../schemas/primitives";
-import { compareOccurrences, listOccurrenceDates, MAX_INTERVAL_DAYS, type EventOccurrence } from "./eventOccurrences";
+import { compareOccurrences, listOccurrenceDates, type EventOccurrence } from "./eventOccurrences";
+import { MAX_INTERVAL_DAYS } from "./eventSeries";
 
 /** Each event once: upcoming with its next date, the soonest first, or past with its last date, the latest first. */
 export function groupEvents(
