@@ -7,8 +7,8 @@ import { SelectField } from "@/forms/SelectField";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 
-/** A home's icon, a name of about 12 characters and the chevron. */
-const YEAR_FIELD_WIDTH = 172;
+/** A home's icon, a name of 20 characters and the chevron. */
+const YEAR_FIELD_WIDTH = 260;
 
 type Props = { draft: HolidayDraft; onChange: (draft: HolidayDraft) => void; oddYearError: string | undefined };
 
