@@ -2,7 +2,7 @@ import { ReminderBell } from "@two-skies/artwork";
 import { Button, EmptyState, Screen, Sway } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { useIsShortWindow } from "@/account/useIsShortWindow";
 import { selectSettings, settingsChanged } from "@/settings/settingsSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { requestNotificationPermission } from "./reminderThunks";
@@ -13,7 +13,7 @@ type Props = { header: ReactNode; onDone: () => void };
 export function ReminderSetupStep({ header, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { height } = useWindowDimensions();
+  const pictureSize = useIsShortWindow() ? 80 : 186;
   const { switchReminderOn } = useAppSelector(selectSettings);
   // A restored calendar can have reminders for its events only.
   const subject = switchReminderOn ? "switches" : "events";
@@ -38,7 +38,7 @@ export function ReminderSetupStep({ header, onDone }: Props): ReactNode {
   );
   const picture = (
     <Sway>
-      <ReminderBell size={Math.round(height * 0.22)} />
+      <ReminderBell size={pictureSize} />
     </Sway>
   );
 
