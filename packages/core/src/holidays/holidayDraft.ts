@@ -6,8 +6,7 @@ import type { HolidayTiming } from "../schedule/holidayOccurrences";
 import type { Home, IsoDate } from "../schemas/primitives";
 import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
 import { validateText, type TextError } from "../schemas/textFields";
-import { areAnchorsEqual, createHolidayAnchor } from "./holidayAnchors";
-import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
+import { createHolidayAnchor } from "./holidayAnchors";
 import { getNextHolidayNights, getOffsetFromAnchor } from "./holidayTiming";
 
 /** How the anchor is entered: not at all, as a month and day, as the first night, or with every field. */
