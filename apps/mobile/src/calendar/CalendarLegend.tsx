@@ -24,7 +24,7 @@ export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
       {entries.map(({ label, picture }, index) => (
         <View key={index} style={[styles.entry, !isTablet && styles.halfWidth]}>
           <View style={[styles.picture, { width: iconSize }]}>{picture}</View>
-          <ChildText variant={isTablet ? "caption" : "label"} style={styles.label}>
+          <ChildText variant="label" style={[styles.label, isTablet && styles.singleRowLabel]}>
             {label}
           </ChildText>
         </View>
@@ -47,4 +47,6 @@ const styles = StyleSheet.create({
   picture: { alignItems: "center" },
   eventDot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: MARKER_COLORS.event },
   label: { flexShrink: 1 },
+  // Small enough that two home names of the maximum length leave all four entries in one row.
+  singleRowLabel: { fontSize: 15 },
 });
