@@ -1,3 +1,3 @@
 export { createBackendClient } from "./createBackendClient";
-export type { BackendClientOptions, FirebaseServices } from "./initializeFirebase";
+export type { FirebaseServices } from "./initializeFirebase";
 export type * from "./types";

@@ -8,7 +8,7 @@ import { Stroke } from "../primitives/Stroke";
 
 const VIEW_WIDTH = 180;
 const VIEW_HEIGHT = 124;
-export const HOUSE_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
+const HOUSE_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
 
 /** The left window and bush. The right side is its mirror image. */
 function WindowAndBush(): ReactElement {

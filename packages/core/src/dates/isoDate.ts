@@ -6,11 +6,11 @@ import { ISO_WEEKDAYS, type IsoDate, type IsoWeekday } from "../schemas/primitiv
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Days since 1970-01-01. Computed in UTC, so neither the time zone nor daylight saving affects it. */
-export function toEpochDay(date: IsoDate): number {
+function toEpochDay(date: IsoDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
-export function fromEpochDay(epochDay: number): IsoDate {
+function fromEpochDay(epochDay: number): IsoDate {
   return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
