@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChildScreen } from "@/child/ChildScreen";
 import { getHomeSceneGeometry } from "@/child/homeSceneGeometry";
 import { useSkyTextColor } from "@/child/SceneBackground";
+import { useChildLayout } from "@/child/useChildLayout";
 import { CARD_GAP, HEADER_HEIGHT, useContentSize } from "@/child/useContentSize";
 import { useMeasuredFrame } from "@/child/useMeasuredFrame";
 import { selectToday } from "@/clock/clockSlice";
@@ -38,6 +39,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const window = useWindowDimensions();
+  const { isLandscape } = useChildLayout();
   const insets = useSafeAreaInsets();
   const skyTextColor = useSkyTextColor();
   const today = useAppSelector(selectToday);
@@ -59,7 +61,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
     <ChildScreen
       title={capitalizeText(formatter.formatDate(day.date, "weekdayLong"))}
       parentHref="/calendar"
-      backgroundLayout={{ horizonY, isLeftGroundClear: day.switchTime !== null }}
+      backgroundLayout={{ horizonY, isLeftGroundClear: day.switchTime !== null, isRightGroundClear: !isLandscape }}
       getSpeechText={(context) => describeDayDetails(day, formatter, context)}
       footer={
         <PaginationBar

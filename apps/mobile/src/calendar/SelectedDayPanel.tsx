@@ -1,7 +1,7 @@
 import { HOME_COLORS } from "@two-skies/artwork";
 import { ChildCard, childColors, ChildText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { CARD_GAP } from "@/child/useContentSize";
 import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
@@ -32,7 +32,18 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
           <DayScene day={day} width={sceneWidth - 2 * spacing.md} height={sceneHeight} arrowColor={childColors.text} />
         </View>
       </ChildCard>
-      <DayCards day={day} width={cardsWidth} />
+      <View style={styles.cards}>
+        <ScrollView
+          key={day.date}
+          nestedScrollEnabled
+          persistentScrollbar
+          tabIndex={0}
+          style={styles.scrollView}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <DayCards day={day} width={cardsWidth} />
+        </ScrollView>
+      </View>
     </View>
   );
 }
@@ -40,4 +51,8 @@ export function SelectedDayPanel({ day, width, direction }: Props): ReactNode {
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: CARD_GAP },
   sceneCard: { gap: spacing.xs },
+  cards: { flexGrow: 1 },
+  // Out of the flow, so that a long day scrolls while the month stays. It reaches below the panel for the cards' shadow.
+  scrollView: { position: "absolute", top: 0, right: 0, bottom: -spacing.xs, left: 0 },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xs },
 });

@@ -6,7 +6,7 @@ import {
   type OverrideOverlap,
   type Schedule,
 } from "@two-skies/core";
-import { Banner, Card, ParentText, Row, spacing } from "@two-skies/ui";
+import { Banner, Card, ParentText, Row, spacing, useAnnouncement } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -23,6 +23,11 @@ export function OverridePreview({ schedule, draft }: Props): ReactNode {
   const formatDateRange = useDateRangeFormatter();
   const homeNames = useAppSelector(selectHomeNames);
   const { savedSchedule, changedNightCount, changedRanges, overlaps } = previewOverride(schedule, draft);
+  const summary =
+    changedNightCount === 0
+      ? t("overrides.preview.noChange")
+      : t("overrides.preview.changes", { count: changedNightCount });
+  useAnnouncement(summary);
 
   function describeOverlap(overlap: OverrideOverlap): string {
     const name = overlap.label
@@ -44,10 +49,8 @@ export function OverridePreview({ schedule, draft }: Props): ReactNode {
         ))}
       </TruncatedList>
       <Card style={[styles.card, changedNightCount > 0 && styles.cardWithRows]}>
-        <ParentText variant="bodyBold" role="heading" aria-live="polite">
-          {changedNightCount === 0
-            ? t("overrides.preview.noChange")
-            : t("overrides.preview.changes", { count: changedNightCount })}
+        <ParentText variant="bodyBold" role="heading">
+          {summary}
         </ParentText>
         <ChangedNightGrid schedule={savedSchedule} range={draft} changedRanges={changedRanges} />
         <TruncatedList>

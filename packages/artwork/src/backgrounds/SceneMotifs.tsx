@@ -6,13 +6,21 @@ import type { SceneDefinition } from "./sceneDefinition";
 import type { SceneLayout } from "./sceneLayout";
 
 /** Areas beside the house that stay free of motifs, because the screen draws something of its own there. */
-export type SceneClearance = { isLeftGroundClear?: boolean; isRightSkyClear?: boolean };
+export type SceneClearance = { isLeftGroundClear?: boolean; isRightGroundClear?: boolean; isRightSkyClear?: boolean };
+
+const GROUND_ROLES = ["landmark", "groundCharacter"];
 
 type SceneMotifsProps = SceneClearance & { scene: SceneDefinition; layout: SceneLayout };
 
-export function SceneMotifs({ scene, layout, isLeftGroundClear, isRightSkyClear }: SceneMotifsProps): ReactElement {
-  const omittedLeftRoles = isLeftGroundClear ? ["landmark", "groundCharacter"] : [];
-  const omittedRightRoles = isRightSkyClear ? ["skyCharacter"] : [];
+export function SceneMotifs({
+  scene,
+  layout,
+  isLeftGroundClear,
+  isRightGroundClear,
+  isRightSkyClear,
+}: SceneMotifsProps): ReactElement {
+  const omittedLeftRoles = isLeftGroundClear ? GROUND_ROLES : [];
+  const omittedRightRoles = [...(isRightGroundClear ? GROUND_ROLES : []), ...(isRightSkyClear ? ["skyCharacter"] : [])];
 
   return (
     <>
