@@ -1,5 +1,5 @@
 import type { Home } from "@two-skies/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Path, Rect, Svg } from "react-native-svg";
 
 import { HOME_COLORS, HOME_SHADES } from "../colors";
@@ -10,7 +10,7 @@ const VIEW_HEIGHT = 44;
 export const BED_ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
 
 /** A bed in side view. The blanket is plain around 62% x, 45% y, where the caller overlays a numeral. */
-export function Bed({ home, width }: { home: Home; width: number }): ReactElement {
+export const Bed = memo(function Bed({ home, width }: { home: Home; width: number }): ReactElement {
   return (
     <Svg width={width} height={width / BED_ASPECT_RATIO} viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`} aria-hidden>
       <Rect x={5} y={22} width={54} height={10} fill="#D9E6F5" />
@@ -23,4 +23,4 @@ export function Bed({ home, width }: { home: Home; width: number }): ReactElemen
       <Stroke d="M4 5h.01M60.5 19.5h.01" color="#DDA56B" width={7} />
     </Svg>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Home } from "@two-skies/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Path, Svg } from "react-native-svg";
 
 import { HOME_ICON_PATHS, HOME_ICON_VIEW_SIZE } from "./homeIconData";
@@ -16,10 +16,10 @@ export function HomeIconPaths({ home }: { home: Home }): ReactElement {
 }
 
 /** The small house with the home's symbol inside. */
-export function HomeIcon({ home, size }: { home: Home; size: number }): ReactElement {
+export const HomeIcon = memo(function HomeIcon({ home, size }: { home: Home; size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${HOME_ICON_VIEW_SIZE} ${HOME_ICON_VIEW_SIZE}`} aria-hidden>
       <HomeIconPaths home={home} />
     </Svg>
   );
-}
+});

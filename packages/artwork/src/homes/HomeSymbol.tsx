@@ -1,5 +1,5 @@
 import type { Home } from "@two-skies/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import { HOME_COLORS, HOME_SHADES } from "../colors";
@@ -38,6 +38,6 @@ function Moon(): ReactElement {
 }
 
 /** The smiling sun (home A) or crescent moon (home B). */
-export function HomeSymbol({ home, size }: { home: Home; size: number }): ReactElement {
+export const HomeSymbol = memo(function HomeSymbol({ home, size }: { home: Home; size: number }): ReactElement {
   return <SquareSvg size={size}>{home === "A" ? <Sun /> : <Moon />}</SquareSvg>;
-}
+});

@@ -1,5 +1,5 @@
 import type { Home } from "@two-skies/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Circle, Ellipse, G, Path, Rect, Svg } from "react-native-svg";
 
 import { FACE_COLOR, HOME_COLORS, HOME_SHADES } from "../colors";
@@ -26,7 +26,7 @@ function WindowAndBush(): ReactElement {
 }
 
 /** The large house. Both homes share every shape and differ only in color. */
-export function House({ home, width }: { home: Home; width: number }): ReactElement {
+export const House = memo(function House({ home, width }: { home: Home; width: number }): ReactElement {
   const { roof, symbol, tint } = HOME_COLORS[home];
   const { roofShadow, wall } = HOME_SHADES[home];
 
@@ -55,4 +55,4 @@ export function House({ home, width }: { home: Home; width: number }): ReactElem
       </G>
     </Svg>
   );
-}
+});

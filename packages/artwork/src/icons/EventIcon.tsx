@@ -1,5 +1,5 @@
 import type { EventIconId } from "@two-skies/core";
-import type { ComponentType, ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 
 import { Airplane } from "./events/Airplane";
 import { Ballerina } from "./events/Ballerina";
@@ -46,7 +46,7 @@ const EVENT_DRAWINGS: Record<EventIconId, ComponentType> = {
 type EventIconProps = { iconId?: EventIconId; size: number };
 
 /** The decorative picture of an event, `size` points square. Draws a pennant when `iconId` is undefined. */
-export function EventIcon({ iconId, size }: EventIconProps): ReactElement {
+export const EventIcon = memo(function EventIcon({ iconId, size }: EventIconProps): ReactElement {
   const Drawing = iconId === undefined ? Pennant : EVENT_DRAWINGS[iconId];
 
   return (
@@ -54,4 +54,4 @@ export function EventIcon({ iconId, size }: EventIconProps): ReactElement {
       <Drawing />
     </SquareSvg>
   );
-}
+});

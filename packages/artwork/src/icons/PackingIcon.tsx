@@ -1,5 +1,5 @@
 import type { PackingIconId } from "@two-skies/core";
-import type { ComponentType, ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 
 import { SquareSvg } from "../primitives/SquareSvg";
 import { Backpack } from "./packing/Backpack";
@@ -41,7 +41,7 @@ const PACKING_DRAWINGS: Record<PackingIconId, ComponentType> = {
 type PackingIconProps = { iconId: PackingIconId; size: number };
 
 /** The decorative picture of a packing item, `size` points square. */
-export function PackingIcon({ iconId, size }: PackingIconProps): ReactElement {
+export const PackingIcon = memo(function PackingIcon({ iconId, size }: PackingIconProps): ReactElement {
   const Drawing = PACKING_DRAWINGS[iconId];
 
   return (
@@ -49,4 +49,4 @@ export function PackingIcon({ iconId, size }: PackingIconProps): ReactElement {
       <Drawing />
     </SquareSvg>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Mood } from "@two-skies/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
 import { FACE_COLOR } from "../colors";
@@ -63,7 +63,7 @@ const EXPRESSIONS: Record<Mood, ReactElement> = {
   ),
 };
 
-export function MoodFace({ mood, size }: { mood: Mood; size: number }): ReactElement {
+export const MoodFace = memo(function MoodFace({ mood, size }: { mood: Mood; size: number }): ReactElement {
   const { base, shadow, cheek } = MOOD_COLORS[mood];
 
   return (
@@ -75,4 +75,4 @@ export function MoodFace({ mood, size }: { mood: Mood; size: number }): ReactEle
       {EXPRESSIONS[mood]}
     </SquareSvg>
   );
-}
+});
