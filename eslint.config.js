@@ -32,7 +32,6 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: { project: `${__dirname}/apps/mobile/tsconfig.json` } } },
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       // The type check covers these, and they parse every imported library.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

@@ -27,8 +27,13 @@ function createProject(platform) {
       "/node_modules/@react-native/babel-preset/",
       "/react-native-(reanimated|worklets)/plugin/",
     ],
-    setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts", "<rootDir>/test/mockSvg.ts"],
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), maxWorkers: "100%", testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  maxWorkers: "100%",
+  // With an empty cache, the first test of a worker also compiles every screen.
+  testTimeout: 300_000,
+};

@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import which from "which";
 import { DEFAULT_TIME_ZONE } from "./test/scenario";
 
@@ -13,7 +14,7 @@ const VIEWPORTS = {
 
 export default defineConfig({
   fullyParallel: true,
-  workers: "100%",
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

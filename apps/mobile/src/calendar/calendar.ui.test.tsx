@@ -19,7 +19,7 @@ function pressRepeatedly(name: string, pressCount: number) {
 
 /** "A", "B" or "star" for each `Use` element of the month's canvas. */
 function listDrawnSymbols() {
-  const elements = screen.getByTestId("swipe-area").findAll((element) => element.type === "RNSVGUse");
+  const elements = screen.getByTestId("swipe-area").findAll((element) => element.type === "Use");
   return elements.map((element) => element.props.href.match(/(A|B|star)$/)[0]);
 }
 
