@@ -28,8 +28,8 @@ const backend = spawn(
   },
 );
 backend.on("exit", (exitCode) => {
-  if (exitCode)
-    console.warn(`The Firebase emulators exited with code ${exitCode}. The app keeps running without backup.`);
+  // After a stop signal the code is above 128.
+  if (exitCode === 1) console.warn("The Firebase emulators failed. The app keeps running without backup.");
 });
 
 // Expo owns the terminal and handles Ctrl-C itself, so its exit is what stops the emulators.
