@@ -3,7 +3,7 @@ import { parentColors, ParentText, spacing, useAnnouncement } from "@two-skies/u
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import { Circle, Svg } from "react-native-svg";
 
 const RING_SIZE = 120;
 const RING_PROPS = { cx: 60, cy: 60, r: 55, strokeWidth: 8, fill: "none" };

@@ -1,6 +1,6 @@
 import type { StickerId } from "@two-skies/core";
 import { memo, type ReactElement } from "react";
-import Svg, { G } from "react-native-svg";
+import { G, Svg } from "react-native-svg";
 
 import { ColorDrawing } from "./ColorDrawing";
 import { DRAWINGS } from "./drawings";
