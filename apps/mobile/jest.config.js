@@ -20,14 +20,20 @@ function createProject(platform) {
     // A preset's `testMatch` is merged with ours, so the files of the other runners are ignored instead.
     testPathIgnorePatterns: ["/node_modules/", "(?<!\\.ui\\.test\\.tsx)$"],
     resolver: "react-native-worklets/jest/resolver.js",
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+      // expo-router imports this for a native toolbar that the app does not use. jest-expo would spend 3 s in each test
+      // file searching for the mocks of its native views.
+      "^@expo/ui/jetpack-compose$": "<rootDir>/test/emptyModule.ts",
+    },
     transform: { "\\.[jt]sx?$": babelJest, "\\.mjs$": babelJest },
     transformIgnorePatterns: [
       `/node_modules/(?!${ESM_PACKAGE_PREFIXES.join("|")})`,
       "/node_modules/@react-native/babel-preset/",
       "/react-native-(reanimated|worklets)/plugin/",
     ],
-    setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts", "<rootDir>/test/mockSvg.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts", "<rootDir>/test/mockGraphics.ts"],
   };
 }
 

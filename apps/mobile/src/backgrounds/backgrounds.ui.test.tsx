@@ -3,6 +3,9 @@ import { render, screen } from "@testing-library/react-native";
 import { BackgroundScene } from "@two-skies/artwork";
 import { StatusBar } from "react-native";
 
+// One test reads the size of the native canvas.
+jest.unmock("react-native-svg");
+
 async function selectSpace() {
   const services = await renderApp({ path: "/backgrounds" });
   await pressControl("Space", "radio");

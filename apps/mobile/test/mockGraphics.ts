@@ -4,3 +4,7 @@ jest.mock("react-native-svg", () => {
   const elementNames = ["Circle", "Defs", "Ellipse", "G", "LinearGradient", "Path", "Rect", "Stop", "Svg", "Use"];
   return Object.fromEntries(elementNames.map((name) => [name, name]));
 });
+
+jest.mock("react-native-reanimated", () => jest.requireActual("./fakes/fakeReanimated"));
+// expo-router's testing library replaces the module above with this one.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("./fakes/fakeReanimated"));
