@@ -20,7 +20,7 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return toEpochDay(endDate) - toEpochDay(startDate);
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
 export function getIsoWeekday(date: IsoDate): IsoWeekday {

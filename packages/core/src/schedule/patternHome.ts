@@ -6,6 +6,7 @@ import { getOtherHome } from "./getOtherHome";
 
 /** The pattern with the latest `startDate` on or before `date`. The earliest pattern also covers all earlier dates. */
 export function getPatternForDate(patterns: Pattern[], date: IsoDate): Pattern {
+  if (patterns.length === 1 && patterns[0]) return patterns[0];
   let earliest: Pattern | undefined;
   let latestStarted: Pattern | undefined;
   for (const pattern of patterns) {
