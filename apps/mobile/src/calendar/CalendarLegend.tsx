@@ -1,5 +1,5 @@
 import { HomeIcon, MARKER_COLORS, OverrideStar } from "@two-skies/artwork";
-import { ChildCard, ChildText, radius, spacing } from "@two-skies/ui";
+import { ChildCard, ChildText, radius, spacing, useIsLargeText } from "@two-skies/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +11,8 @@ export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useChildLayout();
   const homeNames = useAppSelector(selectHomeNames);
+  const isLargeText = useIsLargeText();
+  const entryWidth = isLargeText ? "100%" : isTablet ? "auto" : "50%";
   const iconSize = isCompact ? 22 : 32;
   const entries = [
     { label: homeNames.A, picture: <HomeIcon home="A" size={iconSize} /> },
@@ -22,7 +24,7 @@ export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   return (
     <ChildCard style={[styles.card, isCompact && styles.compactCard]}>
       {entries.map(({ label, picture }, index) => (
-        <View key={index} style={[styles.entry, !isTablet && styles.halfWidth]}>
+        <View key={index} style={[styles.entry, { width: entryWidth }]}>
           <View style={[styles.picture, { width: iconSize }]}>{picture}</View>
           <ChildText variant="label" style={[styles.label, isTablet && styles.singleRowLabel]}>
             {label}
@@ -43,7 +45,6 @@ const styles = StyleSheet.create({
   },
   compactCard: { paddingVertical: 5, rowGap: 0 },
   entry: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: spacing.xs },
-  halfWidth: { width: "50%" },
   picture: { alignItems: "center" },
   eventDot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: MARKER_COLORS.event },
   label: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { addDays, isDateInRange, isoDateSchema } from "@two-skies/core";
-import { useAnnouncement } from "@two-skies/ui";
+import { useAnnouncement, useIsLargeText } from "@two-skies/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,6 +46,10 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const range = useAppSelector(selectCalendarRange);
   useAnnouncement(formatter.formatDateInContext(day.date, "long"));
 
+  // The date sign is a picture and keeps its size, so with large text the title has the date too.
+  const title = useIsLargeText()
+    ? formatter.formatDateInContext(day.date, "short")
+    : formatter.formatDate(day.date, "weekdayLong");
   const { width } = useContentSize();
   const minSceneHeight = window.height * MIN_SCENE_RATIO;
   const { ref: sceneRef, onLayout: measureScene, height: sceneHeight } = useMeasuredFrame(minSceneHeight);
@@ -59,7 +63,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
 
   return (
     <ChildScreen
-      title={capitalizeText(formatter.formatDate(day.date, "weekdayLong"))}
+      title={capitalizeText(title)}
       parentHref="/calendar"
       backgroundLayout={{ horizonY, isLeftGroundClear: day.switchTime !== null, isRightGroundClear: !isLandscape }}
       getSpeechText={(context) => describeDayDetails(day, formatter, context)}

@@ -12,7 +12,7 @@ type Props = { month: CalendarMonth; metrics: CellMetrics; today?: IsoDate; sele
 /** Every picture of a month on one canvas, because an `Svg` in each cell would be most of the grid's render time. */
 export function MonthArtwork({ month, metrics, today, selectedDate }: Props): ReactNode {
   const idPrefix = useId();
-  const { width, height, inset, iconSize, iconTop, starSize } = metrics;
+  const { width, height, inset, iconSize, iconTop, starSize, starTop } = metrics;
   const currentDay = month.days.find((day) => day.date === today);
   const selectedDay = month.days.find((day) => day.date === selectedDate);
   const exceptionDays = month.days.filter((day) => day.exception);
@@ -53,7 +53,12 @@ export function MonthArtwork({ month, metrics, today, selectedDate }: Props): Re
         />
       ))}
       {exceptionDays.map(({ rowIndex, columnIndex }, index) => (
-        <Use key={index} href={`#${idPrefix}star`} x={(columnIndex + 1) * width - starSize} y={rowIndex * height} />
+        <Use
+          key={index}
+          href={`#${idPrefix}star`}
+          x={(columnIndex + 1) * width - starSize}
+          y={rowIndex * height + starTop}
+        />
       ))}
       {eventDays.length > 0 && (
         <Path

@@ -1,5 +1,5 @@
 import type { IsoDate, MonthDay } from "@two-skies/core";
-import { ChildCard } from "@two-skies/ui";
+import { ChildCard, useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { describeDay } from "@/child/describeDay";
@@ -21,6 +21,7 @@ export function MonthCard({ monthStart, size, selectedDate, onDayPress }: Props)
   const today = useAppSelector(selectToday);
   const homeNames = useAppSelector(selectHomeNames);
   const month = useMonth(monthStart);
+  const weekdayStyle = useIsLargeText() ? "weekdayNarrow" : "weekdayShort";
 
   function getDayLabel(day: MonthDay): string {
     return describeDay({ ...day, eventCount: day.events.length }, homeNames, formatter);
@@ -39,7 +40,7 @@ export function MonthCard({ monthStart, size, selectedDate, onDayPress }: Props)
         height={size.height - 2 * size.padding}
         today={today}
         selectedDate={selectedDate}
-        weekdayLabels={month.weekdays.map((weekday) => formatter.formatWeekday(weekday, "weekdayShort"))}
+        weekdayLabels={month.weekdays.map((weekday) => formatter.formatWeekday(weekday, weekdayStyle))}
         getDayLabel={getDayLabel}
         onDayPress={handleDayPress}
       />

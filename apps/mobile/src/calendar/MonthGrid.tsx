@@ -1,5 +1,5 @@
 import type { CalendarMonth, IsoDate, MonthDay } from "@two-skies/core";
-import { childColors, fontFamilies, useChildFontSizes } from "@two-skies/ui";
+import { childColors, fontFamilies, MAX_FONT_SCALE, useChildFontSizes, useFontScale } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { getCellMetrics } from "./cellMetrics";
@@ -23,13 +23,19 @@ type Props = {
 export function MonthGrid(props: Props): ReactNode {
   const { month, width, height, today, selectedDate, weekdayLabels, getDayLabel, onDayPress } = props;
   const weekdayFontSize = useChildFontSizes().label;
-  const metrics = getCellMetrics(width / 7, (height - WEEKDAY_ROW_HEIGHT) / month.rowCount);
+  const fontScale = useFontScale();
+  const weekdayRowHeight = WEEKDAY_ROW_HEIGHT * fontScale;
+  const metrics = getCellMetrics(width / 7, (height - weekdayRowHeight) / month.rowCount, fontScale);
 
   return (
     <View style={{ width, height }}>
-      <View aria-hidden style={styles.weekdayRow}>
+      <View aria-hidden style={[styles.weekdayRow, { height: weekdayRowHeight }]}>
         {weekdayLabels.map((label, columnIndex) => (
-          <Text key={columnIndex} maxFontSizeMultiplier={1.2} style={[styles.weekday, { fontSize: weekdayFontSize }]}>
+          <Text
+            key={columnIndex}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.weekday, { fontSize: weekdayFontSize }]}
+          >
             {label}
           </Text>
         ))}
@@ -53,6 +59,6 @@ export function MonthGrid(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  weekdayRow: { height: WEEKDAY_ROW_HEIGHT, flexDirection: "row", alignItems: "center" },
+  weekdayRow: { flexDirection: "row", alignItems: "center" },
   weekday: { flex: 1, color: childColors.text, fontFamily: fontFamilies.child, textAlign: "center" },
 });

@@ -27,7 +27,7 @@ export function PaginationBar(props: Props): ReactNode {
             <HomeIcon home={home} size={26} />
           </View>
         )}
-        <ChildText variant="heading" maxFontSizeMultiplier={1.1}>
+        <ChildText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.todayLabel}>
           {t("common.today")}
         </ChildText>
       </ChildButton>
@@ -37,9 +37,10 @@ export function PaginationBar(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", justifyContent: "space-between" },
+  bar: { flexDirection: "row", justifyContent: "space-between", gap: spacing.sm },
   todayButton: {
     ...childCardStyle,
+    flexShrink: 1,
     minWidth: 148,
     minHeight: touchTarget.child,
     flexDirection: "row",
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.pill,
   },
+  todayLabel: { flexShrink: 1 },
   todayCell: { padding: 3, borderRadius: 12, borderWidth: 2, borderColor: childColors.text },
 });

@@ -2,6 +2,9 @@ import type { GridPosition } from "@two-skies/core";
 import { childColors, fontFamilies } from "@two-skies/ui";
 import type { TextStyle, ViewStyle } from "react-native";
 
+/** The lengths of a reference cell at the default text size. A real cell is this one, scaled to fit. */
+const REFERENCE_CELL = { width: 49, height: 62, lineHeight: 20, fontSize: 17 };
+
 export type CellMetrics = {
   width: number;
   height: number;
@@ -14,15 +17,22 @@ export type CellMetrics = {
   iconSize: number;
   iconTop: number;
   starSize: number;
+  starTop: number;
   dotRadius: number;
   dotCenterY: number;
 };
 
+/** How much taller a cell must be to hold its number at `fontScale` above an icon of the same size. */
+export function getCellHeightRatio(fontScale: number): number {
+  return 1 + (REFERENCE_CELL.lineHeight * (fontScale - 1)) / REFERENCE_CELL.height;
+}
+
 /** Centers the number, the home icon and the event dot in a day cell. The text and the artwork layer share the result. */
-export function getCellMetrics(width: number, height: number): CellMetrics {
-  const scale = Math.min(width / 49, height / 62);
+export function getCellMetrics(width: number, height: number, fontScale = 1): CellMetrics {
+  const referenceHeight = REFERENCE_CELL.height * getCellHeightRatio(fontScale);
+  const scale = Math.min(width / REFERENCE_CELL.width, height / referenceHeight);
   const inset = 2 * scale;
-  const lineHeight = 20 * scale;
+  const lineHeight = REFERENCE_CELL.lineHeight * scale * fontScale;
   const dotRadius = 4 * scale;
   const iconSize = Math.min(width * 0.76, height - lineHeight - 11 * scale);
   const textTop = (height - lineHeight - iconSize) / 2 - 2.5 * scale;
@@ -33,12 +43,14 @@ export function getCellMetrics(width: number, height: number): CellMetrics {
     height,
     inset,
     cornerRadius: 15 * scale,
-    fontSize: 17 * scale,
+    fontSize: REFERENCE_CELL.fontSize * scale * fontScale,
     lineHeight,
     textTop,
     iconSize,
     iconTop,
     starSize: 16 * scale,
+    // An enlarged number reaches the corner of the cell, so the star moves down beside the roof.
+    starTop: fontScale > 1 ? iconTop - inset : 0,
     dotRadius,
     // In a short cell the dot overlaps the bottom edge of the icon.
     dotCenterY: Math.min(iconTop + iconSize + dotRadius * 1.4, height - inset - dotRadius * 1.6),
@@ -57,6 +69,7 @@ export function getCellStyle({ width, height, cornerRadius, textTop }: CellMetri
   };
 }
 
+/** `fontSize` already includes the font scale, so the text must set `allowFontScaling={false}`. */
 export function getDayNumberStyle({ fontSize, lineHeight }: CellMetrics): TextStyle {
   return { color: childColors.text, fontFamily: fontFamilies.childBold, fontSize, lineHeight, textAlign: "center" };
 }

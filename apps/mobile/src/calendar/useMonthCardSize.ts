@@ -1,6 +1,7 @@
-import { spacing, touchTarget } from "@two-skies/ui";
+import { spacing, touchTarget, useFontScale } from "@two-skies/ui";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize, type Size } from "@/child/useContentSize";
+import { getCellHeightRatio } from "./cellMetrics";
 import { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 
 const MIN_GRID_WIDTH = 7 * touchTarget.minimum;
@@ -13,8 +14,14 @@ const MAX_PHONE_HEIGHT_RATIO = 1.6;
 
 export type MonthCardSize = Size & { padding: number };
 
-/** The largest month card that leaves the whole calendar visible without scrolling. */
+/** With enlarged text the rows are taller, and the screen scrolls. */
 export function useMonthCardSize(): MonthCardSize {
+  const size = useFittingCardSize();
+  return { ...size, height: size.height * getCellHeightRatio(useFontScale()) };
+}
+
+/** The largest month card that leaves the whole calendar visible at the default text size. */
+function useFittingCardSize(): MonthCardSize {
   const { isCompact, isTablet, isLandscape, margin } = useChildLayout();
   const { width, height: contentHeight } = useContentSize({
     maxContentWidth: Infinity,

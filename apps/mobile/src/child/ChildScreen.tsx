@@ -57,7 +57,6 @@ export function ChildScreen({
               role="heading"
               color={titleColor}
               isCentered
-              maxFontSizeMultiplier={1.3}
               style={[styles.fill, { lineHeight: fontSizes.title + 2 }]}
             >
               {title}

@@ -1,8 +1,8 @@
 import { HOME_COLORS } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildText, useChildFontSizes } from "@two-skies/ui";
+import { ChildText, useChildFontSizes, useFontScale } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { fitFontSize } from "./fitFontSize";
@@ -11,7 +11,7 @@ type Props = { prefix: string; home: Home; width: number };
 
 /** `prefix` above the home's name, which is as large as one line of `width` points allows. */
 export function HomeHeadline({ prefix, home, width }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fontSizes = useChildFontSizes();
   const name = useAppSelector(selectHomeNames)[home];
   const nameFontSize = fitFontSize(name, width / fontScale, { min: fontSizes.heading, max: fontSizes.display });
@@ -19,7 +19,7 @@ export function HomeHeadline({ prefix, home, width }: Props): ReactNode {
   return (
     <View accessible>
       <ChildText isCentered>{prefix}</ChildText>
-      <ChildText variant="display" color={HOME_COLORS[home].text} isCentered style={{ fontSize: nameFontSize }}>
+      <ChildText variant="bodyBold" color={HOME_COLORS[home].text} isCentered style={{ fontSize: nameFontSize }}>
         {name}
       </ChildText>
     </View>

@@ -1,4 +1,13 @@
-import { CheckBadge, childCardStyle, childColors, ChildText, radius, spacing, useChildFontSizes } from "@two-skies/ui";
+import {
+  CheckBadge,
+  childCardStyle,
+  childColors,
+  ChildText,
+  radius,
+  spacing,
+  useChildFontSizes,
+  useIsLargeText,
+} from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SoundName } from "@/services/feedbackServices";
@@ -37,7 +46,8 @@ export function PictureChoiceGrid<Value extends string>({
   onSelect,
 }: Props<Value>): ReactNode {
   const fontSizes = useChildFontSizes();
-  const width = getTileLength(size.width, columnCount);
+  // Large text has fewer and wider tiles of the same height, and the screen scrolls.
+  const width = getTileLength(size.width, useIsLargeText() ? Math.max(columnCount - 1, 2) : columnCount);
   const height = getTileLength(size.height, Math.ceil(values.length / columnCount));
   const labelVariant = height >= MIN_LARGE_TILE_HEIGHT ? "heading" : "bodyBold";
   const labelHeight = Math.ceil(fontSizes[labelVariant] * LABEL_HEIGHT_RATIO);
@@ -58,7 +68,7 @@ export function PictureChoiceGrid<Value extends string>({
             style={[styles.tile, { width, minHeight: height }, isSelected && selectedCardStyle]}
           >
             <View style={[styles.picture, pictureSize]}>{renderPicture(value, pictureSize)}</View>
-            <ChildText variant={labelVariant} isCentered maxFontSizeMultiplier={1.3}>
+            <ChildText variant={labelVariant} isCentered numberOfLines={1} adjustsFontSizeToFit>
               {getLabel(value)}
             </ChildText>
             {isSelected && <CheckBadge size={30} style={styles.checkMark} />}

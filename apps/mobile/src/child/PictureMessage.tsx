@@ -1,4 +1,4 @@
-import { ChildCard, ChildText, spacing, Sway } from "@two-skies/ui";
+import { ChildCard, ChildText, spacing, Sway, useFontScale } from "@two-skies/ui";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -8,7 +8,8 @@ type Props = { Picture: ComponentType<{ size: number }>; title: string; message:
 
 /** An empty or error state. The picture shrinks to make room for large text. */
 export function PictureMessage({ Picture, title, message }: Props): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <View style={styles.container}>

@@ -46,7 +46,7 @@ export function TextToSpeechButton({ getText, hintPosition = "left" }: Props): R
         <View style={[styles.hintAnchor, hintPositions[hintPosition]]}>
           <PopIn style={styles.hint}>
             <Icon name="volume-mute" color={childColors.textOnDark} size={24} />
-            <ChildText variant="label" color={childColors.textOnDark} maxFontSizeMultiplier={1.3}>
+            <ChildText variant="label" color={childColors.textOnDark}>
               {hint}
             </ChildText>
           </PopIn>

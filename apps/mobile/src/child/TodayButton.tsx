@@ -13,9 +13,7 @@ export function TodayButton({ height = 64, onPress }: { height?: number; onPress
   return (
     <ChildButton label={t("common.today")} onPress={onPress} style={[styles.button, { minHeight: height }]}>
       <HomeIcon home="A" size={iconSize} />
-      <ChildText variant="title" maxFontSizeMultiplier={1.3}>
-        {t("common.today")}
-      </ChildText>
+      <ChildText variant="title">{t("common.today")}</ChildText>
       <HomeIcon home="B" size={iconSize} />
     </ChildButton>
   );

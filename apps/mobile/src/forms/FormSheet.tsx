@@ -36,7 +36,7 @@ export function FormSheet({
   const footer = (
     <>
       {invalidFieldLabels.length > 0 && (
-        <ParentText variant="label" tone="danger" role="alert" isCentered maxFontSizeMultiplier={1.3}>
+        <ParentText variant="label" tone="danger" role="alert" isCentered>
           {t("common.form.notSaved", { fields: invalidFieldLabels.join(", ") })}
         </ParentText>
       )}

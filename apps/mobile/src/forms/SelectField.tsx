@@ -4,11 +4,12 @@ import {
   ParentText,
   PickerButton,
   spacing,
+  useFontScale,
   type ChoiceOption,
   type FieldProps,
 } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Sheet } from "./Sheet";
 
 type Props<Value> = FieldProps & {
@@ -27,7 +28,7 @@ export function SelectField<Value>({
   columnCount = 1,
   ...fieldProps
 }: Props<Value>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isOpen, setIsOpen] = useState(false);
   const { label } = fieldProps;
   const selectedOption = options.find((option) => option.value === value);
@@ -51,7 +52,7 @@ export function SelectField<Value>({
           <OptionGrid
             label={label}
             role="radio"
-            columnCount={Math.max(Math.round(columnCount / Math.max(fontScale, 1)), 1)}
+            columnCount={Math.max(Math.round(columnCount / fontScale), 1)}
             options={options.map((option) => ({ ...option, content: <OptionContent option={option} /> }))}
             checkedValues={[value]}
             onPressOption={selectValue}

@@ -50,9 +50,7 @@ export function MoodPickerScreen(): ReactNode {
   ) : (
     <View style={[styles.footer, { minHeight: footerHeight }]}>
       <View style={styles.note}>
-        <ChildText isCentered maxFontSizeMultiplier={1.3}>
-          {t("mood.note")}
-        </ChildText>
+        <ChildText isCentered>{t("mood.note")}</ChildText>
       </View>
     </View>
   );

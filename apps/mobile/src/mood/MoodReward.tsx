@@ -1,6 +1,6 @@
 import { STICKER_PACKS, type Mood } from "@two-skies/core";
+import { useFontScale } from "@two-skies/ui";
 import { useEffect, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { CARD_GAP, type Size } from "@/child/useContentSize";
 import { packCelebrationEnded, selectNewPackIds } from "@/stickers/celebrationSlice";
 import { NewPackCard } from "@/stickers/NewPackCard";
@@ -15,7 +15,7 @@ const PACK_CARD_HEIGHT_RATIO = 0.26;
 /** The reply to `mood`, the day's sticker, and the newly unlocked packs or else the progress to the next one. */
 export function MoodReward({ mood, size }: { mood: Mood; size: Size }): ReactNode {
   const dispatch = useAppDispatch();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const newPackIds = useAppSelector(selectNewPackIds);
   const newPacks = STICKER_PACKS.filter((pack) => newPackIds.includes(pack.id));
   const hasPackCard = useAppSelector(selectNextLockedPack) !== undefined || newPacks.length > 0;

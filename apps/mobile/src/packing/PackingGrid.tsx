@@ -1,6 +1,6 @@
-import { useSizeClass } from "@two-skies/ui";
+import { useFontScale, useSizeClass } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize } from "@/child/useContentSize";
 import { getPackingGridLayout, TILE_GAP } from "./packingGridLayout";
@@ -11,7 +11,7 @@ import { PackingTile } from "./PackingTile";
 export const MAX_GRID_WIDTH = 860;
 
 export function PackingGrid({ checklist: { items, uncheckedItems } }: { checklist: PackingChecklist }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isTablet } = useChildLayout();
   const footerHeight = PACKING_PROGRESS_HEIGHTS[useSizeClass()];
   const area = useContentSize({ maxContentWidth: MAX_GRID_WIDTH, footerHeight });

@@ -1,5 +1,15 @@
 import { BagPicture, HomeIcon } from "@two-skies/artwork";
-import { ChildCard, childColors, ChildText, PopIn, radius, Sway, useAnnouncement, useSizeClass } from "@two-skies/ui";
+import {
+  ChildCard,
+  childColors,
+  ChildText,
+  PopIn,
+  radius,
+  Sway,
+  useAnnouncement,
+  useFontScale,
+  useSizeClass,
+} from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -19,7 +29,8 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
   const homeNames = useAppSelector(selectHomeNames);
   const { switchDay, items, uncheckedItems } = checklist;
   const isComplete = uncheckedItems.length === 0;
-  const pictureSize = height * 0.64;
+  // Large text needs the width more than the pictures do.
+  const pictureSize = (height * 0.64) / useFontScale();
   const bag = <BagPicture size={pictureSize} />;
   useAnnouncement(isComplete ? t("packing.complete") : undefined);
 
@@ -33,18 +44,13 @@ export function PackingProgress({ checklist }: { checklist: PackingChecklist }):
         bag
       )}
       <View accessible style={styles.status}>
-        <ChildText
-          variant="title"
-          maxFontSizeMultiplier={1.3}
-          color={isComplete ? childColors.success : childColors.text}
-          isCentered
-        >
+        <ChildText variant="title" color={isComplete ? childColors.success : childColors.text} isCentered>
           {isComplete ? t("packing.complete") : formatPackingProgress(checklist)}
         </ChildText>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${100 * (1 - uncheckedItems.length / items.length)}%` }]} />
         </View>
-        <ChildText variant="label" maxFontSizeMultiplier={1.3} color={childColors.textMuted} isCentered>
+        <ChildText variant="label" color={childColors.textMuted} isCentered>
           {t("packing.destination", { home: homeNames[switchDay.home] })}
         </ChildText>
       </View>

@@ -28,7 +28,7 @@ export function PackingTile({ item, isChecked, width, pictureSize }: Props): Rea
     >
       <PackingIcon iconId={item.icon} size={pictureSize} />
       <View style={styles.name}>
-        <ChildText variant="bodyBold" isCentered maxFontSizeMultiplier={1.5}>
+        <ChildText variant="bodyBold" isCentered>
           {name}
         </ChildText>
       </View>

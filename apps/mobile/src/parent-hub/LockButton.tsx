@@ -19,7 +19,7 @@ export function LockButton(): ReactNode {
   return (
     <ParentPressable label={t("parentHub.lock")} onPress={endSession} style={styles.button}>
       <Icon name="lock-closed" color={parentColors.primary} size={18} />
-      <ParentText variant="bodyBold" tone="primary" maxFontSizeMultiplier={1.2}>
+      <ParentText variant="bodyBold" tone="primary">
         {t("parentHub.lock")}
       </ParentText>
     </ParentPressable>

@@ -27,7 +27,7 @@ export function LockoutCountdown({ remainingMs }: { remainingMs: number }): Reac
             transform={`rotate(-90 ${RING_PROPS.cx} ${RING_PROPS.cy})`}
           />
         </Svg>
-        <ParentText variant="display" maxFontSizeMultiplier={1.3} style={styles.seconds}>
+        <ParentText variant="display" style={styles.seconds}>
           {remainingSeconds}
         </ParentText>
       </View>

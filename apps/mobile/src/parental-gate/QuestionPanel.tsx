@@ -21,13 +21,7 @@ export function QuestionPanel({ prompt, question, answer, isRetry }: Props): Rea
       <ParentText tone={isRetry ? "primary" : "muted"} isCentered style={styles.message}>
         {message}
       </ParentText>
-      <ParentText
-        variant="display"
-        role="heading"
-        aria-label={questionLabel}
-        maxFontSizeMultiplier={1.3}
-        style={styles.question}
-      >
+      <ParentText variant="display" role="heading" aria-label={questionLabel} style={styles.question}>
         {`${left} ${OPERATOR_SYMBOLS[operation]} ${right}`}
       </ParentText>
       <View
@@ -36,7 +30,7 @@ export function QuestionPanel({ prompt, question, answer, isRetry }: Props): Rea
         aria-label={answer === "" ? t("parentalGate.emptyAnswer") : t("parentalGate.answer", { answer })}
         style={styles.answerField}
       >
-        <ParentText variant="title" maxFontSizeMultiplier={1.3} style={styles.answer}>
+        <ParentText variant="title" style={styles.answer}>
           {answer}
         </ParentText>
       </View>

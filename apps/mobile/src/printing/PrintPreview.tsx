@@ -1,5 +1,5 @@
 import { buildMonth, getMonthStart } from "@two-skies/core";
-import { Card, childColors, ChildText, ParentText, spacing } from "@two-skies/ui";
+import { Card, childColors, ChildText, ParentText, spacing, useFontScale } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
@@ -17,7 +17,7 @@ const MIN_SUMMARY_WIDTH = 100;
 export function PrintPreview({ job }: { job: PrintJob }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const start = capitalizeText(formatDate(job.firstMonth, "monthWithYear"));
   const end = formatDate(getMonthStart(job.firstMonth, job.monthCount - 1), "monthWithYear");
 

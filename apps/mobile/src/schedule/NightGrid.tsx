@@ -105,7 +105,7 @@ function WeekNumber({ week }: { week: number }): ReactNode {
 
 function GridText({ text }: { text: string }): ReactNode {
   return (
-    <ParentText variant="caption" tone="muted" isCentered maxFontSizeMultiplier={1.2} numberOfLines={1}>
+    <ParentText variant="caption" tone="muted" isCentered numberOfLines={1} adjustsFontSizeToFit>
       {text}
     </ParentText>
   );

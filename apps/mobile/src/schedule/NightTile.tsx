@@ -21,8 +21,8 @@ export function NightTile({ home, text, symbolSize = 21, isMuted, style, childre
       <ParentText
         variant="label"
         tone={isMuted ? "muted" : "onPrimary"}
-        maxFontSizeMultiplier={1.3}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.text}
       >
         {text}

@@ -1,4 +1,4 @@
-import { Button, ParentText, Screen, spacing } from "@two-skies/ui";
+import { Button, ParentText, Screen, spacing, useFontScale } from "@two-skies/ui";
 import { useRef, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -12,10 +12,11 @@ type Props = ComponentProps<typeof NameFields> & { onSubmit: () => void; onResto
 
 export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fieldsRef = useRef<NameFieldsHandle>(null);
   // Above the keyboard, with a small phone or large text, a second footer button would hide the focused field.
-  const isCompact = height < COMPACT_WINDOW_HEIGHT * Math.max(fontScale, 1);
+  const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
 
   function submitNames(): void {
     fieldsRef.current?.focusFirstInvalidField();

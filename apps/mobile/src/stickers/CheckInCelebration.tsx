@@ -6,6 +6,8 @@ import {
   spacing,
   useAnnouncement,
   useChildFontSizes,
+  useFontScale,
+  useIsLargeText,
 } from "@two-skies/ui";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, type ReactNode } from "react";
@@ -26,6 +28,8 @@ export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const fontSizes = useChildFontSizes();
+  const fontScale = useFontScale();
+  const hasCaption = !useIsLargeText();
   const status = useAppSelector(selectCheckInCelebrationStatus);
   const todaySticker = useTodaySticker();
   const sticker = status === "visible" ? todaySticker : undefined;
@@ -42,9 +46,10 @@ export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
   if (!sticker) return null;
 
   const lineHeight = fontSizes.caption * LINE_HEIGHT_RATIO;
-  const textProps = { isCentered: true, allowFontScaling: false, style: { fontSize: fontSizes.caption, lineHeight } };
+  const textProps = { isCentered: true, style: { fontSize: fontSizes.caption, lineHeight } };
   // The headline can wrap to a second line.
-  const captionHeight = (sticker.nextPackText === undefined ? 2 : 3) * lineHeight + 2 * spacing.xs;
+  const lineCount = sticker.nextPackText === undefined ? 2 : 3;
+  const captionHeight = hasCaption ? lineCount * lineHeight * fontScale + 2 * spacing.xs : 0;
   const stickerSize = Math.min(maxSize.width, maxSize.height - captionHeight, MAX_STICKER_SIZE);
 
   return (
@@ -54,16 +59,18 @@ export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
       style={[styles.button, { maxWidth: maxSize.width }]}
     >
       <SparklingSticker stickerId={sticker.stickerId} size={stickerSize} />
-      <PopIn delayMs={150} style={styles.caption}>
-        <ChildText variant="label" {...textProps}>
-          {sticker.headline}
-        </ChildText>
-        {sticker.nextPackText !== undefined && (
-          <ChildText variant="caption" color={childColors.textMuted} {...textProps}>
-            {sticker.nextPackText}
+      {hasCaption && (
+        <PopIn delayMs={150} style={styles.caption}>
+          <ChildText variant="label" {...textProps}>
+            {sticker.headline}
           </ChildText>
-        )}
-      </PopIn>
+          {sticker.nextPackText !== undefined && (
+            <ChildText variant="caption" color={childColors.textMuted} {...textProps}>
+              {sticker.nextPackText}
+            </ChildText>
+          )}
+        </PopIn>
+      )}
     </ChildButton>
   );
 }

@@ -27,7 +27,7 @@ export function LockedPackPage({ pack, size }: { pack: StickerPack; size: Size }
   return (
     <View style={styles.page}>
       <View style={styles.preview}>
-        <ChildText variant="display" role="heading" isCentered maxFontSizeMultiplier={1.2}>
+        <ChildText variant="display" role="heading" isCentered>
           {t(`stickers.packNames.${pack.id}`)}
         </ChildText>
         <View style={styles.pictures}>

@@ -29,7 +29,7 @@ export function PackPage({ pack, size, onPressSticker }: Props): ReactNode {
   return (
     <View style={styles.page}>
       <View style={[styles.header, { minHeight: headerHeight }]}>
-        <ChildText variant="title" role="heading" maxFontSizeMultiplier={1.6}>
+        <ChildText variant="title" role="heading">
           {t(`stickers.packNames.${pack.id}`)}
         </ChildText>
         <View style={styles.count}>

@@ -1,6 +1,6 @@
 import { LockedPackPicture, Sticker } from "@two-skies/artwork";
 import { STICKER_PACKS, type StickerPack } from "@two-skies/core";
-import { childCardStyle, childColors, ChildText, spacing } from "@two-skies/ui";
+import { childCardStyle, childColors, ChildText, spacing, useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -16,6 +16,7 @@ type Props = { selectedPack: StickerPack; size: Size; onSelect: (pack: StickerPa
 export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useChildLayout();
+  const isLargeText = useIsLargeText();
   const unlockedPackIds = useAppSelector(selectUnlockedPackIds);
   const pictureSize = Math.min(size.height * 0.56, size.width * 0.14);
 
@@ -33,14 +34,19 @@ export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
             aria-selected={isSelected}
             label={isUnlocked ? name : t("stickers.lockedTabLabel", { pack: name, dayCount })}
             onPress={() => onSelect(pack)}
-            style={[styles.tab, { minHeight: size.height }, isSelected && selectedCardStyle]}
+            style={[
+              styles.tab,
+              { minHeight: size.height },
+              isLargeText && styles.wideTab,
+              isSelected && selectedCardStyle,
+            ]}
           >
             {isUnlocked ? (
               <Sticker stickerId={pack.stickerIds[0]} size={pictureSize} />
             ) : (
               <LockedPackPicture size={pictureSize} />
             )}
-            <ChildText variant="caption" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
+            <ChildText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
               {isUnlocked ? t(`stickers.shortPackNames.${pack.id}`) : t("stickers.lockedTab", { dayCount })}
             </ChildText>
           </ChildButton>
@@ -51,14 +57,16 @@ export function PackTabs({ selectedPack, size, onSelect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row" },
+  tabs: { flexDirection: "row", flexWrap: "wrap" },
   tab: {
     ...childCardStyle,
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 18,
     borderWidth: 3,
     borderColor: childColors.card,
   },
+  wideTab: { flexBasis: "30%" },
 });

@@ -33,7 +33,7 @@ export function StickerCell({ stickerId, size, onPress }: Props): ReactNode {
         )}
         {count > 1 && (
           <View style={styles.badge}>
-            <ChildText variant="label" color={childColors.textOnDark} maxFontSizeMultiplier={1.3}>
+            <ChildText variant="label" color={childColors.textOnDark}>
               ×{count}
             </ChildText>
           </View>

@@ -1,6 +1,6 @@
 import { Sticker } from "@two-skies/artwork";
 import type { StickerId } from "@two-skies/core";
-import { childCardStyle, childColors, ChildText, parentColors, PopIn, spacing } from "@two-skies/ui";
+import { childCardStyle, childColors, ChildText, parentColors, PopIn, spacing, useFontScale } from "@two-skies/ui";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -18,7 +18,7 @@ type Props = { stickerId: StickerId; title: string; count: number; onPress: () =
 export function StickerDialog({ stickerId, title, count, onPress, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const pictureSize = Math.min(width * 0.72, height * 0.4);
+  const pictureSize = Math.min(width * 0.72, (height * 0.4) / useFontScale());
   const caption = count > 0 ? t("stickers.ownedCount", { count }) : t("stickers.unearnedHint");
   const [canClose, setCanClose] = useState(false);
 
@@ -44,10 +44,10 @@ export function StickerDialog({ stickerId, title, count, onPress, onClose }: Pro
           ) : (
             <Sticker stickerId={stickerId} size={pictureSize} isOutline />
           )}
-          <ChildText variant={count > 0 ? "display" : "title"} isCentered maxFontSizeMultiplier={1}>
+          <ChildText variant={count > 0 ? "display" : "title"} isCentered>
             {title}
           </ChildText>
-          <ChildText color={childColors.textMuted} isCentered maxFontSizeMultiplier={1.5}>
+          <ChildText color={childColors.textMuted} isCentered>
             {caption}
           </ChildText>
         </ChildButton>

@@ -21,7 +21,7 @@ export function TodayStickerCard({ size }: { size: Size }): ReactNode {
       <ChildText variant="heading" color={childColors.success} isCentered>
         {sticker.headline}
       </ChildText>
-      <ChildText variant="title" isCentered maxFontSizeMultiplier={1.7}>
+      <ChildText variant="title" isCentered>
         {sticker.name}
       </ChildText>
       {sticker.nextPackText !== undefined && (

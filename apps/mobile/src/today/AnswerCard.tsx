@@ -1,9 +1,9 @@
 import { Bed, HOME_COLORS } from "@two-skies/artwork";
 import type { Home } from "@two-skies/core";
-import { ChildCard, ChildText, spacing, touchTarget, useChildFontSizes } from "@two-skies/ui";
+import { ChildCard, ChildText, spacing, touchTarget, useChildFontSizes, useFontScale } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { badgeStyle } from "@/child/badgeStyle";
 import { ExceptionBadge } from "@/child/ExceptionBadge";
 import { fitFontSize } from "@/child/fitFontSize";
@@ -21,7 +21,7 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const homeNames = useAppSelector(selectHomeNames);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { answerWidth, cardPadding, speechButtonOffset } = useTodayMetrics();
   const fontSizes = useChildFontSizes();
   const { day, nextSwitch, pendingSwitchTime } = status;

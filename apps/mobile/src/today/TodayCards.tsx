@@ -1,18 +1,21 @@
+import { useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { DayEventList } from "@/child/DayEventList";
 import { useChildLayout } from "@/child/useChildLayout";
 import { PackingButton } from "@/packing/PackingButton";
 import type { TodayStatus } from "@/schedule/todaySelectors";
+import { CheckInCard } from "@/stickers/CheckInCard";
 import { AnswerCard } from "./AnswerCard";
 import { CardColumn } from "./CardColumn";
 import { TodayNavigation } from "./TodayNavigation";
 import { UpcomingNights } from "./UpcomingNights";
 import { useTodayMetrics } from "./useTodayMetrics";
 
-/** Everything under the horizon. In each layout the answer and the navigation buttons show without scrolling. */
+/** Everything under the horizon. Unless the text is large, the answer and the buttons show without scrolling. */
 export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
   const { isTablet, isLandscape } = useChildLayout();
+  const isLargeText = useIsLargeText();
   const { gap, answerWidth } = useTodayMetrics();
   const answerCard = <AnswerCard status={status} />;
   const detailCards = (
@@ -22,6 +25,17 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
       <UpcomingNights />
     </>
   );
+
+  if (isLargeText) {
+    return (
+      <CardColumn>
+        {answerCard}
+        <CheckInCard />
+        <TodayNavigation isGrid />
+        {detailCards}
+      </CardColumn>
+    );
+  }
 
   if (!isTablet) {
     return (
@@ -53,7 +67,9 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
     <CardColumn>
       <View style={[styles.row, { gap }]}>
         <View style={{ width: answerWidth }}>{answerCard}</View>
-        <TodayNavigation isGrid />
+        <View style={styles.fill}>
+          <TodayNavigation isGrid />
+        </View>
       </View>
       {detailCards}
     </CardColumn>

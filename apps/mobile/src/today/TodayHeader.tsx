@@ -44,22 +44,10 @@ export function TodayHeader(): ReactNode {
         onPress={toggleMute}
       />
       <View style={styles.text}>
-        <ChildText
-          variant="title"
-          role="heading"
-          color={color}
-          isCentered
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize: greetingFontSize }}
-        >
+        <ChildText variant="title" role="heading" color={color} isCentered style={{ fontSize: greetingFontSize }}>
           {greeting}
         </ChildText>
-        <ChildText
-          color={color}
-          isCentered
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize: Math.min(fontSizes.body, greetingFontSize) }}
-        >
+        <ChildText color={color} isCentered style={{ fontSize: Math.min(fontSizes.body, greetingFontSize) }}>
           {capitalizeText(formatDate(today, "long"))}
         </ChildText>
       </View>

@@ -38,7 +38,7 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
           style={[styles.button, isGrid && styles.gridButton, { paddingVertical: cardPadding * 0.7 }]}
         >
           {picture}
-          <ChildText variant="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+          <ChildText variant="label" numberOfLines={1} adjustsFontSizeToFit>
             {t(`today.navigation.${routeName}`)}
           </ChildText>
         </ChildButton>
@@ -49,7 +49,7 @@ export function TodayNavigation({ isGrid = false }: { isGrid?: boolean }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  grid: { flex: 1, flexWrap: "wrap", alignContent: "stretch" },
+  grid: { flexGrow: 1, flexWrap: "wrap", alignContent: "stretch" },
   button: { ...childCardStyle, flexGrow: 1, flexBasis: 0, alignItems: "center", justifyContent: "center", gap: 1 },
   gridButton: { flexBasis: "40%" },
 });

@@ -1,6 +1,6 @@
 import { HOME_COLORS, HomeIcon, MARKER_COLORS, OverrideStar } from "@two-skies/artwork";
 import type { ScheduleDay } from "@two-skies/core";
-import { childColors, ChildText, radius, useChildFontSizes } from "@two-skies/ui";
+import { childColors, ChildText, radius, useChildFontSizes, useIsLargeText } from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,18 +20,22 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
   const homeNames = useAppSelector(selectHomeNames);
   const { dayIconSize } = useTodayMetrics();
   const fontSizes = useChildFontSizes();
+  const isLargeText = useIsLargeText();
 
   return (
     <ChildButton
       label={describeDay({ ...day, eventCount }, homeNames, formatter)}
       onPress={() => router.navigate(`/day/${day.date}`)}
-      style={[styles.button, isToday && [styles.today, { backgroundColor: HOME_COLORS[day.home].tint }]]}
+      style={[
+        styles.button,
+        isLargeText && styles.wideButton,
+        isToday && [styles.today, { backgroundColor: HOME_COLORS[day.home].tint }],
+      ]}
     >
       <ChildText
         variant={isToday ? "label" : "caption"}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.1}
         style={{ fontSize: fontSizes.caption }}
       >
         {isToday ? t("today.firstNightLabel") : formatter.formatDate(day.date, "weekdayShort")}
@@ -51,7 +55,8 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: 3,
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: "transparent",
   },
+  wideButton: { flexGrow: 0, flexBasis: "25%" },
   today: { borderColor: childColors.text },
   star: { position: "absolute", top: 0, right: -1 },
   eventDot: {

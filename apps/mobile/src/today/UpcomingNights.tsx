@@ -26,6 +26,6 @@ export function UpcomingNights(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: "row", padding: spacing.sm },
+  card: { flexGrow: 1, flexDirection: "row", flexWrap: "wrap", padding: spacing.sm },
   compactCard: { padding: 0, borderRadius: 16 },
 });

@@ -1,4 +1,4 @@
-import { useSizeClass, type SizeClass } from "@two-skies/ui";
+import { useIsLargeText, useSizeClass, type SizeClass } from "@two-skies/ui";
 import { useWindowDimensions } from "react-native";
 import { useChildLayout } from "@/child/useChildLayout";
 
@@ -52,6 +52,7 @@ export function useTodayMetrics(): TodayMetrics & { answerWidth: number } {
   const { width } = useWindowDimensions();
   const { isTablet, isLandscape } = useChildLayout();
   const metrics = TODAY_METRICS[useSizeClass()];
-  const answerRatio = isTablet ? TABLET_ANSWER_RATIO[isLandscape ? "landscape" : "portrait"] : 1;
+  const isLargeText = useIsLargeText();
+  const answerRatio = isTablet && !isLargeText ? TABLET_ANSWER_RATIO[isLandscape ? "landscape" : "portrait"] : 1;
   return { ...metrics, answerWidth: Math.round((width - 2 * metrics.margin) * answerRatio) };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
+import { getMaxFontScale } from "../fontScale";
 import { childColors, fontFamilies } from "../theme";
 import { useChildFontSizes, type ChildTextVariant } from "./useChildFontSizes";
 
@@ -17,7 +18,7 @@ export function ChildText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[{ fontFamily, fontSize, color }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useIsLargeText } from "../fontScale";
 import { Icon, type IconName } from "../Icon";
 import { parentColors, radius, spacing, touchTarget } from "../theme";
-import { useIsLargeText } from "../useIsLargeText";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
 

@@ -1,12 +1,13 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "../fontScale";
 import { spacing } from "../theme";
 
 type Props = { minColumnWidth?: number; children: ReactNode };
 
 /** Fields side by side. They stack when a narrow window or large text leaves no room. */
 export function FieldRow({ minColumnWidth = 136, children }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(Children.toArray(children), (field) => (

@@ -12,7 +12,7 @@ export function Headline({ picture, title, message }: Props): ReactNode {
   return (
     <View style={styles.headline}>
       {picture && <View style={styles.picture}>{picture}</View>}
-      <ParentText variant="title" role="heading" maxFontSizeMultiplier={1.6} isCentered>
+      <ParentText variant="title" role="heading" isCentered>
         {title}
       </ParentText>
       <ParentText tone="muted" isCentered>

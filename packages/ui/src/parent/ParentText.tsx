@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
+import { getMaxFontScale } from "../fontScale";
 import { fontFamilies, parentColors } from "../theme";
 
 export type TextTone = "text" | "muted" | "primary" | "onPrimary" | "danger" | "success";
@@ -9,7 +10,7 @@ type Props = TextProps & { variant?: keyof typeof variants; tone?: TextTone; isC
 export function ParentText({ variant = "body", tone = "text", isCentered, style, ...textProps }: Props): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[variants[variant], { color: parentColors[tone] }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../fontScale";
 import type { IconName } from "../Icon";
 import { spacing } from "../theme";
-import { useIsLargeText } from "../useIsLargeText";
 import { IconBadge } from "./IconBadge";
 import { ParentText, type TextTone } from "./ParentText";
 

@@ -9,7 +9,7 @@ export function ScreenHeader({ title, backLabel, onBack, trailing }: Props): Rea
   return (
     <View style={styles.header}>
       <IconButton label={backLabel} icon="chevron-back" onPress={onBack} />
-      <ParentText variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <ParentText variant="title" role="heading" style={styles.title}>
         {title}
       </ParentText>
       {trailing}

@@ -1,5 +1,6 @@
 import { use, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { MAX_FONT_SCALE } from "../fontScale";
 import { fontFamilies, parentColors, touchTarget } from "../theme";
 import { Field, type FieldProps } from "./Field";
 import { inputStyles } from "./inputStyles";
@@ -24,7 +25,7 @@ export function TextField({ label, hint, error, leading, onChangeText, style, ..
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={parentColors.muted}
           selectionColor={parentColors.primary}
           onFocus={() => setIsFocused(true)}

@@ -41,7 +41,7 @@ export function BottomSheet({ title, closeLabel, onClose, footer, children }: Pr
           style={[styles.sheet, { paddingBottom: insets.bottom + 12 }, animatedStyle]}
         >
           <View style={styles.header}>
-            <ParentText variant="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <ParentText variant="title" role="heading" style={styles.title}>
               {title}
             </ParentText>
             <IconButton label={closeLabel} icon="close" tone="muted" onPress={onClose} />

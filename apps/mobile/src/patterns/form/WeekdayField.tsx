@@ -1,5 +1,5 @@
 import { ISO_WEEKDAYS, type IsoWeekday } from "@two-skies/core";
-import { getOptionStyle, ParentPressable, ParentText, touchTarget } from "@two-skies/ui";
+import { ChoiceField, getOptionStyle, ParentPressable, ParentText, touchTarget, useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWeekdayOptions } from "./useWeekdayOptions";
@@ -7,9 +7,11 @@ import { WeekGridField } from "./WeekGridField";
 
 type Props = { label: string; value: IsoWeekday; onChange: (weekday: IsoWeekday) => void };
 
-/** Monday to Sunday in one row, which is too narrow for the options of a `ChoiceField`. */
+/** Monday to Sunday in one row, which is too narrow for the options of a `ChoiceField` and for large text. */
 export function WeekdayField({ label, value, onChange }: Props): ReactNode {
   const options = useWeekdayOptions(ISO_WEEKDAYS);
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return <ChoiceField label={label} options={options} value={value} onChange={onChange} />;
 
   return (
     <WeekGridField label={label} role="radiogroup">
@@ -24,7 +26,7 @@ export function WeekdayField({ label, value, onChange }: Props): ReactNode {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.weekday, getOptionStyle(isChecked)]}>
-              <ParentText variant="label" tone={isChecked ? "text" : "muted"} isCentered maxFontSizeMultiplier={1.2}>
+              <ParentText variant="label" tone={isChecked ? "text" : "muted"} isCentered>
                 {option.shortLabel}
               </ParentText>
             </View>
