@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createHolidayRule } from "../../test/builders";
+import { getHolidayNights } from "../schedule/holidayOccurrences";
 import { createHolidayAnchor } from "./holidayAnchors";
 import {
   setAlternatingHome,
@@ -51,6 +52,30 @@ describe("nights", () => {
       anchor: { month: 3, day: 1 },
       startOffsetDays: -1,
     });
+  });
+
+  it.each([
+    ["a saved birthday", createFixedAnchor(2, 20)],
+    ["Christmas Day", createFixedAnchor(12, 25)],
+  ])("keeps March 5 in a leap year when %s is moved to it", (_description, anchor) => {
+    const draft = setHolidayNights(createDraft({ anchor }), { startDate: "2027-03-05", endDate: "2027-03-05" });
+
+    expect(getHolidayNights(draft, 2028)).toEqual({ startDate: "2028-03-05", endDate: "2028-03-05" });
+  });
+
+  it("moves a custom anchor when a new last night excludes it", () => {
+    const draft = createDraft({ anchor: createFixedAnchor(3, 20), startOffsetDays: -28, nightCount: 29 });
+
+    expect(setHolidayNights(draft, { startDate: "2027-02-20", endDate: "2027-02-20" }).anchor).toMatchObject({
+      month: 2,
+      day: 20,
+    });
+  });
+
+  it("keeps New Year's Eve as the anchor of the nights after it", () => {
+    const draft = createDraft(HOLIDAY_TEMPLATES.newYear);
+
+    expect(setHolidayNights(draft, { startDate: "2028-01-01", endDate: "2028-01-02" }).startOffsetDays).toBe(1);
   });
 
   it("moves the nights with the anchor", () => {

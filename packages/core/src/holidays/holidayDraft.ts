@@ -6,8 +6,12 @@ import type { HolidayTiming } from "../schedule/holidayOccurrences";
 import type { Home, IsoDate } from "../schemas/primitives";
 import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
 import { validateText, type TextError } from "../schemas/textFields";
-import { createHolidayAnchor } from "./holidayAnchors";
+import { areAnchorsEqual, createHolidayAnchor } from "./holidayAnchors";
+import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
 import { getNextHolidayNights, getOffsetFromAnchor } from "./holidayTiming";
+
+/** No template has a fixed date within this distance of February 29. */
+const MAX_PRESET_OFFSET_DAYS = 31;
 
 /** How the anchor is entered: not at all, as a month and day, as the first night, or with every field. */
 export type HolidayEntryMode = "preset" | "birthday" | "dateRange" | "custom";
@@ -39,10 +43,18 @@ export function createHolidayDraft(
 export function toHolidayDraft(rule: HolidayRule, today: IsoDate): HolidayDraft {
   return {
     ...rule,
-    entryMode: rule.lastNight ? "dateRange" : "preset",
+    entryMode: getEntryMode(rule),
     nights: getNextHolidayNights(rule, today),
     isAlternating: rule.evenYearHome === null || rule.evenYearHome !== rule.oddYearHome,
   };
+}
+
+function getEntryMode({ anchor, lastNight }: HolidayRule): HolidayEntryMode {
+  if (lastNight) return "dateRange";
+  const isTemplateAnchor = Object.values(HOLIDAY_TEMPLATES).some((template) =>
+    areAnchorsEqual(template.anchor, anchor),
+  );
+  return anchor.kind === "fixed_date" && !isTemplateAnchor ? "custom" : "preset";
 }
 
 /** The nights move with the anchor. Nights with an error become one night. */
@@ -56,16 +68,21 @@ export function setHolidayNights(draft: HolidayDraft, nights: DateRange): Holida
   const nightCount = countNights(nights);
   const lastNight = draft.entryMode === "dateRange" && nightCount > 1 ? { month, day } : undefined;
   const updatedDraft = { ...draft, nights, nightCount, lastNight };
-  return nights.startDate === draft.nights.startDate ? updatedDraft : anchorFirstNight(updatedDraft);
+  const hasSameFirstNight = nights.startDate === draft.nights.startDate;
+  const keepsAnchor = hasSameFirstNight && (draft.entryMode === "dateRange" || nightCount < 1);
+  return keepsAnchor ? updatedDraft : anchorFirstNight(updatedDraft);
 }
 
-/** The parent's own fixed date follows nights that no longer include it, because its year decides even or odd. */
+/**
+ * A fixed date follows nights that no longer include it, because its year decides even or odd, and because an offset
+ * across February 29 is a day off in a leap year. A preset keeps its date for the nights around it.
+ */
 function anchorFirstNight(draft: HolidayDraft): HolidayDraft {
   const { anchor, entryMode, nights, nightCount } = draft;
   const startOffsetDays = getOffsetFromAnchor(anchor, nights.startDate);
   const includesAnchor = startOffsetDays <= 0 && startOffsetDays + nightCount > 0;
-  const isOwnFixedDate = anchor.kind === "fixed_date" && entryMode !== "preset";
-  if (entryMode === "dateRange" || (isOwnFixedDate && !includesAnchor)) {
+  const isNearPreset = entryMode === "preset" && Math.abs(startOffsetDays) <= MAX_PRESET_OFFSET_DAYS;
+  if (entryMode === "dateRange" || (anchor.kind === "fixed_date" && !includesAnchor && !isNearPreset)) {
     return { ...draft, anchor: createHolidayAnchor("fixed_date", nights.startDate), startOffsetDays: 0 };
   }
   return { ...draft, startOffsetDays };
