@@ -506,8 +506,12 @@ export const de: Translation = {
       since: "Seit {{date}}",
       from: "Ab {{date}}",
       until: "Bis {{date}}",
-      nameSince: "{{name}} seit {{date}}",
-      nameFrom: "{{name}} ab {{date}}",
+      countedFrom: "Gezählt ab {{date}}",
+      withName: {
+        since: "{{name}} seit {{date}}",
+        from: "{{name}} ab {{date}}",
+        countedFrom: "{{name}}, gezählt ab {{date}}",
+      },
     },
     list: {
       current: "Jetzt",

@@ -493,8 +493,12 @@ export const en = {
       since: "Since {{date}}",
       from: "From {{date}}",
       until: "Until {{date}}",
-      nameSince: "{{name}} since {{date}}",
-      nameFrom: "{{name}} from {{date}}",
+      countedFrom: "Counted from {{date}}",
+      withName: {
+        since: "{{name}} since {{date}}",
+        from: "{{name}} from {{date}}",
+        countedFrom: "{{name}}, counted from {{date}}",
+      },
     },
     list: {
       current: "Now",

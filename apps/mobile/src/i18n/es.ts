@@ -516,8 +516,12 @@ export const es: Translation = {
       since: "Desde el {{date}}",
       from: "A partir del {{date}}",
       until: "Hasta el {{date}}",
-      nameSince: "{{name}} desde el {{date}}",
-      nameFrom: "{{name}} a partir del {{date}}",
+      countedFrom: "Se cuenta desde el {{date}}",
+      withName: {
+        since: "{{name}} desde el {{date}}",
+        from: "{{name}} a partir del {{date}}",
+        countedFrom: "{{name}}, contando desde el {{date}}",
+      },
     },
     list: {
       current: "Ahora",

@@ -529,8 +529,12 @@ export const fr: Translation = {
       since: "Depuis le {{date}}",
       from: "À partir du {{date}}",
       until: "Jusqu’au {{date}}",
-      nameSince: "{{name}} depuis le {{date}}",
-      nameFrom: "{{name}} à partir du {{date}}",
+      countedFrom: "Calculé à partir du {{date}}",
+      withName: {
+        since: "{{name}} depuis le {{date}}",
+        from: "{{name}} à partir du {{date}}",
+        countedFrom: "{{name}}, calcul à partir du {{date}}",
+      },
     },
     list: {
       current: "En ce moment",

@@ -1,8 +1,9 @@
-import { toPatternDraft, type Pattern, type PatternPeriod } from "@two-skies/core";
+import { getPatternPeriod, toPatternDraft, type Pattern, type PatternPeriod } from "@two-skies/core";
 import { useTranslation } from "react-i18next";
 import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { useAppSelector } from "@/store/hooks";
+import { selectPatterns } from "./patternsSlice";
 
 type PatternLabels = {
   getPatternName: (pattern: Pattern) => string;
@@ -16,6 +17,7 @@ export function usePatternLabels(): PatternLabels {
   const { t } = useTranslation();
   const { formatDateInContext, formatTime, formatWeekday } = useDateFormatter();
   const today = useAppSelector(selectToday);
+  const patterns = useAppSelector(selectPatterns);
 
   function getPatternName(pattern: Pattern): string {
     const { presetId, onDayCount, offDayCount } = toPatternDraft(pattern);
@@ -23,16 +25,20 @@ export function usePatternLabels(): PatternLabels {
     return t(`patterns.presets.${presetId}.name`);
   }
 
+  /** The earliest pattern also covers today when its start date is ahead, so it is only counted from that date. */
+  function getStartKey(pattern: Pattern): "since" | "from" | "countedFrom" {
+    if (pattern.startDate <= today) return "since";
+    return getPatternPeriod(patterns, pattern).firstDate === null ? "countedFrom" : "from";
+  }
+
   function describePattern(pattern: Pattern): string {
     const values = { name: getPatternName(pattern), date: formatDateInContext(pattern.startDate, "monthDay") };
-    return t(pattern.startDate > today ? "patterns.period.nameFrom" : "patterns.period.nameSince", values);
+    return t(`patterns.period.withName.${getStartKey(pattern)}`, values);
   }
 
   function describePeriod({ pattern, firstDate, lastDate }: PatternPeriod): string {
     const start = formatDateInContext(pattern.startDate, "short");
-    if (lastDate === null) {
-      return t(pattern.startDate > today ? "patterns.period.from" : "patterns.period.since", { date: start });
-    }
+    if (lastDate === null) return t(`patterns.period.${getStartKey(pattern)}`, { date: start });
     const end = formatDateInContext(lastDate, "short");
     return firstDate === null ? t("patterns.period.until", { date: end }) : t("common.dateRange", { start, end });
   }

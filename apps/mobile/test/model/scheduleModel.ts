@@ -34,11 +34,13 @@ export function findPattern(patterns, date: string) {
 
 /** Adds a pattern that starts today or later. No earlier night changes. */
 export function addPattern(patterns, pattern, today: string) {
-  const keptPatterns = patterns.filter(({ startDate }) => startDate !== pattern.startDate);
+  const keptPatterns = [...patterns];
   if (pattern.startDate <= patterns[0].startDate) {
-    keptPatterns.push({ ...patterns[0], startDate: pattern.startDate === today ? addDays(today, -1) : today });
+    keptPatterns[0] = { ...patterns[0], startDate: pattern.startDate === today ? addDays(today, -1) : today };
   }
-  return [...keptPatterns, pattern].sort((first, second) => first.startDate.localeCompare(second.startDate));
+  return [...keptPatterns.filter(({ startDate }) => startDate !== pattern.startDate), pattern].sort((first, second) =>
+    first.startDate.localeCompare(second.startDate),
+  );
 }
 
 /** The nights of a model holiday are all in one month. */

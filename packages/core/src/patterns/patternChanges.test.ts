@@ -90,6 +90,12 @@ describe("new schedule", () => {
     expect(listHomes(change.patterns, "2026-10-26", 14).join("")).toBe("BBBBBBBAABBAAA");
   });
 
+  it("replaces a current pattern whose own start date is still ahead", () => {
+    const [change] = planChanges(create223Draft(today), undefined, [upcoming]);
+
+    expect(listStartDates(change.patterns)).toEqual(["2027-01-14", today]);
+  });
+
   it("moves an edited upcoming pattern to its new start date", () => {
     const [change] = planChanges(setStartDate(toPatternDraft(upcoming), "2027-07-05"), upcoming);
 

@@ -57,7 +57,9 @@ export function removePattern(patterns: Pattern[], patternId: string): Pattern[]
 function planNewSchedule(draft: PatternDraft, { patterns, today, updatedAt, createId }: ChangeContext): PatternChange {
   const { startDate } = draft;
   const savedPattern = buildPattern(draft, { id: createId(), updatedAt });
-  const replacedRange = { startDate, endDate: startDate > today ? startDate : today };
+  // The earliest pattern is current even before its own startDate, on which it would otherwise come back.
+  const currentStartDate = getPatternForDate(patterns, today).startDate;
+  const replacedRange = { startDate, endDate: startDate > currentStartDate ? startDate : currentStartDate };
   const replacedPatterns = patterns.filter((pattern) => isDateInRange(pattern.startDate, replacedRange));
   const keptPatterns = patterns.filter((pattern) => !replacedPatterns.includes(pattern));
 

@@ -2,7 +2,9 @@ import { buildPreviewPattern, isPresetInGroup, setStartDate } from "@two-skies/c
 import { FieldRow } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { selectToday } from "@/clock/clockSlice";
 import { DateTimeField } from "@/forms/DateTimeField";
+import { useAppSelector } from "@/store/hooks";
 import { PatternPreview } from "../preview/PatternPreview";
 import { AdjustDaysButton } from "./AdjustDaysButton";
 import type { PatternFieldProps } from "./PatternFieldProps";
@@ -21,6 +23,7 @@ type Props = PatternFieldProps & {
 export function PatternForm({ coversEarlierDates, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { draft, homeNames, onChange } = fieldProps;
+  const today = useAppSelector(selectToday);
   const previewDate = usePreviewDate(draft);
   const hasWeekdayTimes = draft.weekdaySwitchTimes !== undefined;
 
@@ -48,7 +51,7 @@ export function PatternForm({ coversEarlierDates, ...fieldProps }: Props): React
         key={draft.startDate}
         patterns={[buildPreviewPattern(draft)]}
         homeNames={homeNames}
-        initialDate={previewDate}
+        initialDate={coversEarlierDates ? today : previewDate}
         minDate={coversEarlierDates ? undefined : draft.startDate}
       />
       <AdjustDaysButton {...fieldProps} />
