@@ -1,4 +1,4 @@
-import { findChangedNights, type Pattern } from "@two-skies/core";
+import { findNightsChangedByPatterns, type Pattern } from "@two-skies/core";
 import { Card, Icon, parentColors, ParentText, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -30,7 +30,11 @@ function ChangedNightGroup({ nextPatterns, direction }: Props & { direction: "pa
   const schedule = useAppSelector(selectSchedule);
   const homeNames = useAppSelector(selectHomeNames);
   const today = useAppSelector(selectToday);
-  const nights = findChangedNights(schedule, nextPatterns, { today, direction, maxCount: MAX_TILE_COUNT + 1 });
+  const nights = findNightsChangedByPatterns(schedule, nextPatterns, {
+    today,
+    direction,
+    maxCount: MAX_TILE_COUNT + 1,
+  });
 
   if (nights.length === 0) {
     return (

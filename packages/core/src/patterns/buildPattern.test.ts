@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { buildPreviewPattern } from "./buildPattern";
 import {
+  copyNightsToPreset,
   getWeekendAnchorDate,
   listWeekendAnchorDates,
   setCycleLength,
@@ -102,6 +103,22 @@ describe("custom cycle", () => {
 
   it("repeats its days when it is lengthened", () => {
     expect(setCycleLength(customDraft, 17).customCycle.join("")).toBe("AABBAAABBAABBBAAB");
+  });
+
+  it("brings back the nights that a shorter length removed", () => {
+    expect(setCycleLength(setCycleLength(customDraft, 7), 14).customCycle.join("")).toBe("AABBAAABBAABBB");
+  });
+
+  it("keeps toggled nights while another preset is tried", () => {
+    const draft = setPreset(setPreset(toggleCycleDay(customDraft, 1), "p2255"), "custom");
+
+    expect(readHomes(draft, 14)).toBe("ABBBAAABBAABBB");
+  });
+
+  it("replaces toggled nights with a copy of another preset on request", () => {
+    const draft = copyNightsToPreset(setPreset(toggleCycleDay(customDraft, 1), "p2255"), "custom");
+
+    expect(readHomes(draft, 14)).toBe("AABBAAAAABBBBB");
   });
 });
 

@@ -8,20 +8,28 @@ import { buildPreviewPattern } from "./buildPattern";
 import { isPresetInGroup, type PatternDraft } from "./patternDraft";
 import { getPresetCycle } from "./presetCycles";
 
-/** Both custom presets start from the nights of the preset that was selected. */
+/** A custom preset starts from the nights of the preset that was selected, unless the parent has edited it. */
 export function setPreset(draft: PatternDraft, presetId: PresetId): PatternDraft {
   if (presetId === draft.presetId) return draft;
   const home = isPresetInGroup(draft.presetId, "basic") ? getStartingHome(draft) : draft.home;
   const nextDraft = { ...draft, presetId, home, anchorDate: getDefaultAnchorDate(presetId, draft.startDate) };
+  if (presetId === draft.editedPresetId) return nextDraft;
+
+  const uneditedDraft = { ...nextDraft, editedPresetId: null, trimmedHomes: [] };
   if (presetId === "custom") {
-    return { ...nextDraft, customCycle: listHomesFromStart(draft, getPresetCycle(draft).length) };
+    return { ...uneditedDraft, customCycle: listHomesFromStart(draft, getPresetCycle(draft).length) };
   }
   if (presetId === "parity_custom") {
     const sourcePresetId = isPresetInGroup(draft.presetId, "weekParity") ? draft.presetId : "parity_weeks";
-    return { ...nextDraft, customCycle: getPresetCycle({ ...draft, presetId: sourcePresetId }) };
+    return { ...uneditedDraft, customCycle: getPresetCycle({ ...draft, presetId: sourcePresetId }) };
   }
   // The weeks of the weekend presets start on Monday.
   return presetId === "parity_weekends" ? { ...nextDraft, startOffsetDays: 0 } : nextDraft;
+}
+
+/** Starts the custom preset `presetId` from the draft's nights, in place of any earlier edits. */
+export function copyNightsToPreset(draft: PatternDraft, presetId: PresetId): PatternDraft {
+  return setPreset({ ...draft, editedPresetId: null }, presetId);
 }
 
 /**
@@ -46,17 +54,24 @@ export function getStartingHome(draft: PatternDraft): Home {
 /** Inverts a basic cycle unless the night of `startDate` is already at `home`. */
 export function setStartingHome(draft: PatternDraft, home: Home): PatternDraft {
   if (home === getStartingHome(draft)) return draft;
-  return { ...draft, home: getOtherHome(draft.home), customCycle: draft.customCycle.map(getOtherHome) };
+  return {
+    ...draft,
+    home: getOtherHome(draft.home),
+    customCycle: draft.customCycle.map(getOtherHome),
+    trimmedHomes: draft.trimmedHomes.map(getOtherHome),
+  };
 }
 
 /** A longer cycle repeats the nights that the draft has. */
 export function setCycleLength(draft: PatternDraft, dayCount: number): PatternDraft {
-  return { ...draft, customCycle: listHomesFromStart(draft, dayCount) };
+  const homes = [...draft.customCycle, ...draft.trimmedHomes];
+  const customCycle = listHomesFromStart({ ...draft, customCycle: homes }, dayCount);
+  return { ...draft, customCycle, trimmedHomes: homes.slice(dayCount) };
 }
 
 export function toggleCycleDay(draft: PatternDraft, dayIndex: number): PatternDraft {
   const customCycle = draft.customCycle.map((home, index) => (index === dayIndex ? getOtherHome(home) : home));
-  return { ...draft, customCycle };
+  return { ...draft, customCycle, editedPresetId: draft.presetId };
 }
 
 /** A `time` equal to the draft's `switchTime` makes `weekday` follow `switchTime` again. */

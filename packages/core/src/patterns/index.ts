@@ -1,5 +1,5 @@
 export * from "./buildPattern";
-export * from "./changedNights";
+export * from "./findNightsChangedByPatterns";
 export * from "./draftEdits";
 export * from "./patternChanges";
 export * from "./patternDraft";

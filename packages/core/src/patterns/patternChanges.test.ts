@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createOverride, createPattern, createSchedule, parseCycle } from "../../test/builders";
 import { listDates } from "../dates/isoDate";
-import { findChangedNights } from "./changedNights";
+import { findNightsChangedByPatterns } from "./findNightsChangedByPatterns";
 import { setPreset, setStartDate } from "./draftEdits";
 import { exceedsPatternLimit, planPatternChanges, removePattern } from "./patternChanges";
 import { createPatternDraft } from "./patternDraft";
@@ -163,7 +163,7 @@ describe("periods", () => {
 describe("changed nights", () => {
   const alwaysA = [createPattern({ kind: "custom", cycle: parseCycle("A") })];
   const findDates = (schedule, nextPatterns, direction) =>
-    findChangedNights(schedule, nextPatterns, { today, direction, maxCount: 2 }).map((night) => night.date);
+    findNightsChangedByPatterns(schedule, nextPatterns, { today, direction, maxCount: 2 }).map((night) => night.date);
 
   it("lists future nights from tonight", () => {
     expect(findDates(createSchedule(), alwaysA, "future")).toEqual(["2027-01-15", "2027-01-16"]);

@@ -9,6 +9,10 @@ export type PatternDraft = PatternPreset & {
   weekdaySwitchTimes: Pattern["weekdaySwitchTimes"];
   /** The cycle of "custom", or the even week followed by the odd week of "parity_custom". */
   customCycle: Home[];
+  /** The custom preset whose `customCycle` the parent has toggled by hand. Returning to it keeps that cycle. */
+  editedPresetId: PresetId | null;
+  /** The nights after `customCycle` that a shorter length removed. A longer one brings them back. */
+  trimmedHomes: Home[];
   weekendOrdinals: number[];
   anchorWeekday: 5 | 6;
   startOffsetDays: number;
@@ -25,6 +29,8 @@ export function createPatternDraft(startDate: IsoDate): PatternDraft {
     weekdaySwitchTimes: undefined,
     home: "A",
     customCycle: ["A"],
+    editedPresetId: null,
+    trimmedHomes: [],
     weekendHome: "B",
     weekendWeekdays: [5, 6],
     recurringWeekdays: [],
@@ -55,9 +61,12 @@ export function isWeekendPreset(presetId: PresetId): boolean {
   return isPresetInGroup(presetId, "weekends") || presetId === "parity_weekends";
 }
 
-/** The custom preset that can hold the exact nights of an extended preset. No cycle can follow the months. */
-export function getAdjustablePresetId(presetId: PresetId): PresetId | null {
-  if (isPresetInGroup(presetId, "basic") || presetId === "parity_custom" || presetId === "monthly_weekends")
-    return null;
+/**
+ * The custom preset that can hold the exact nights of the draft's preset. No cycle can follow the months, and a basic
+ * preset needs none while selecting "custom" copies it.
+ */
+export function getAdjustablePresetId({ presetId, editedPresetId }: PatternDraft): PresetId | null {
+  if (presetId === "custom" || presetId === "parity_custom" || presetId === "monthly_weekends") return null;
+  if (isPresetInGroup(presetId, "basic") && editedPresetId !== "custom") return null;
   return isPresetInGroup(presetId, "weekParity") ? "parity_custom" : "custom";
 }

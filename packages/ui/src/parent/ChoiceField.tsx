@@ -10,8 +10,13 @@ type Props<Value, Selection> = FieldProps & {
   onChange: (value: Selection) => void;
 };
 
+/** A press on the checked option does not call `onChange`, which may reset other fields. */
 export function ChoiceField<Value>({ value, onChange, ...groupProps }: Props<Value, Value>): ReactNode {
-  return <ChoiceGroup {...groupProps} role="radio" checkedValues={[value]} onPressOption={onChange} />;
+  function selectValue(pressedValue: Value): void {
+    if (pressedValue !== value) onChange(pressedValue);
+  }
+
+  return <ChoiceGroup {...groupProps} role="radio" checkedValues={[value]} onPressOption={selectValue} />;
 }
 
 /** `onChange` receives the checked values in the order of `options`. */

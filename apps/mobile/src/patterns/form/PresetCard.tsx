@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { CycleStrip } from "../CycleStrip";
 import type { PatternFieldProps } from "./PatternFieldProps";
 
-/** The picture of a custom preset until it is selected. */
+/** The picture of a custom preset until it is selected or edited. */
 const EXAMPLE_CYCLE: Home[] = ["A", "B", "A", "A", "B", "B", "B", "A", "A", "B", "A", "B", "B", "A"];
 
 type Props = PatternFieldProps & { presetId: PresetId; description?: string };
@@ -13,6 +13,7 @@ type Props = PatternFieldProps & { presetId: PresetId; description?: string };
 export function PresetCard({ draft, presetId, description, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const isChecked = presetId === draft.presetId;
+  const customCycle = presetId === draft.editedPresetId ? draft.customCycle : EXAMPLE_CYCLE;
 
   return (
     <RadioCard
@@ -21,7 +22,7 @@ export function PresetCard({ draft, presetId, description, onChange }: Props): R
       isChecked={isChecked}
       onPress={() => onChange(setPreset(draft, presetId))}
     >
-      <CycleStrip draft={isChecked ? draft : { ...draft, presetId, customCycle: EXAMPLE_CYCLE }} />
+      <CycleStrip draft={isChecked ? draft : { ...draft, presetId, customCycle }} />
     </RadioCard>
   );
 }

@@ -23,7 +23,9 @@ export function WeekdayField({ label, value, onChange }: Props): ReactNode {
             role="radio"
             label={option.label}
             aria-checked={isChecked}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isChecked) onChange(option.value);
+            }}
           >
             <View style={[styles.weekday, getOptionStyle(isChecked)]}>
               <ParentText variant="label" tone={isChecked ? "text" : "muted"} isCentered>

@@ -14,7 +14,11 @@ type Search = { today: IsoDate; direction: "past" | "future"; maxCount: number }
  * The nights that move to the other home when `nextPatterns` replace those of `schedule`, nearest to `today` first.
  * The future includes tonight. A night under an override or a holiday does not move.
  */
-export function findChangedNights(schedule: Schedule, nextPatterns: Pattern[], search: Search): ChangedNight[] {
+export function findNightsChangedByPatterns(
+  schedule: Schedule,
+  nextPatterns: Pattern[],
+  search: Search,
+): ChangedNight[] {
   const step = search.direction === "past" ? -1 : 1;
   const firstDate = search.direction === "past" ? addDays(search.today, -1) : search.today;
   const startDistances = [...schedule.patterns, ...nextPatterns].map(
