@@ -1,3 +1,3 @@
 export * from "./checkedItems";
-export * from "./pendingSwitch";
+export * from "./findPackingDay";
 export * from "./suggestPackingIcon";

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { PACKING_ICON_IDS } from "../schemas/packing";
 import { getCheckedItemIds, togglePackingItem } from "./checkedItems";
-import { findPackingDay } from "./pendingSwitch";
+import { findPackingDay } from "./findPackingDay";
 import { suggestPackingIcon } from "./suggestPackingIcon";
 
 describe("findPackingDay", () => {

@@ -161,3 +161,18 @@ describe("switchTime of getScheduleDay", () => {
     expect(getScheduleDay(createSchedule({ overrides }), "2027-01-08").switchTime).toBe("17:00");
   });
 });
+
+it("keeps the end time of an override under a later one at the same home", () => {
+  const summer = createOverride({ id: "summer", startDate: "2027-07-01", endDate: "2027-07-31", endTime: "10:00" });
+  const camping = createOverride({
+    startDate: "2027-07-29",
+    endDate: "2027-07-31",
+    updatedAt: "2027-06-01T00:00:00.000Z",
+  });
+  const schedule = createSchedule({
+    patterns: [createPattern({ kind: "custom", cycle: ["A"] })],
+    overrides: [summer, camping],
+  });
+
+  expect(getScheduleDay(schedule, "2027-08-01").switchTime).toBe("10:00");
+});

@@ -54,6 +54,11 @@ export function findNextSwitch(schedule: Schedule, date: IsoDate): NextSwitch | 
   return null;
 }
 
+/** True on a switch day until its switch time. */
+export function isSwitchPending(today: ScheduleDay, time: TimeOfDay): boolean {
+  return today.switchTime !== null && time < today.switchTime;
+}
+
 function resolveNight(patterns: Pattern[], exceptions: ScheduleException[], date: IsoDate): Night {
   const exception = exceptions.find((candidate) => isDateInRange(date, candidate));
   return { date, exception: exception ?? null, home: getNightHome(patterns, exception, date) };
@@ -75,16 +80,16 @@ function resolveDay(
   return { ...night, switchTime };
 }
 
-/** When one exception ends as another starts and both set a time, the one with higher precedence decides. */
+/** An exception also sets the time when one with the same home covers it. Among several, precedence decides. */
 function findExceptionSwitchTime(
   exceptions: ScheduleException[],
   previousNight: Night,
   night: Night,
 ): TimeOfDay | null {
   for (const exception of exceptions) {
-    const startsTonight = exception === night.exception && exception.startDate === night.date;
+    const startsTonight = exception.home === night.home && exception.startDate === night.date;
     if (startsTonight && exception.startTime) return exception.startTime;
-    const endedLastNight = exception === previousNight.exception && exception.endDate === previousNight.date;
+    const endedLastNight = exception.home === previousNight.home && exception.endDate === previousNight.date;
     if (endedLastNight && exception.endTime) return exception.endTime;
   }
   return null;

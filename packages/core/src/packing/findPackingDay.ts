@@ -1,10 +1,5 @@
-import type { ScheduleDay } from "../schedule/scheduleDays";
+import { isSwitchPending, type ScheduleDay } from "../schedule/scheduleDays";
 import type { TimeOfDay } from "../schemas/primitives";
-
-/** True on a switch day until its switch time. */
-export function isSwitchPending(today: ScheduleDay, time: TimeOfDay): boolean {
-  return today.switchTime !== null && time < today.switchTime;
-}
 
 /** The switch day to pack for: today until its switch time, otherwise tomorrow. Null if neither applies. */
 export function findPackingDay(today: ScheduleDay, tomorrow: ScheduleDay, time: TimeOfDay): ScheduleDay | null {
