@@ -1,4 +1,4 @@
-import { getDateParts, type IsoDate } from "@two-skies/core";
+import { getDateParts, isSameYear, type IsoDate } from "@two-skies/core";
 import { childColors, ChildText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,8 +11,8 @@ const COLORS = { header: "#C93D3D", post: "#B9814A" };
 /** A calendar page on a post. It shows the year unless that is the current one. */
 export function DateSign({ date, width }: { date: IsoDate; width: number }): ReactNode {
   const { formatDate, formatDateInContext } = useDateFormatter();
-  const currentYear = getDateParts(useAppSelector(selectToday)).year;
-  const { year, day } = getDateParts(date);
+  const today = useAppSelector(selectToday);
+  const { day } = getDateParts(date);
 
   return (
     <View accessible role="img" aria-label={formatDateInContext(date, "long")} style={styles.sign}>
@@ -24,7 +24,7 @@ export function DateSign({ date, width }: { date: IsoDate; width: number }): Rea
           allowFontScaling={false}
           style={[styles.month, { fontSize: width * 0.165, paddingVertical: width * 0.04 }]}
         >
-          {formatDate(date, year === currentYear ? "month" : "monthWithYear")}
+          {formatDate(date, isSameYear(date, today) ? "month" : "monthWithYear")}
         </ChildText>
         <ChildText variant="display" isCentered allowFontScaling={false} style={{ fontSize: width * 0.52 }}>
           {day}

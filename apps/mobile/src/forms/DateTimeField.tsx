@@ -1,4 +1,4 @@
-import { clampDate, LIMITS, type IsoDate } from "@two-skies/core";
+import { clampDate, isSameYear, LIMITS, type IsoDate } from "@two-skies/core";
 import { Field, Icon, parentColors, ParentPressable, touchTarget, type FieldProps } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,7 +18,7 @@ export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }:
   const today = useAppSelector(selectToday);
   const { label } = fieldProps;
   // Half of a phone's width holds the weekday or the year, and not both.
-  const dateStyle = value.startsWith(today.slice(0, 4)) ? "short" : "monthDayWithYear";
+  const dateStyle = isSameYear(value, today) ? "short" : "monthDayWithYear";
   const inputProps =
     mode === "date"
       ? {

@@ -1,4 +1,4 @@
-import type { DateRange } from "@two-skies/core";
+import { isSameYear, type DateRange } from "@two-skies/core";
 import { useIsLargeText } from "@two-skies/ui";
 import { useTranslation } from "react-i18next";
 import { preventLineBreaks } from "@/locale/preventLineBreaks";
@@ -13,8 +13,7 @@ export function useDateRangeFormatter(): (range: DateRange, style: "short" | "mo
   return ({ startDate, endDate }, style) => {
     const end = formatDateInContext(endDate, style);
     if (startDate === endDate) return end;
-    const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-    const start = isWithinOneYear ? formatDate(startDate, style) : formatDateInContext(startDate, style);
+    const start = isSameYear(startDate, endDate) ? formatDate(startDate, style) : formatDateInContext(startDate, style);
     // In large text one date can be wider than a line, and would otherwise break inside a number.
     if (isLargeText) return t("common.dateRange", { start, end });
     return t("common.dateRange", { start: preventLineBreaks(start), end: preventLineBreaks(end) });

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, type IsoWeekday, type TimeOfDay } from "@two-skies/core";
+import { addDays, isSameYear, type IsoDate, type IsoWeekday, type TimeOfDay } from "@two-skies/core";
 import { preventLineBreaks } from "./preventLineBreaks";
 
 const DATE_STYLES = {
@@ -58,8 +58,7 @@ export function createDateFormatter(
 
   return {
     formatDate,
-    formatDateInContext: (date, style) =>
-      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : `${style}WithYear`),
+    formatDateInContext: (date, style) => formatDate(date, isSameYear(date, today) ? style : `${style}WithYear`),
     formatWeekday: (weekday, style) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatTime: (time) => preventLineBreaks(timeFormat.format(Date.parse(`${REFERENCE_SUNDAY}T${time}:00Z`))),
   };

@@ -38,6 +38,10 @@ export function getDateParts(date: IsoDate): DateParts {
   return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
 }
 
+export function isSameYear(firstDate: IsoDate, secondDate: IsoDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 /** A `day` beyond the end of the month falls back to its last day, so February 29 is the 28th in a common year. */
 export function fromDateParts({ year, month, day }: DateParts): IsoDate {
   const lastDay = getDaysInMonth(new Date(year, month - 1, 15));

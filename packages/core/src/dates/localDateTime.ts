@@ -3,6 +3,9 @@ import type { IsoDate, TimeOfDay } from "../schemas/primitives";
 
 export type LocalDateTime = { date: IsoDate; time: TimeOfDay };
 
+/** Android can name a zone by its offset, which Hermes rejects as a `timeZone`. */
+const FIXED_OFFSET_ZONE_PATTERN = /^GMT([+-]\d\d:\d\d)$/;
+
 // Constructing a formatter costs far more than using one, and planning reminders converts many times in one zone.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -11,6 +14,9 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
  * time-zone libraries need Intl features that Hermes gets only from a polyfill with its own copy of the zone data.
  */
 export function toLocalDateTime(epochMs: number, timeZone: string): LocalDateTime {
+  const fixedOffset = FIXED_OFFSET_ZONE_PATTERN.exec(timeZone)?.[1];
+  if (fixedOffset) return formatAsUtc(epochMs - Date.parse(`1970-01-01T00:00:00${fixedOffset}`));
+
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(epochMs).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
@@ -25,8 +31,7 @@ export function toEpochMs(localDateTime: LocalDateTime, timeZone: string): numbe
 
 /** Moves the wall clock, without regard to daylight saving. */
 export function addMinutes(localDateTime: LocalDateTime, minuteCount: number): LocalDateTime {
-  const isoString = new Date(parseAsUtc(localDateTime) + minuteCount * 60_000).toISOString();
-  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
+  return formatAsUtc(parseAsUtc(localDateTime) + minuteCount * 60_000);
 }
 
 export function compareLocalDateTimes(first: LocalDateTime, second: LocalDateTime): number {
@@ -39,6 +44,11 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
 
 function parseAsUtc({ date, time }: LocalDateTime): number {
   return Date.parse(`${date}T${time}:00Z`);
+}
+
+function formatAsUtc(epochMs: number): LocalDateTime {
+  const isoString = new Date(epochMs).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
