@@ -17,21 +17,16 @@ const SMALL_ICON_NAME = "notification_icon";
 // The sound of an Android channel cannot change, so muted reminders have a channel of their own.
 const CHANNEL_IDS = ["chime", "silent"] as const;
 
-/** How late Android may deliver an inexact alarm. */
-const DELIVERY_WINDOW_MS = 3_600_000;
-
 // Notifee requires a handler at module scope. A press only opens the app, which needs no code.
 notifee.onBackgroundEvent(async () => {});
 
 export const notifeeNotifier: Notifier = {
   schedule: scheduleNotification,
   cancel: (id) => notifee.cancelTriggerNotification(id),
-  listScheduled: async () =>
-    (await notifee.getTriggerNotifications()).map(readNotification).filter(({ at }) => !isBeingDelivered(at)),
+  listScheduled: async () => (await notifee.getTriggerNotifications()).map(readNotification),
   permissionStatus: getPermissionStatus,
   async requestPermission() {
     await notifee.requestPermission({ badge: false, carPlay: false });
-    return getPermissionStatus();
   },
   openSettings: () => (Platform.OS === "android" ? notifee.openNotificationSettings() : Linking.openSettings()),
 };
@@ -89,10 +84,4 @@ function readNotification({ notification: { id, data } }: TriggerNotification): 
     body: String(data?.body),
     isSilent: data?.channelId === "silent",
   };
-}
-
-/** A notification that is due and not yet shown is not listed, so that reconciling does not cancel it. */
-function isBeingDelivered(at: Date): boolean {
-  const overdueMs = Date.now() - at.getTime();
-  return overdueMs >= 0 && overdueMs < DELIVERY_WINDOW_MS;
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@test/durations";
 import { advanceTime, startStore } from "@test/startStore";
 import { createPackingList } from "@test/todayScenarios";
 import { createOverride, createPattern } from "@two-skies/core/test";
@@ -7,7 +8,6 @@ import { selectPackingChecklist } from "./packingSelectors";
 import { packingItemDeleted } from "./packingSlice";
 import { toggleChecklistItem } from "./toggleChecklistItem";
 
-const MINUTE_MS = 60_000;
 /** The default pattern switches on Monday the 18th and Wednesday the 20th at 17:00. */
 const DAY_BEFORE_SWITCH = "2027-01-17T09:00";
 

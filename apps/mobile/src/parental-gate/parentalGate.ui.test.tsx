@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@test/durations";
 import { passParentalGate, renderParentScreen, submitGateAnswer } from "@test/passParentalGate";
 import { advanceTime, fillField, pressControl, relaunchApp, renderApp, resumeApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -6,7 +7,6 @@ import { readdirSync } from "node:fs";
 import { parse, resolve } from "node:path";
 import { DeviceEventEmitter, Platform, StyleSheet } from "react-native";
 
-const MINUTE_MS = 60_000;
 const PARENT_PATHS = readdirSync(resolve(__dirname, "../../app/parent"))
   .map((fileName) => parse(fileName).name)
   .filter((routeName) => routeName !== "_layout")

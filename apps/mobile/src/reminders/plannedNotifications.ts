@@ -10,6 +10,9 @@ import type { ScheduledNotification } from "@/services/Notifier";
 import { selectSettings } from "@/settings/settingsSlice";
 import type { RootState } from "@/store/types";
 
+/** How late Android may deliver an inexact alarm. */
+const DELIVERY_WINDOW_MS = 3_600_000;
+
 /** Null when the switch reminder is off. */
 export function selectSwitchReminderTime(state: RootState): TimeOfDay | null {
   const { switchReminderOn, switchReminderTime } = selectSettings(state);
@@ -52,6 +55,17 @@ export function planNotifications(sources: NotificationSources, epochMs: number)
     isSilent: sources.isMuted,
     ...describeReminder(reminder, sources),
   }));
+}
+
+/** True for a notification that has just become due and is still correct for `sources`. */
+export function isAwaitingDelivery(
+  { id, at, body }: ScheduledNotification,
+  sources: NotificationSources,
+  epochMs: number,
+): boolean {
+  const overdueMs = epochMs - at.getTime();
+  if (overdueMs < 0 || overdueMs >= DELIVERY_WINDOW_MS) return false;
+  return planNotifications(sources, at.getTime() - 1).some((planned) => planned.id === id && planned.body === body);
 }
 
 /** The text names the day and never says "tomorrow", because an overdue alarm fires after a reboot. */

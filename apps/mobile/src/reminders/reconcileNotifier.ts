@@ -1,16 +1,22 @@
 import type { Notifier, ScheduledNotification } from "@/services/Notifier";
 
-/**
- * Makes the pending notifications equal `planned`, by id. One that fails does not stop the others. Returns whether all
- * succeeded. With `replacesUnchanged`, notifications that are already listed are scheduled again.
- */
+type Options = {
+  /** Schedules the notifications that are already listed again. */
+  replacesUnchanged?: boolean;
+  /** Exempts a notification that is not planned from being cancelled. */
+  shouldKeep?: (notification: ScheduledNotification) => boolean;
+};
+
+/** Makes the pending notifications equal `planned`, by id. Returns false if one failed, which does not stop the others. */
 export async function reconcileNotifier(
   notifier: Notifier,
   planned: ScheduledNotification[],
-  { replacesUnchanged }: { replacesUnchanged: boolean },
+  { replacesUnchanged, shouldKeep }: Options = {},
 ): Promise<boolean> {
   const pending = await notifier.listScheduled();
-  const obsolete = pending.filter(({ id }) => !planned.some((notification) => notification.id === id));
+  const obsolete = pending.filter(
+    (notification) => !planned.some(({ id }) => id === notification.id) && !shouldKeep?.(notification),
+  );
   const missing = planned.filter(
     (notification) => replacesUnchanged || !pending.some((other) => areNotificationsEqual(notification, other)),
   );

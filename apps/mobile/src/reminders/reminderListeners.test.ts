@@ -1,10 +1,11 @@
 import { createFakeNotifier } from "@test/fakes/createFakeNotifier";
 import { advanceTime, startStore } from "@test/startStore";
 import { createEvent, createHolidayRule, createOverride, createPattern } from "@two-skies/core/test";
-import { expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { eventDeleted } from "@/events/eventsSlice";
 import { overrideSaved } from "@/overrides/overridesSlice";
 import { muteToggled } from "@/profile/profileSlice";
+import { resetAllData } from "@/settings/resetAllData";
 import { settingsChanged } from "@/settings/settingsSlice";
 import { selectHasNotifierFailed, selectPermissionStatus } from "./remindersSlice";
 import { requestNotificationPermission } from "./reminderThunks";
@@ -93,6 +94,45 @@ it("cancels the reminder of a deleted event", async () => {
   await advanceTime();
 
   expect(await listPendingIds(services)).not.toContain("event-event-1-2027-01-16");
+});
+
+describe("a reminder that was due at 19:00 and is not yet delivered", () => {
+  async function resumeAt(time) {
+    const { store, services } = await startStore({ localTime: "2027-01-17T18:00" });
+    services.clock.setLocalTime(`2027-01-17T${time}`);
+    services.lifecycle.setForeground(true);
+    await advanceTime();
+    return { store, services };
+  }
+
+  it("stays pending at 19:05", async () => {
+    const { services } = await resumeAt("19:05");
+
+    expect(await listPendingIds(services)).toContain("switch-2027-01-18");
+  });
+
+  it("is cancelled at 20:05", async () => {
+    const { services } = await resumeAt("20:05");
+
+    expect(await listPendingIds(services)).not.toContain("switch-2027-01-18");
+  });
+
+  it("is cancelled when an override removes its switch", async () => {
+    const { store, services } = await resumeAt("19:05");
+
+    store.dispatch(overrideSaved(createOverride({ startDate: "2027-01-18", endDate: "2027-01-19", home: "A" })));
+    await advanceTime();
+
+    expect(await listPendingIds(services)).not.toContain("switch-2027-01-18");
+  });
+
+  it("is cancelled by a reset", async () => {
+    const { store, services } = await resumeAt("19:05");
+
+    await store.dispatch(resetAllData());
+
+    expect(await listPendingIds(services)).toEqual([]);
+  });
 });
 
 it("schedules nothing again on foreground when nothing changed", async () => {

@@ -6,7 +6,7 @@ import { appForegrounded, dataReset, storedDataLoaded } from "@/store/appEvents"
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { AppStartListening, AppThunk } from "@/store/types";
 import { permissionRequested, notifierFailed, remindersReconciled } from "./remindersSlice";
-import { planNotifications, selectNotificationSources } from "./plannedNotifications";
+import { isAwaitingDelivery, planNotifications, selectNotificationSources } from "./plannedNotifications";
 import { reconcileNotifier } from "./reconcileNotifier";
 
 export const reconcileRequested = createAction("reminders/reconcileRequested");
@@ -35,15 +35,19 @@ function reconcileReminders(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifier, clock }) => {
     try {
       const permissionStatus = await notifier.permissionStatus();
-      const planned =
-        permissionStatus === "granted"
-          ? planNotifications(selectNotificationSources(getState()), clock.getEpochMs())
-          : [];
+      const isGranted = permissionStatus === "granted";
+      const sources = selectNotificationSources(getState());
+      const epochMs = clock.getEpochMs();
+      const planned = isGranted ? planNotifications(sources, epochMs) : [];
       // A force stop on Android drops the alarms and leaves them listed, so the first run of a launch sets each again.
       const isFirstRun = getState().session.reminders.permissionStatus === null;
-      const hasSucceeded = await reconcileNotifier(notifier, planned, { replacesUnchanged: isFirstRun });
+      const hasSucceeded = await reconcileNotifier(notifier, planned, {
+        replacesUnchanged: isFirstRun,
+        shouldKeep: (notification) => isGranted && isAwaitingDelivery(notification, sources, epochMs),
+      });
 
       const pendingReminders = (await notifier.listScheduled())
+        .filter(({ at }) => at.getTime() > epochMs)
         .sort((first, second) => first.at.getTime() - second.at.getTime())
         .map(({ id, at, title, body }) => ({
           id,

@@ -16,6 +16,6 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
 
 export function cancelAllReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { notifier }) => {
-    await reconcileNotifier(notifier, [], { replacesUnchanged: false });
+    await reconcileNotifier(notifier, []);
   };
 }

@@ -13,8 +13,9 @@ export type Notifier = {
   /** Replaces a pending notification with the same `id`. Does nothing without permission. */
   schedule: (notification: ScheduledNotification) => Promise<void>;
   cancel: (id: string) => Promise<void>;
+  /** Includes notifications that are due and not yet delivered. */
   listScheduled: () => Promise<ScheduledNotification[]>;
   permissionStatus: () => Promise<PermissionStatus>;
-  requestPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<void>;
   openSettings: () => Promise<void>;
 };

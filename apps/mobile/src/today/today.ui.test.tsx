@@ -1,10 +1,10 @@
+import { MINUTE_MS } from "@test/durations";
 import { advanceTime, pressControl, renderApp, resumeApp } from "@test/renderApp";
 import { createProfile } from "@test/scenario";
 import { createLongStay, createPackingList } from "@test/todayScenarios";
 import { screen } from "@testing-library/react-native";
 import { createEvent, createOverride, createPattern } from "@two-skies/core/test";
 
-const MINUTE_MS = 60_000;
 const SWITCH_MORNING = "2027-01-18T09:00";
 const SWITCH_BADGE = /^Switching today · 5:00\sPM$/;
 const BUSY_DAY = {

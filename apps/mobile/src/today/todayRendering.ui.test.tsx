@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@test/durations";
 import { createFakeServices } from "@test/fakes/createFakeServices";
 import { advanceTime, renderApp } from "@test/renderApp";
 import { createPackingList } from "@test/todayScenarios";
@@ -9,8 +10,6 @@ import { Profiler } from "react";
 import { View } from "react-native";
 import { AppProviders } from "@/AppProviders";
 import { TodayScreen } from "./TodayScreen";
-
-const MINUTE_MS = 60_000;
 
 /** Renders Today with every card at 16:50 on a switch day. Returns a mock that each later render calls. */
 async function renderIdleToday() {

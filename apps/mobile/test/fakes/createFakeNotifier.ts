@@ -24,7 +24,6 @@ export function createFakeNotifier(status: PermissionStatus): FakeNotifier {
     permissionStatus: async () => notifier.status,
     async requestPermission() {
       if (notifier.status === "undetermined") notifier.status = notifier.promptResult;
-      return notifier.status;
     },
     async openSettings() {
       notifier.settingsOpenCount += 1;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@test/durations";
 import { advanceTime } from "@test/startStore";
 import { addDays } from "@two-skies/core";
 import fc from "fast-check";
@@ -7,7 +8,6 @@ import { selectWriteError } from "@/storage/storageSlice";
 import type { Command, Run } from "./Command";
 import { TIME_ZONES, WRITE_DELAY_MS } from "./startRun";
 
-const MINUTE_MS = 60_000;
 const WRITE_RETRY_DELAY_MS = 5000;
 
 // Reminders are due on the hour, so none falls due in the few minutes that pass between two changes of the clock.

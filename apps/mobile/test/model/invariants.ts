@@ -1,4 +1,5 @@
 import { PARENT_EMAIL } from "@test/accountScenario";
+import { HOUR_MS } from "@test/durations";
 import {
   calendarDataSchema,
   countDaysBetween,
@@ -68,7 +69,9 @@ export function checkToday({ model: { calendar }, device }: Run) {
 }
 
 export async function checkReminders({ model: { calendar }, device }: Run) {
-  const pending = await device.notifier.listScheduled();
+  // The fake delivers nothing, and the app leaves a reminder of the last hour for Android to deliver.
+  const nowMs = device.clock.getEpochMs();
+  const pending = (await device.notifier.listScheduled()).filter(({ at }) => at > nowMs || at <= nowMs - HOUR_MS);
   const canRemind = calendar.profile !== null && device.notifier.status === "granted";
 
   expect(pending.map(({ at, id }) => `${device.formatLocalTime(at)} ${id}`).sort(), "pending reminders").toEqual(

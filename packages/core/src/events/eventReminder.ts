@@ -1,15 +1,34 @@
 import { addMinutes, compareLocalDateTimes, type LocalDateTime } from "../dates/localDateTime";
-import { UNTIMED_EVENT_TIME } from "../reminders/planReminders";
 import type { CalendarEvent } from "../schemas/event";
+import type { TimeOfDay } from "../schemas/primitives";
 import type { EventDraft } from "./eventDraft";
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
-const WEEK = 7 * DAY;
+const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
-const TIMED_REMINDER_MINUTES = [0, 15, 30, HOUR, 2 * HOUR, DAY, 2 * DAY, WEEK];
+/** The reminder of an event without a time counts back from this time. */
+export const UNTIMED_EVENT_TIME: TimeOfDay = "09:00";
+
+const TIMED_REMINDER_MINUTES = [
+  0,
+  15,
+  30,
+  MINUTES_PER_HOUR,
+  2 * MINUTES_PER_HOUR,
+  MINUTES_PER_DAY,
+  2 * MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+];
 // 15 hours before `UNTIMED_EVENT_TIME` is the previous evening.
-const UNTIMED_REMINDER_MINUTES = [0, 2 * HOUR, 15 * HOUR, DAY, 2 * DAY, WEEK];
+const UNTIMED_REMINDER_MINUTES = [
+  0,
+  2 * MINUTES_PER_HOUR,
+  15 * MINUTES_PER_HOUR,
+  MINUTES_PER_DAY,
+  2 * MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+];
 
 /** The options for `remindMinutesBefore`. The current value remains one when `time` is set or cleared. */
 export function listReminderMinutes({
@@ -29,9 +48,9 @@ export function getReminderDateTime(
 
 /** `minutes` in the largest unit that divides it. */
 export function toLargestTimeUnit(minutes: number): { unit: "weeks" | "days" | "hours" | "minutes"; count: number } {
-  if (minutes % WEEK === 0) return { unit: "weeks", count: minutes / WEEK };
-  if (minutes % DAY === 0) return { unit: "days", count: minutes / DAY };
-  if (minutes % HOUR === 0) return { unit: "hours", count: minutes / HOUR };
+  if (minutes % MINUTES_PER_WEEK === 0) return { unit: "weeks", count: minutes / MINUTES_PER_WEEK };
+  if (minutes % MINUTES_PER_DAY === 0) return { unit: "days", count: minutes / MINUTES_PER_DAY };
+  if (minutes % MINUTES_PER_HOUR === 0) return { unit: "hours", count: minutes / MINUTES_PER_HOUR };
   return { unit: "minutes", count: minutes };
 }
 

@@ -1,12 +1,7 @@
 import { addDays, countDaysBetween } from "../dates/isoDate";
-import {
-  addMinutes,
-  compareLocalDateTimes,
-  toEpochMs,
-  toLocalDateTime,
-  type LocalDateTime,
-} from "../dates/localDateTime";
+import { compareLocalDateTimes, toEpochMs, toLocalDateTime, type LocalDateTime } from "../dates/localDateTime";
 import { listEventOccurrences } from "../events/eventOccurrences";
+import { getReminderDateTime, MINUTES_PER_DAY } from "../events/eventReminder";
 import { listScheduleDays } from "../schedule/scheduleDays";
 import type { CalendarEvent } from "../schemas/event";
 import type { Home, IsoDate, TimeOfDay } from "../schemas/primitives";
@@ -17,10 +12,6 @@ const MAX_PENDING_COUNT = 50;
 const PRIORITY_DAYS = 30;
 const HORIZON_DAYS = 365;
 const SHORT_SEARCH_DAY_COUNTS = [14, 60];
-const MINUTES_PER_DAY = 24 * 60;
-
-/** The reminder of an event without a time counts back from this time. */
-export const UNTIMED_EVENT_TIME: TimeOfDay = "09:00";
 
 type Reminder = { id: string; dueAt: LocalDateTime; date: IsoDate } & (
   { kind: "switch"; home: Home; switchTime: TimeOfDay } | { kind: "event"; event: CalendarEvent }
@@ -84,7 +75,7 @@ function listEventReminders(events: CalendarEvent[], today: IsoDate, dayCount: n
   return listEventOccurrences(events, { startDate: today, endDate: addDays(today, dayCount) }).flatMap(
     ({ event, date }) => {
       if (event.remindMinutesBefore === undefined) return [];
-      const dueAt = addMinutes({ date, time: event.time ?? UNTIMED_EVENT_TIME }, -event.remindMinutesBefore);
+      const dueAt = getReminderDateTime({ date, time: event.time }, event.remindMinutesBefore);
       return [{ id: `event-${event.id}-${date}`, kind: "event", dueAt, date, event }];
     },
   );
