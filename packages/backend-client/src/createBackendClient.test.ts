@@ -10,6 +10,7 @@ import { createBackendClient } from "./createBackendClient";
 const UPLOAD = { schemaVersion: 1, payload: {}, updatedAt: "2027-01-11T08:00:00.000Z" };
 
 let client;
+let clearPersistence;
 let auth;
 let handlers;
 let requestedEndpoints;
@@ -17,6 +18,7 @@ let requestedEndpoints;
 beforeEach(() => {
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
   auth = undefined;
+  clearPersistence = vi.fn();
   requestedEndpoints = [];
   // Each stub token equals the user id, which is the local part of the address.
   handlers = {
@@ -45,6 +47,7 @@ function createClient(appName) {
   return createBackendClient({
     firebaseOptions: { projectId: "demo-two-skies", apiKey: "demo-api-key" },
     persistence: inMemoryPersistence,
+    clearPersistence,
     appName,
     onInitialized: (services) => (auth = services.auth),
   });
@@ -130,6 +133,16 @@ describe("while signed in", () => {
     expect(onResult).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(1);
     expect(onResult).toHaveBeenCalledWith({ ok: false, error: { reason: "offline" } });
+  });
+
+  it("erases the stored session before Firebase can look up its user after a relaunch", async () => {
+    await recreateClient();
+    const arrival = holdNextResponse("accounts:lookup");
+
+    void client.signOut();
+    await arrival;
+
+    expect(clearPersistence).toHaveBeenCalledOnce();
   });
 
   it("signs out without a request", async () => {

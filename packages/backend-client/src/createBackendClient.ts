@@ -75,6 +75,7 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
   function signOut(): Promise<BackendResult<null>> {
     pendingSignIn = null;
     return runWithDeadline(async () => {
+      await options.clearPersistence?.();
       await getServices().auth.signOut();
       return null;
     });

@@ -7,6 +7,8 @@ export type FirebaseServices = { auth: Auth; functions: Functions };
 export type BackendClientOptions = {
   firebaseOptions: FirebaseOptions;
   persistence: Persistence;
+  /** Erases what `persistence` holds. Firebase's own sign-out first looks up a stored user, which can take a minute. */
+  clearPersistence?: () => Promise<void>;
   /** Clients in one process share their signed-in user unless each has its own Firebase app name. */
   appName?: string;
   /** Runs once, after Firebase is initialized and before its first request. */

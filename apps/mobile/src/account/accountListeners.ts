@@ -1,13 +1,15 @@
 import { createAction, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { selectHasPattern } from "@/schedule/scheduleSelectors";
 import { selectIsWritePending } from "@/storage/storageSlice";
 import { appBackgrounded, appForegrounded, storedDataLoaded } from "@/store/appEvents";
 import { createSerialRunner } from "@/store/createSerialRunner";
 import type { AppStartListening, RootState } from "@/store/types";
 import { backupFetched, uploadApproved } from "./accountEvents";
-import { calendarChanged, selectAccount } from "./accountSlice";
+import { backupInvalidated, selectAccount } from "./accountSlice";
 import { selectNextRequest } from "./backup/backupSelectors";
 import { selectBackupState, uploadRequested } from "./backup/backupSlice";
 import { sendNextRequest } from "./backup/sendNextRequest";
+import { signOut } from "./signOut";
 
 const UPLOAD_DEBOUNCE_MS = 60_000;
 
@@ -26,11 +28,19 @@ const isRequestTrigger = isAnyOf(
 export function registerAccountListeners(startListening: AppStartListening): void {
   const runSerially = createSerialRunner();
 
+  // The app was closed during a restore from Welcome, where no gate protects the account.
+  startListening({
+    actionCreator: storedDataLoaded,
+    effect: (_action, { dispatch, getState }) => {
+      if (selectAccount(getState()) && !selectHasPattern(getState())) void dispatch(signOut());
+    },
+  });
+
   startListening({
     predicate: (action, state, previousState) =>
       state.calendar !== previousState.calendar && selectAccount(state) !== null && !storedDataLoaded.match(action),
     // Synchronous, so that one write stores both the change and the flag.
-    effect: (_action, { dispatch }) => void dispatch(calendarChanged()),
+    effect: (_action, { dispatch }) => void dispatch(backupInvalidated()),
   });
 
   startListening({
@@ -51,20 +61,12 @@ export function registerAccountListeners(startListening: AppStartListening): voi
         await dispatch(sendNextRequest());
       }),
   });
-
-  startListening({
-    predicate: (_action, state, previousState) => selectReportsCrashes(state) !== selectReportsCrashes(previousState),
-    effect: (_action, { getState, extra: { crashReporter } }) => {
-      if (selectReportsCrashes(getState())) crashReporter.start();
-      else crashReporter.stop();
-    },
-  });
 }
 
 /** A cancelled restore also waits, so that a sheet closed by accident does not replace the backup at once. */
 function shouldRestartDebounce(action: UnknownAction, state: RootState, previousState: RootState): boolean {
   const hasRestoreEnded = selectBackupState(previousState).isRestoring && !selectBackupState(state).isRestoring;
-  return calendarChanged.match(action) || hasRestoreEnded;
+  return backupInvalidated.match(action) || hasRestoreEnded;
 }
 
 function shouldSendRequest(action: UnknownAction, state: RootState, previousState: RootState): boolean {
@@ -75,8 +77,4 @@ function shouldSendRequest(action: UnknownAction, state: RootState, previousStat
 /** A failed fetch becomes due again when its error is cleared. */
 function selectIsFetchDue(state: RootState): boolean {
   return selectNextRequest(state) === "fetch" && selectBackupState(state).error === null;
-}
-
-function selectReportsCrashes(state: RootState): boolean {
-  return selectAccount(state)?.isCrashReportingOn ?? false;
 }

@@ -11,9 +11,8 @@ import { settingsChanged } from "@/settings/settingsSlice";
 import { setupSaved } from "@/setup/setupSlice";
 import { dataReset } from "@/store/appEvents";
 import { uploadApproved } from "./accountEvents";
-import { crashReportingToggled } from "./accountSlice";
-import { requestCode } from "./accountThunks";
-import { restoreStarted, uploadRequested } from "./backup/backupSlice";
+import { deleteAccount, requestCode } from "./accountThunks";
+import { restoreCancelled, restoreStarted, uploadRequested } from "./backup/backupSlice";
 import { signOut } from "./signOut";
 
 const OTHER_EMAIL = "other@example.com";
@@ -257,40 +256,47 @@ it("uploads nothing if Firebase's session belongs to another user than the store
   expect(device.server.backups.has(OTHER_EMAIL)).toBe(false);
 });
 
-describe("crash reporting", () => {
-  it("starts on sign-in and not before", async () => {
-    const device = await startSignedOutDevice();
-    expect(device.services.crashReporter.isRunning).toBe(false);
+it("signs out on launch if the app was closed before a restore from Welcome", async () => {
+  const { server } = await startSignedInDevice();
+  const device = await startSignedOutDevice(server, { storedJson: null });
+  await device.signIn();
 
-    await device.signIn();
+  const relaunchedDevice = await device.relaunchApp();
 
-    expect(device.services.crashReporter.isRunning).toBe(true);
+  expect(relaunchedDevice.getStatus()).toBe("signedOut");
+});
+
+it("finds out that the account is gone when the response to its deletion is lost", async () => {
+  const device = await startSignedInDevice();
+  await device.dispatch(requestCode(PARENT_EMAIL, "deleteAccount"));
+  device.backend.dropsResponses = true;
+  await device.dispatch(deleteAccount(device.server.sentEmails[0].code));
+
+  device.backend.dropsResponses = false;
+  await advanceTime(60_000);
+
+  expect(device.getStatus()).toBe("signInRequired");
+});
+
+describe("a cancelled restore", () => {
+  async function cancelRestoreOf(backupFields) {
+    const device = await startSignedInDevice();
+    Object.assign(device.server.backups.get(PARENT_EMAIL), backupFields);
+    await device.dispatch(restoreStarted());
+    await device.dispatch(restoreCancelled());
+    await advanceTime(60_000);
+    return device;
+  }
+
+  it("repairs the damaged backup that it found", async () => {
+    const device = await cancelRestoreOf({ payload: {} });
+
+    expect(device.server.backups.get(PARENT_EMAIL).payload.profile.childName).toBe("Mia");
   });
 
-  it("starts on a signed-in launch", async () => {
-    const device = await startSignedInDevice();
+  it("reports that another device has replaced the backup", async () => {
+    const device = await cancelRestoreOf({ deviceId: "device-2", updatedAt: "2027-01-15T22:00:00.000Z" });
 
-    expect(device.services.crashReporter.isRunning).toBe(true);
-  });
-
-  it.each([
-    ["a sign-out", signOut()],
-    ["a reset", dataReset()],
-    ["the switch", crashReportingToggled(false)],
-  ])("is stopped by %s", async (_description, action) => {
-    const device = await startSignedInDevice();
-
-    await device.dispatch(action);
-
-    expect(device.services.crashReporter.isRunning).toBe(false);
-  });
-
-  it("stays off after a relaunch once switched off", async () => {
-    const device = await startSignedInDevice();
-    await device.dispatch(crashReportingToggled(false));
-
-    await device.relaunchApp();
-
-    expect(device.services.crashReporter.isRunning).toBe(false);
+    expect(device.getStatus()).toBe("conflict");
   });
 });

@@ -19,7 +19,8 @@ const accountSlice = createSlice({
   name: "account",
   initialState: EMPTY_DEVICE_STATE.account,
   reducers: {
-    calendarChanged(account) {
+    /** The backup may no longer equal this device's calendar. */
+    backupInvalidated(account) {
       if (account) account.hasPendingChanges = true;
     },
     crashReportingToggled(account, action: PayloadAction<boolean>) {
@@ -34,7 +35,10 @@ const accountSlice = createSlice({
         if (account && reason === "signInRequired") account.isSessionExpired = true;
       })
       .addCase(backupFetched, (account, { payload: fetchedBackup }) => {
-        if (account) account.uploadState = getUploadStateAfterFetch(account, fetchedBackup);
+        if (!account) return;
+        account.uploadState = getUploadStateAfterFetch(account, fetchedBackup);
+        const isOwnBackup = fetchedBackup.status === "readable" && fetchedBackup.isFromThisDevice;
+        if (!isOwnBackup) account.hasPendingChanges = true;
       })
       .addCase(uploadApproved, (account, { payload }) => {
         if (!account) return;
@@ -82,7 +86,7 @@ function getUploadStateAfterFetch({ uploadState }: Account, fetchedBackup: Fetch
   return uploadState === "resuming" && fetchedBackup.isFromThisDevice ? "approved" : "conflict";
 }
 
-export const { calendarChanged, crashReportingToggled } = accountSlice.actions;
+export const { backupInvalidated, crashReportingToggled } = accountSlice.actions;
 export const accountReducer = accountSlice.reducer;
 
 export const deviceIdReducer = createReducer(EMPTY_DEVICE_STATE.deviceId, (builder) => {

@@ -3,7 +3,8 @@ import type { CodePurpose } from "@two-skies/core";
 import { selectLanguage } from "@/locale/localeSelectors";
 import type { AppThunk } from "@/store/types";
 import { requestFailed, signedIn, signedOut } from "./accountEvents";
-import { selectGeneration } from "./backup/backupSlice";
+import { backupInvalidated } from "./accountSlice";
+import { selectAccountGeneration } from "./backup/backupSlice";
 
 export type RequestResult = BackendResult<unknown>;
 type RequestThunk = AppThunk<Promise<RequestResult>>;
@@ -30,8 +31,11 @@ export function deleteAccount(code: string): RequestThunk {
     const result = await backend.deleteAccount({ code });
     if (isStale()) return result;
 
-    if (result.ok) dispatch(signedOut());
-    else if (result.error.reason === "signInRequired") dispatch(requestFailed("signInRequired"));
+    const reason = result.ok ? null : result.error.reason;
+    if (reason === null) dispatch(signedOut());
+    if (reason === "signInRequired") dispatch(requestFailed(reason));
+    // The server may have deleted the backup, which the next upload finds out.
+    if (reason === "offline" || reason === "serverError") dispatch(backupInvalidated());
     return result;
   });
 }
@@ -41,8 +45,8 @@ function createOnlineThunk(
   createThunk: (backend: BackendClient, isStale: () => boolean) => RequestThunk,
 ): RequestThunk {
   return async (dispatch, getState, { backend, network }) => {
-    const generation = selectGeneration(getState());
+    const generation = selectAccountGeneration(getState());
     if (!backend || (await network.isOffline())) return { ok: false, error: { reason: "offline" } };
-    return dispatch(createThunk(backend, () => selectGeneration(getState()) !== generation));
+    return dispatch(createThunk(backend, () => selectAccountGeneration(getState()) !== generation));
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createBackendClient, type BackendClient } from "@two-skies/backend-client";
 import { getReactNativePersistence } from "firebase/auth";
+import { clearFirebaseStorage } from "./clearFirebaseStorage";
 
 /** Returns null in a build without Firebase settings. */
 export function createFirebaseBackend(): BackendClient | null {
@@ -11,5 +12,6 @@ export function createFirebaseBackend(): BackendClient | null {
   return createBackendClient({
     firebaseOptions: { apiKey, projectId },
     persistence: getReactNativePersistence(AsyncStorage),
+    clearPersistence: clearFirebaseStorage,
   });
 }

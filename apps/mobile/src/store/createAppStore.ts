@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import { registerAccountListeners } from "@/account/accountListeners";
-import { registerMuteListener } from "@/child/soundEffects";
+import { registerCrashReportingListener } from "@/account/crashReportingListener";
+import { registerAudioStopListener } from "@/child/audioStopListener";
 import { registerLocaleListeners } from "@/locale/localeListeners";
 import { registerParentSessionListeners } from "@/parental-gate/parentSessionListeners";
 import { registerReminderListeners } from "@/reminders/reminderListeners";
@@ -19,12 +20,13 @@ export function createAppStore(services: Services): AppStore {
   });
   registerLocaleListeners(startListening);
   registerPersistenceListeners(startListening);
-  registerMuteListener(startListening);
+  registerAudioStopListener(startListening);
   registerSetupListeners(startListening);
   registerCheckInListeners(startListening);
   registerParentSessionListeners(startListening);
   registerReminderListeners(startListening);
   registerAccountListeners(startListening);
+  registerCrashReportingListener(startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -77,4 +77,4 @@ export const {
 export const backupReducer = backupSlice.reducer;
 
 export const selectBackupState = (state: RootState): BackupState => state.session.backup;
-export const selectGeneration = (state: RootState): number => state.session.backup.generation;
+export const selectAccountGeneration = (state: RootState): number => state.session.backup.generation;

@@ -5,7 +5,7 @@ import type { AppThunk } from "@/store/types";
 import { backupFetched, requestFailed, uploadConflicted, uploadStarted, uploadSucceeded } from "../accountEvents";
 import { selectAccount, selectDeviceId } from "../accountSlice";
 import { selectNextRequest } from "./backupSelectors";
-import { selectGeneration } from "./backupSlice";
+import { selectAccountGeneration } from "./backupSlice";
 import { toFetchedBackup } from "./fetchedBackup";
 
 /** Sends the request that `selectNextRequest` names, if any. Calls must not overlap. */
@@ -27,9 +27,9 @@ export function sendNextRequest(): AppThunk<Promise<void>> {
 
 function fetchBackup(backend: BackendClient, { accountUserId }: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const generation = selectGeneration(getState());
+    const generation = selectAccountGeneration(getState());
     const result = await backend.getBackup(accountUserId);
-    if (selectGeneration(getState()) !== generation) return;
+    if (selectAccountGeneration(getState()) !== generation) return;
 
     if (result.ok) dispatch(backupFetched(toFetchedBackup(result.data, selectDeviceId(getState()))));
     else dispatch(requestFailed(result.error.reason));
@@ -39,7 +39,7 @@ function fetchBackup(backend: BackendClient, { accountUserId }: Account): AppThu
 function uploadCalendar(backend: BackendClient, account: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, random }) => {
     const { accountUserId, lastSentUpdatedAt, expectedUpdatedAt } = account;
-    const generation = selectGeneration(getState());
+    const generation = selectAccountGeneration(getState());
     const payload = getState().calendar;
     // After a failed write, the next launch loads an older calendar. Taking over the backup with a new deviceId turns
     // that launch's upload into a conflict, where it would otherwise replace the only copy of the newer changes.
@@ -51,7 +51,7 @@ function uploadCalendar(backend: BackendClient, account: Account): AppThunk<Prom
     dispatch(uploadStarted({ deviceId, updatedAt }));
     const upload = { schemaVersion: SCHEMA_VERSION, payload, updatedAt, deviceId, expectedUpdatedAt };
     const result = await backend.putBackup(upload, accountUserId);
-    if (selectGeneration(getState()) !== generation) return;
+    if (selectAccountGeneration(getState()) !== generation) return;
 
     if (!result.ok) {
       dispatch(requestFailed(result.error.reason));
