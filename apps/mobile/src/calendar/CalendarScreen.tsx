@@ -9,6 +9,7 @@ import { CARD_GAP, useContentSize } from "@/child/useContentSize";
 import type { SpeechContext } from "@/child/useSpeech";
 import { capitalizeText } from "@/locale/capitalizeText";
 import { useDateFormatter } from "@/locale/useDateFormatter";
+import { selectHomeNames } from "@/profile/profileSelectors";
 import { selectHasPattern } from "@/schedule/scheduleSelectors";
 import { useAppSelector } from "@/store/hooks";
 import { CalendarLegend } from "./CalendarLegend";
@@ -33,7 +34,10 @@ export function CalendarScreen(): ReactNode {
   const hasPattern = useAppSelector(selectHasPattern);
   const selectedDay = useAppSelector((state) => (isTablet ? selectDayDetails(state, selectedDate) : null));
   const title = capitalizeText(formatter.formatDate(monthStart, "monthWithYear"));
-  useAnnouncement(title);
+  const homeNames = useAppSelector(selectHomeNames);
+  useAnnouncement(
+    selectedDay ? describeDayDetails(selectedDay, formatter, { homeNames, includesPrivateText: true }) : title,
+  );
   if (!hasPattern) return null;
 
   const isSideBySide = isTablet && isLandscape;
@@ -56,7 +60,13 @@ export function CalendarScreen(): ReactNode {
   );
 
   return (
-    <ChildScreen title={title} maxContentWidth={window.width} getSpeechText={getSpeechText} footer={footer}>
+    <ChildScreen
+      title={title}
+      maxContentWidth={window.width}
+      getSpeechText={getSpeechText}
+      speechKey={selectedDate}
+      footer={footer}
+    >
       <View style={[styles.content, isSideBySide && styles.sideBySide]}>
         <View style={[styles.month, isSideBySide && { width: cardSize.width }]}>
           <SwipeArea {...pagination}>

@@ -64,6 +64,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   return (
     <ChildScreen
       title={capitalizeText(title)}
+      speechKey={day.date}
       parentHref="/calendar"
       backgroundLayout={{ horizonY, isLeftGroundClear: day.switchTime !== null, isRightGroundClear: !isLandscape }}
       getSpeechText={(context) => describeDayDetails(day, formatter, context)}

@@ -49,6 +49,7 @@ export function MonthGrid(props: Props): ReactNode {
             day={day}
             metrics={metrics}
             label={getDayLabel(day)}
+            isToday={day.date === today}
             isSelected={day.date === selectedDate}
             onPress={onDayPress}
           />

@@ -153,3 +153,22 @@ describe("text to speech", () => {
     );
   });
 });
+
+it("stops reading a day aloud when the next one is shown", async () => {
+  const { speech } = await renderDay("2027-01-17");
+  await pressControl("Read aloud");
+
+  await pressControl("Next day");
+
+  expect(speech.isSpeaking).toBe(false);
+});
+
+it("gives a voice that may be online no past mood", async () => {
+  const { speech } = await renderDay("2027-01-12", { calendar: { moodEntries: [createMoodEntry("2027-01-12")] } });
+
+  await pressControl("Read aloud");
+
+  expect(speech.utterances[0].anonymousText).toBe(
+    "Tuesday, January 12. That was 3 sleeps ago. You slept at the sun house.",
+  );
+});

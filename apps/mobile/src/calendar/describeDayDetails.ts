@@ -34,16 +34,16 @@ export function describeSwitch(day: DayDetails, homeNames: HomeNames, formatter:
 export function describeDayDetails(
   day: DayDetails,
   formatter: DateFormatter,
-  { homeNames, includesUserText }: SpeechContext,
+  { homeNames, includesPrivateText }: SpeechContext,
 ): string {
   const sentences = [
     `${formatter.formatDateInContext(day.date, "long")}.`,
     `${describeDayOffset(day.dayOffset)}.`,
     `${getHomePrefix(day.dayOffset)} ${homeNames[day.home]}.`,
     describeSwitch(day, homeNames, formatter),
-    day.exception && `${getExceptionLabel(day.exception, includesUserText)}.`,
-    describeEvents(day.events, formatter, includesUserText),
-    day.mood && `${i18n.t(`calendar.pastMood.${day.mood}`)}.`,
+    day.exception && `${getExceptionLabel(day.exception, includesPrivateText)}.`,
+    describeEvents(day.events, formatter, includesPrivateText),
+    includesPrivateText && day.mood && `${i18n.t(`calendar.pastMood.${day.mood}`)}.`,
   ];
   return sentences.filter(Boolean).join(" ");
 }

@@ -15,6 +15,8 @@ import type { GetSpeechText } from "./useSpeech";
 type Props = {
   title?: string;
   getSpeechText: GetSpeechText;
+  /** A new value stops the speech, which would describe what is no longer shown. */
+  speechKey?: string;
   /** Where the back button leads when the screen was opened by a link. */
   parentHref?: Href;
   maxContentWidth?: number;
@@ -30,6 +32,7 @@ type Props = {
 export function ChildScreen({
   title,
   getSpeechText,
+  speechKey,
   parentHref = "/",
   backgroundLayout,
   contentKey,
@@ -62,7 +65,7 @@ export function ChildScreen({
               {title}
             </ChildText>
           )}
-          <TextToSpeechButton getText={getSpeechText} hintPosition="below" />
+          <TextToSpeechButton key={speechKey} getText={getSpeechText} hintPosition="below" />
         </View>
         <ScrollView
           key={contentKey}

@@ -3,9 +3,9 @@ import { i18n } from "@/i18n/i18n";
 import type { DateFormatter } from "@/locale/createDateFormatter";
 import type { HomeNames } from "@/profile/profileSelectors";
 
-/** The label of an override or a holiday. A generic one replaces it if it is empty or user text is excluded. */
-export function getExceptionLabel({ label }: { label: string }, includesUserText = true): string {
-  return includesUserText && label ? label : i18n.t("calendar.specialDay");
+/** The label of an override or a holiday. A generic one replaces it if it is empty or private text is excluded. */
+export function getExceptionLabel({ label }: { label: string }, includesPrivateText = true): string {
+  return includesPrivateText && label ? label : i18n.t("calendar.specialDay");
 }
 
 /** The accessibility label of a day: "Friday, January 15, Mom's house, switch day, 1 event". */
@@ -21,10 +21,14 @@ export function describeDay(
   return parts.join(", ");
 }
 
-/** The spoken sentences for the events of one day. Empty without events, and only their count without user text. */
-export function describeEvents(events: CalendarEvent[], formatter: DateFormatter, includesUserText: boolean): string {
+/** The spoken sentences for the events of one day. Empty without events, and only their count without private text. */
+export function describeEvents(
+  events: CalendarEvent[],
+  formatter: DateFormatter,
+  includesPrivateText: boolean,
+): string {
   if (events.length === 0) return "";
-  if (!includesUserText) return i18n.t("calendar.speech.eventCount", { count: events.length });
+  if (!includesPrivateText) return i18n.t("calendar.speech.eventCount", { count: events.length });
   return events
     .map(({ title, time }) =>
       time ? i18n.t("calendar.speech.timedEvent", { title, time: formatter.formatTime(time) }) : `${title}.`,

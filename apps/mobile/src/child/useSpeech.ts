@@ -8,8 +8,8 @@ import { useAppSelector } from "@/store/hooks";
 
 export type SpeechContext = {
   homeNames: HomeNames;
-  /** False for a voice that might synthesize online: leave out every name, label and title that a parent typed. */
-  includesUserText: boolean;
+  /** False for a voice that might synthesize online: leave out the child's moods and all that a parent typed. */
+  includesPrivateText: boolean;
 };
 
 export type GetSpeechText = (context: SpeechContext) => string;
@@ -28,8 +28,8 @@ export function useSpeech(): (getText: GetSpeechText) => void {
     if (isMuted) return;
     const anonymousHomeNames = { A: t("common.speech.anonymousHome.A"), B: t("common.speech.anonymousHome.B") };
     speech.speakText({
-      text: getText({ homeNames, includesUserText: true }),
-      anonymousText: getText({ homeNames: anonymousHomeNames, includesUserText: false }),
+      text: getText({ homeNames, includesPrivateText: true }),
+      anonymousText: getText({ homeNames: anonymousHomeNames, includesPrivateText: false }),
       languageTag,
     });
   };

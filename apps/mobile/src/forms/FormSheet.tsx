@@ -1,4 +1,4 @@
-import { Button, ParentText } from "@two-skies/ui";
+import { Button, ParentText, useAnnouncement } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "./Confirmation";
@@ -31,16 +31,18 @@ export function FormSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState<"discard" | "delete" | null>(null);
+  const [saveCount, setSaveCount] = useState(0);
   const closeConfirmation = (): void => setConfirmation(null);
+
+  function handleSave(): void {
+    setSaveCount(saveCount + 1);
+    onSave();
+  }
 
   const footer = (
     <>
-      {invalidFieldLabels.length > 0 && (
-        <ParentText variant="label" tone="danger" role="alert" isCentered>
-          {t("common.form.notSaved", { fields: invalidFieldLabels.join(", ") })}
-        </ParentText>
-      )}
-      <Button label={saveLabel} onPress={onSave} />
+      {invalidFieldLabels.length > 0 && <RefusalNotice key={saveCount} fieldLabels={invalidFieldLabels} />}
+      <Button label={saveLabel} onPress={handleSave} />
     </>
   );
 
@@ -67,5 +69,18 @@ export function FormSheet({
         />
       )}
     </Sheet>
+  );
+}
+
+/** A new `key` announces it again. */
+function RefusalNotice({ fieldLabels }: { fieldLabels: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const message = t("common.form.notSaved", { fields: fieldLabels.join(", ") });
+  useAnnouncement(message);
+
+  return (
+    <ParentText variant="label" tone="danger" role="alert" isCentered>
+      {message}
+    </ParentText>
   );
 }

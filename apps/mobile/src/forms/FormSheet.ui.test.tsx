@@ -2,7 +2,7 @@ import { renderParentScreen } from "@test/passParentalGate";
 import { readStoredData } from "@test/readStoredData";
 import { advanceTime, fillField, pressControl } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Modal } from "react-native";
+import { AccessibilityInfo, Modal } from "react-native";
 
 const TOO_LONG_TITLE = "x".repeat(61);
 
@@ -115,5 +115,25 @@ describe("saving", () => {
     await fillField("Title", "Swim");
 
     expect(screen.queryByRole("alert")).toBeNull();
+  });
+});
+
+describe("the screen reader", () => {
+  it("announces a question that opens over the form", async () => {
+    await openForm("Swim");
+
+    await pressControl("Close");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Leave without saving?");
+  });
+
+  it("announces a second refused save", async () => {
+    await openForm();
+    await pressControl("Save event");
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressControl("Save event");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(/^Not saved.*Title/));
   });
 });

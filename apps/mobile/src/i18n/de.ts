@@ -71,8 +71,8 @@ export const de: Translation = {
     mute: "Ton ausschalten",
     unmute: "Ton einschalten",
     parentArea: "Für Erwachsene",
-    tonight: "Heute schläfst du hier:",
-    staying: "Du bleibst hier: {{home}}",
+    tonight: "Dein Zuhause heute Nacht:",
+    staying: "Dein Zuhause bleibt: {{home}}",
     switching: "Heute wechselst du · {{time}}",
     countdown_one: "{{count}}-mal schlafen, dann: {{home}}",
     countdown_other: "{{count}}-mal schlafen, dann: {{home}}",
@@ -91,7 +91,7 @@ export const de: Translation = {
     },
     speech: {
       switching: "Heute um {{time}} wechselst du das Zuhause.",
-      tonight: "Heute schläfst du hier: {{home}}.",
+      tonight: "Dein Zuhause heute Nacht: {{home}}.",
     },
   },
   packing: {
@@ -161,7 +161,7 @@ export const de: Translation = {
     futureSwitch: "Wechsel um {{time}}",
     pastSwitch: "Gewechselt um {{time}}",
     dayLabel: { switchDay: "Wechseltag", eventCount_one: "{{count}} Termin", eventCount_other: "{{count}} Termine" },
-    homePrefix: { future: "Dann schläfst du hier:", past: "Du hast hier geschlafen:" },
+    homePrefix: { future: "Dein Zuhause in der Nacht:", past: "Dein Zuhause in der Nacht war:" },
     offset: {
       today: "Das ist heute",
       tomorrow: "Morgen, noch 1-mal schlafen",
@@ -654,7 +654,7 @@ export const de: Translation = {
     },
     speech: {
       title: "Vorlesen",
-      body: "iPhone und iPad erzeugen die Stimme auf dem Gerät. Manche Android-Stimmen senden den Text an ihren Hersteller. Wenn wir nicht wissen, dass eine Stimme auf dem Handy arbeitet, lassen wir alles weg, was du eingegeben hast, und sagen „Sonnenhaus“ und „Mondhaus“. Der Rest, etwa Tage, Nächte und Gefühle, kann diesen Hersteller erreichen.",
+      body: "iPhone und iPad erzeugen die Stimme auf dem Gerät. Manche Android-Stimmen senden den Text an ihren Hersteller. Wenn wir nicht wissen, dass eine Stimme auf dem Handy arbeitet, lassen wir Gefühle und alles weg, was du eingegeben hast, und sagen „Sonnenhaus“ und „Mondhaus“. Der Rest, etwa Tage und Nächte, kann diesen Hersteller erreichen.",
     },
     printing: {
       title: "Drucken",

@@ -641,7 +641,7 @@ export const en = {
     },
     speech: {
       title: "Read aloud",
-      body: "An iPhone or iPad speaks on the device. Some Android voices send the text to the voice’s maker. Unless a voice is known to work on the phone, we leave out everything you typed and say “the sun house” and “the moon house”. The rest, such as dates, sleeps and feelings, may reach that company.",
+      body: "An iPhone or iPad speaks on the device. Some Android voices send the text to the voice’s maker. Unless a voice is known to work on the phone, we leave out your child’s feelings and everything you typed, and say “the sun house” and “the moon house”. The rest, such as dates and sleeps, may reach that company.",
     },
     printing: {
       title: "Printing",

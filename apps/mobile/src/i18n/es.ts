@@ -71,8 +71,8 @@ export const es: Translation = {
     mute: "Apagar el sonido",
     unmute: "Encender el sonido",
     parentArea: "Para adultos",
-    tonight: "Esta noche duermes aquí:",
-    staying: "Te quedas aquí: {{home}}",
+    tonight: "Tu casa esta noche:",
+    staying: "Tu casa por ahora: {{home}}",
     switching: "Hoy cambias de casa · {{time}}",
     countdown_one: "{{count}} noche y luego: {{home}}",
     countdown_other: "{{count}} noches y luego: {{home}}",
@@ -91,7 +91,7 @@ export const es: Translation = {
     },
     speech: {
       switching: "Hoy cambias de casa. Hora: {{time}}.",
-      tonight: "Esta noche duermes aquí: {{home}}.",
+      tonight: "Tu casa esta noche: {{home}}.",
     },
   },
   packing: {
@@ -161,7 +161,7 @@ export const es: Translation = {
     futureSwitch: "Cambio de casa: {{time}}",
     pastSwitch: "Cambio de casa: {{time}}",
     dayLabel: { switchDay: "día de cambio", eventCount_one: "{{count}} evento", eventCount_other: "{{count}} eventos" },
-    homePrefix: { future: "Dormirás aquí:", past: "Dormiste aquí:" },
+    homePrefix: { future: "Tu casa esa noche:", past: "Tu casa esa noche fue:" },
     offset: {
       today: "Es hoy",
       tomorrow: "Es mañana: falta 1 noche",
@@ -664,7 +664,7 @@ export const es: Translation = {
     },
     speech: {
       title: "Lectura en voz alta",
-      body: "En iPhone y iPad, la voz se genera en el dispositivo. Algunas voces de Android envían el texto a su fabricante. Si no sabemos que una voz funciona en el teléfono, omitimos todo lo que has escrito y decimos «la casa del sol» y «la casa de la luna». El resto, como fechas, noches y emociones, puede llegar a esa empresa.",
+      body: "En iPhone y iPad, la voz se genera en el dispositivo. Algunas voces de Android envían el texto a su fabricante. Si no sabemos que una voz funciona en el teléfono, omitimos las emociones y todo lo que has escrito, y decimos «la casa del sol» y «la casa de la luna». El resto, como fechas y noches, puede llegar a esa empresa.",
     },
     printing: {
       title: "Impresión",

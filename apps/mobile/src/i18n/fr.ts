@@ -71,8 +71,8 @@ export const fr: Translation = {
     mute: "Couper le son",
     unmute: "Remettre le son",
     parentArea: "Pour les adultes",
-    tonight: "Ce soir, tu dors ici :",
-    staying: "Tu restes ici : {{home}}",
+    tonight: "Ta maison ce soir :",
+    staying: "Ta maison pour le moment : {{home}}",
     switching: "Changement aujourd’hui · {{time}}",
     countdown_one: "Encore {{count}} dodo, puis : {{home}}",
     countdown_other: "Encore {{count}} dodos, puis : {{home}}",
@@ -91,7 +91,7 @@ export const fr: Translation = {
     },
     speech: {
       switching: "Aujourd’hui, tu changes de maison à {{time}}.",
-      tonight: "Ce soir, tu dors ici : {{home}}.",
+      tonight: "Ta maison ce soir : {{home}}.",
     },
   },
   packing: {
@@ -165,7 +165,7 @@ export const fr: Translation = {
       eventCount_one: "{{count}} événement",
       eventCount_other: "{{count}} événements",
     },
-    homePrefix: { future: "Tu dormiras ici :", past: "Tu as dormi ici :" },
+    homePrefix: { future: "Ta maison ce soir-là :", past: "Ta maison ce soir-là était :" },
     offset: {
       today: "C’est aujourd’hui",
       tomorrow: "Demain, dans 1 dodo",
@@ -677,7 +677,7 @@ export const fr: Translation = {
     },
     speech: {
       title: "Lecture à voix haute",
-      body: "Sur iPhone et iPad, la voix est produite sur l’appareil. Certaines voix Android envoient le texte à leur éditeur. Sauf si une voix est connue pour fonctionner sur le téléphone, nous omettons tout ce que vous avez saisi et disons « la maison du soleil » et « la maison de la lune ». Le reste, comme les dates, les dodos et les émotions, peut parvenir à cet éditeur.",
+      body: "Sur iPhone et iPad, la voix est produite sur l’appareil. Certaines voix Android envoient le texte à leur éditeur. Sauf si une voix est connue pour fonctionner sur le téléphone, nous omettons les émotions et tout ce que vous avez saisi, et disons « la maison du soleil » et « la maison de la lune ». Le reste, comme les dates et les dodos, peut parvenir à cet éditeur.",
     },
     printing: {
       title: "Impression",

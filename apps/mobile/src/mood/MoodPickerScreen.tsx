@@ -13,10 +13,11 @@ import { useContentSize } from "@/child/useContentSize";
 import { useSpeech } from "@/child/useSpeech";
 import { selectToday } from "@/clock/clockSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { describeMoodReply } from "./describeMoodReply";
 import { logMood } from "./moodEntriesSlice";
 import { MoodReward } from "./MoodReward";
 import { selectTodayMood } from "./moodSelectors";
-import { useRewardSpeechText } from "./useRewardSpeechText";
+import { useRewardDescription } from "./useRewardDescription";
 
 const FACE_SIZE_RATIO = 0.88;
 
@@ -28,20 +29,22 @@ export function MoodPickerScreen(): ReactNode {
   const todayMood = useAppSelector(selectTodayMood);
   const [loggedDate, setLoggedDate] = useState<IsoDate | null>(null);
   const rewardMood = loggedDate === today ? todayMood : undefined;
-  const rewardSpeechText = useRewardSpeechText(rewardMood);
+  const rewardDescription = useRewardDescription();
   const { isCompact, isLandscape } = useChildLayout();
   const footerHeight = isCompact ? 60 : 76;
   const size = useContentSize({ footerHeight });
 
-  useAnnouncement(rewardSpeechText);
+  useAnnouncement(rewardMood && getSpeechText(true));
 
   function handleSelect(mood: Mood): void {
     setLoggedDate(dispatch(logMood(mood)).date);
-    speakText(() => t(`mood.replies.${mood}`));
+    speakText(({ includesPrivateText }) => describeMoodReply(mood, includesPrivateText));
   }
 
-  function getPickerSpeechText(): string {
-    return todayMood ? t("mood.speech.change", { mood: t(`mood.names.${todayMood}`) }) : t("mood.speech.pick");
+  function getSpeechText(includesPrivateText: boolean): string {
+    if (rewardMood) return `${describeMoodReply(rewardMood, includesPrivateText)} ${rewardDescription}`;
+    if (todayMood && includesPrivateText) return t("mood.speech.change", { mood: t(`mood.names.${todayMood}`) });
+    return t("mood.speech.pick");
   }
 
   // Both footers have the same height, so the second tap of a double tap on a face cannot land on the Today button.
@@ -58,7 +61,7 @@ export function MoodPickerScreen(): ReactNode {
   return (
     <ChildScreen
       title={rewardMood ? t("mood.rewardTitle") : t("mood.title")}
-      getSpeechText={() => rewardSpeechText ?? getPickerSpeechText()}
+      getSpeechText={({ includesPrivateText }) => getSpeechText(includesPrivateText)}
       contentKey={rewardMood ? "reward" : "picker"}
       footer={footer}
     >

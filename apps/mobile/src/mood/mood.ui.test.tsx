@@ -168,3 +168,15 @@ describe("every sticker of the unlocked packs is earned", () => {
     expect(screen.getByText("One more!")).toBeOnTheScreen();
   });
 });
+
+it("gives a voice that may be online no mood", async () => {
+  const { speech } = await renderApp({ path: "/mood" });
+
+  await pickMood("Sad");
+  await pressControl("Read aloud");
+
+  expect(speech.utterances.map(({ anonymousText }) => anonymousText)).toEqual([
+    "Every feeling is okay.",
+    "Every feeling is okay. New sticker! Fox. 2 more days open Ocean pals.",
+  ]);
+});

@@ -27,7 +27,8 @@ export function OverridePreview({ schedule, draft }: Props): ReactNode {
     changedNightCount === 0
       ? t("overrides.preview.noChange")
       : t("overrides.preview.changes", { count: changedNightCount });
-  useAnnouncement(summary);
+  // One announcement, because on iOS this one interrupts those of the banners.
+  useAnnouncement([summary, ...overlaps.filter((overlap) => overlap.isReplacedByDraft).map(describeOverlap)].join(" "));
 
   function describeOverlap(overlap: OverrideOverlap): string {
     const name = overlap.label

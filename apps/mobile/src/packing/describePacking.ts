@@ -17,10 +17,15 @@ export function describePackingStatus({ uncheckedItems }: PackingChecklist): str
 }
 
 /** The spoken form of the checklist. Without user text, an item is named after its drawing. */
-export function describeChecklist(checklist: PackingChecklist, { homeNames, includesUserText }: SpeechContext): string {
+export function describeChecklist(
+  checklist: PackingChecklist,
+  { homeNames, includesPrivateText }: SpeechContext,
+): string {
   return [
     i18n.t("packing.speech.destination", { home: homeNames[checklist.switchDay.home] }),
     describePackingStatus(checklist),
-    ...checklist.uncheckedItems.map((item) => `${getPackingItemName(includesUserText ? item : { icon: item.icon })}.`),
+    ...checklist.uncheckedItems.map(
+      (item) => `${getPackingItemName(includesPrivateText ? item : { icon: item.icon })}.`,
+    ),
   ].join(" ");
 }

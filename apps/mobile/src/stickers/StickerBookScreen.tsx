@@ -54,7 +54,7 @@ export function StickerBookScreen(): ReactNode {
   }
 
   return (
-    <ChildScreen title={t("stickers.title")} getSpeechText={getSpeechText}>
+    <ChildScreen title={t("stickers.title")} getSpeechText={getSpeechText} speechKey={pack.id}>
       <PackTabs selectedPack={pack} size={{ ...size, height: tabsHeight }} onSelect={setPack} />
       {isUnlocked ? (
         <>

@@ -53,7 +53,7 @@ export function TodayScreen(): ReactNode {
         <TodayCards key={status.day.date} status={status} />
       </View>
       <View style={[styles.speechButton, speechButtonPosition]}>
-        <TodaySpeechButton status={status} />
+        <TodaySpeechButton key={status.day.date} status={status} />
       </View>
     </SceneBackground>
   );

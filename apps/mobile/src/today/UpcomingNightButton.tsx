@@ -25,6 +25,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
   return (
     <ChildButton
       label={describeDay({ ...day, eventCount }, homeNames, formatter)}
+      accessibilityHint={isToday ? t("common.today") : undefined}
       onPress={() => router.navigate(`/day/${day.date}`)}
       style={[
         styles.button,

@@ -21,16 +21,16 @@ export function describeCountdown({ day, nextSwitch, pendingSwitchTime }: TodayS
 export function describeToday(
   { status, checklist, events }: TodayContent,
   formatter: DateFormatter,
-  { homeNames, includesUserText }: SpeechContext,
+  { homeNames, includesPrivateText }: SpeechContext,
 ): string {
   const { day, pendingSwitchTime } = status;
   return [
     pendingSwitchTime && i18n.t("today.speech.switching", { time: formatter.formatTime(pendingSwitchTime) }),
     i18n.t("today.speech.tonight", { home: homeNames[day.home] }),
-    day.exception && `${getExceptionLabel(day.exception, includesUserText)}.`,
+    day.exception && `${getExceptionLabel(day.exception, includesPrivateText)}.`,
     `${describeCountdown(status, homeNames)}.`,
     checklist && describePackingStatus(checklist),
-    describeEvents(events, formatter, includesUserText),
+    describeEvents(events, formatter, includesPrivateText),
   ]
     .filter(Boolean)
     .join(" ");

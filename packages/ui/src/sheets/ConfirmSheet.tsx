@@ -12,7 +12,6 @@ export type ConfirmSheetProps = {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
   /** Details under the message. */
   children?: ReactNode;
 };
@@ -26,17 +25,11 @@ export function ConfirmSheet({
   onConfirm,
   onCancel,
   isDestructive,
-  isLoading,
   children,
 }: ConfirmSheetProps): ReactNode {
   const footer = (
     <>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? "danger" : "primary"}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
+      <Button label={confirmLabel} variant={isDestructive ? "danger" : "primary"} onPress={onConfirm} />
       <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
     </>
   );

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { DoubleTapGuard } from "../parent/DoubleTapGuard";
 import { LockContext } from "../parent/LockContext";
+import { useAnnouncement } from "../useAnnouncement";
 
 type Layer = { label: string; children: ReactNode; onClose: () => void };
 type SetLayer = (layer: Layer | null) => void;
@@ -20,6 +21,8 @@ export function SheetLayer(layer: Layer): ReactNode {
 function ModalLayer({ label, children, onClose }: Layer): ReactNode {
   const { isLocked } = use(LockContext);
   const [nestedLayer, setNestedLayer] = useState<Layer | null>(null);
+  // The screen reader reacts to a new native modal, and a nested layer presents none.
+  useAnnouncement(nestedLayer?.label);
 
   return (
     <Modal

@@ -1,4 +1,3 @@
-import type { Mood } from "@two-skies/core";
 import { useTranslation } from "react-i18next";
 import { selectNewPackIds } from "@/stickers/celebrationSlice";
 import { selectNextLockedPack } from "@/stickers/stickerSelectors";
@@ -6,15 +5,14 @@ import { useProgressText } from "@/stickers/useProgressText";
 import { useTodaySticker } from "@/stickers/useTodaySticker";
 import { useAppSelector } from "@/store/hooks";
 
-/** Says what `MoodReward` shows. Undefined without a `mood`. */
-export function useRewardSpeechText(mood: Mood | undefined): string | undefined {
+/** Says what `MoodReward` shows under its reply. */
+export function useRewardDescription(): string {
   const { t } = useTranslation();
   const todaySticker = useTodaySticker();
   const newPackIds = useAppSelector(selectNewPackIds);
   const progressText = useProgressText(useAppSelector(selectNextLockedPack));
-  if (!mood) return undefined;
 
   const newPackTexts = newPackIds.map((packId) => t("stickers.newPack", { pack: t(`stickers.packNames.${packId}`) }));
   const packTexts = newPackTexts.length > 0 ? newPackTexts : [progressText];
-  return [t(`mood.replies.${mood}`), todaySticker?.description, ...packTexts].filter(Boolean).join(" ");
+  return [todaySticker?.description, ...packTexts].filter(Boolean).join(" ");
 }
