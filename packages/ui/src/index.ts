@@ -44,4 +44,5 @@ export * from "./sheets/BottomSheet";
 export * from "./sheets/ConfirmSheet";
 export * from "./theme";
 export * from "./useAnnouncement";
+export * from "./useIsShortWindow";
 export type { ChoiceOption } from "./parent/Choice";

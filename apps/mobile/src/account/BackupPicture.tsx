@@ -1,6 +1,6 @@
 import { BackupCloud, PuzzledCloud } from "@two-skies/artwork";
+import { useIsShortWindow } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { useIsShortWindow } from "./useIsShortWindow";
 
 export function BackupPicture({ hasError }: { hasError?: boolean }): ReactNode {
   const size = useIsShortWindow() ? 88 : 140;

@@ -21,7 +21,7 @@ export function HomeScene({ home, geometry, isSwitching, arrowColor, children }:
   const departureWidth = Math.min(sideWidth - spacing.sm, houseWidth * 0.7);
 
   return (
-    <View testID={`hero-${home}`} style={styles.scene}>
+    <View testID={`home-scene-${home}`} style={styles.scene}>
       <Sway style={[styles.symbol, symbolPosition]}>
         <HomeSymbol home={home} size={symbolSize} />
       </Sway>

@@ -25,20 +25,20 @@ export function NightCounter({ nightHomes, destinationHome, width }: Props): Rea
   const { t } = useTranslation();
   const speakText = useSpeech();
   const { isTablet } = useChildLayout();
-  const [countedNights, setCountedNights] = useState(0);
+  const [countedNightCount, setCountedNightCount] = useState(0);
   const nightCount = nightHomes.length;
   const groups = groupNights(nightCount);
 
   const cellCount = groups.length + 1;
   const [minCellWidth, maxCellWidth] = isTablet ? [64, 108] : [touchTarget.child, 74];
-  const getCellWidth = (columns: number): number => Math.floor((width + CELL_GAP) / columns) - CELL_GAP;
+  const getCellWidth = (count: number): number => Math.floor((width + CELL_GAP) / count) - CELL_GAP;
   const columnCount = getCellWidth(cellCount) >= minCellWidth ? cellCount : Math.ceil(cellCount / 2);
   const cellWidth = Math.min(getCellWidth(columnCount), maxCellWidth);
   const cellSize = { width: cellWidth, height: Math.max(cellWidth * 0.75, touchTarget.child) };
   const destination = <HomeIcon home={destinationHome} size={cellSize.height} />;
 
   function countUpTo(night: number): void {
-    setCountedNights(night);
+    setCountedNightCount(night);
     speakText(() => (night === nightCount ? t("common.sleepCount", { count: night }) : String(night)));
   }
 
@@ -50,12 +50,12 @@ export function NightCounter({ nightHomes, destinationHome, width }: Props): Rea
           {...cellSize}
           group={group}
           home={nightHomes[group.lastNight - 1] ?? destinationHome}
-          isCounted={group.lastNight <= countedNights}
+          isCounted={group.lastNight <= countedNightCount}
           onPress={() => countUpTo(group.lastNight)}
         />
       ))}
       <View style={[styles.destination, cellSize]}>
-        {countedNights === nightCount ? (
+        {countedNightCount === nightCount ? (
           <PopIn>
             <Sway>{destination}</Sway>
           </PopIn>

@@ -78,7 +78,7 @@ export const de: Translation = {
     countdown_other: "{{count}}-mal schlafen, dann: {{home}}",
     countdownAfterSwitch_one: "Dort {{count}}-mal schlafen, dann: {{home}}",
     countdownAfterSwitch_other: "Dort {{count}}-mal schlafen, dann: {{home}}",
-    firstNightLabel: "Heute",
+    todayShort: "Heute",
     counter: {
       night: "Nacht {{lastNight}}",
       nightRange: "Nächte {{firstNight}} bis {{lastNight}}",

@@ -74,7 +74,7 @@ export const en = {
     countdown_other: "{{count}} sleeps until {{home}}",
     countdownAfterSwitch_one: "Then {{count}} sleep until {{home}}",
     countdownAfterSwitch_other: "Then {{count}} sleeps until {{home}}",
-    firstNightLabel: "Today",
+    todayShort: "Today",
     counter: {
       night: "Sleep {{lastNight}}",
       nightRange: "Sleeps {{firstNight}} to {{lastNight}}",

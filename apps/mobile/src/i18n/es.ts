@@ -78,7 +78,7 @@ export const es: Translation = {
     countdown_other: "{{count}} noches y luego: {{home}}",
     countdownAfterSwitch_one: "{{count}} noche allí y luego: {{home}}",
     countdownAfterSwitch_other: "{{count}} noches allí y luego: {{home}}",
-    firstNightLabel: "Hoy",
+    todayShort: "Hoy",
     counter: {
       night: "Noche {{lastNight}}",
       nightRange: "Noches {{firstNight}} a {{lastNight}}",

@@ -78,7 +78,7 @@ export const fr: Translation = {
     countdown_other: "Encore {{count}} dodos, puis : {{home}}",
     countdownAfterSwitch_one: "{{count}} dodo là-bas, puis : {{home}}",
     countdownAfterSwitch_other: "{{count}} dodos là-bas, puis : {{home}}",
-    firstNightLabel: "Auj.",
+    todayShort: "Auj.",
     counter: {
       night: "Dodo {{lastNight}}",
       nightRange: "Dodos {{firstNight}} à {{lastNight}}",

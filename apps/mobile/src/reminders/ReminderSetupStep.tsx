@@ -1,8 +1,7 @@
 import { ReminderBell } from "@two-skies/artwork";
-import { Button, EmptyState, Screen, Sway } from "@two-skies/ui";
+import { Button, EmptyState, Screen, Sway, useIsShortWindow } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsShortWindow } from "@/account/useIsShortWindow";
 import { selectSettings, settingsChanged } from "@/settings/settingsSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { requestNotificationPermission } from "./reminderThunks";

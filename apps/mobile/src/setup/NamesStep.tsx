@@ -1,22 +1,18 @@
-import { Button, ParentText, Screen, spacing, useFontScale } from "@two-skies/ui";
+import { Button, ParentText, Screen, spacing, useIsShortWindow } from "@two-skies/ui";
 import { useRef, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { NameFields, type NameFieldsHandle } from "@/profile/NameFields";
 import { SetupProgress } from "./SetupProgress";
 import { WelcomePicture } from "./WelcomePicture";
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 type Props = ComponentProps<typeof NameFields> & { onSubmit: () => void; onRestore: () => void };
 
 export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const fontScale = useFontScale();
   const fieldsRef = useRef<NameFieldsHandle>(null);
   // Above the keyboard, with a small phone or large text, a second footer button would hide the focused field.
-  const isCompact = height < COMPACT_WINDOW_HEIGHT * fontScale;
+  const isCompact = useIsShortWindow();
 
   function submitNames(): void {
     fieldsRef.current?.focusFirstInvalidField();

@@ -14,7 +14,7 @@ import { selectStickerCollection, selectUnlockedPackIds } from "./stickerSelecto
 
 const listCheckInDates = (store) => selectStickerCollection(store.getState()).checkIns.map(({ date }) => date);
 
-function resumeApp(services, localTime) {
+function resumeStoreAt(services, localTime) {
   services.lifecycle.setForeground(false);
   services.clock.setLocalTime(localTime);
   services.lifecycle.setForeground(true);
@@ -68,7 +68,7 @@ describe("check-in", () => {
   it("does not repeat on foreground on the same day", async () => {
     const { store, services } = await startStore();
 
-    resumeApp(services, "2027-01-15T20:00");
+    resumeStoreAt(services, "2027-01-15T20:00");
 
     expect(listCheckInDates(store)).toEqual(["2027-01-15"]);
   });
@@ -76,7 +76,7 @@ describe("check-in", () => {
   it("happens on foreground on a later day", async () => {
     const { store, services } = await startStore();
 
-    resumeApp(services, "2027-01-18T08:00");
+    resumeStoreAt(services, "2027-01-18T08:00");
 
     expect(listCheckInDates(store)).toEqual(["2027-01-15", "2027-01-18"]);
   });
@@ -102,7 +102,7 @@ describe("check-in", () => {
   it("keeps the dates in order when the clock goes back", async () => {
     const { store, services } = await startStore();
 
-    resumeApp(services, "2027-01-10T08:00");
+    resumeStoreAt(services, "2027-01-10T08:00");
 
     expect(listCheckInDates(store)).toEqual(["2027-01-10", "2027-01-15"]);
   });
@@ -127,7 +127,7 @@ describe("pack unlocks", () => {
     const { store, services } = await startStore(TWO_DAY_STREAK);
     store.dispatch(logMood("happy"));
 
-    resumeApp(services, "2027-01-23T08:00");
+    resumeStoreAt(services, "2027-01-23T08:00");
 
     expect(selectUnlockedPackIds(store.getState())).toEqual(["forest", "ocean"]);
   });
@@ -171,17 +171,17 @@ describe("a mood at 00:30 in New York, then a flight to the previous day in Los 
   async function startAfterFlight() {
     const { store, services } = await startStore({ localTime: "2027-01-15T18:00" });
     store.dispatch(logMood("happy"));
-    resumeApp(services, "2027-01-16T00:30");
+    resumeStoreAt(services, "2027-01-16T00:30");
     store.dispatch(logMood("okay"));
     services.clock.timeZone = "America/Los_Angeles";
-    resumeApp(services, "2027-01-15T23:30");
+    resumeStoreAt(services, "2027-01-15T23:30");
     return { store, services };
   }
 
   it("continues the streak", async () => {
     const { store, services } = await startAfterFlight();
 
-    resumeApp(services, "2027-01-17T09:00");
+    resumeStoreAt(services, "2027-01-17T09:00");
     store.dispatch(logMood("great"));
 
     expect(selectStreakEntries(store.getState()).map(({ mood }) => mood)).toEqual(["happy", "okay", "great"]);
@@ -190,7 +190,7 @@ describe("a mood at 00:30 in New York, then a flight to the previous day in Los 
   it("awards no extra sticker for either date", async () => {
     const { store, services } = await startAfterFlight();
 
-    resumeApp(services, "2027-01-16T09:00");
+    resumeStoreAt(services, "2027-01-16T09:00");
 
     expect(selectStickerCollection(store.getState()).checkIns).toEqual([
       { date: "2027-01-15", stickerId: "fox" },

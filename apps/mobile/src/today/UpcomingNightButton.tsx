@@ -39,7 +39,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
         adjustsFontSizeToFit
         style={{ fontSize: fontSizes.caption }}
       >
-        {isToday ? t("today.firstNightLabel") : formatter.formatDate(day.date, "weekdayShort")}
+        {isToday ? t("today.todayShort") : formatter.formatDate(day.date, "weekdayShort")}
       </ChildText>
       <View>
         <HomeIcon home={day.home} size={dayIconSize} />

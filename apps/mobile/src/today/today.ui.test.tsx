@@ -18,7 +18,7 @@ describe("tonight's home", () => {
     await renderApp();
 
     expect(screen.getByText("Mom's house")).toBeOnTheScreen();
-    expect(screen.getByTestId("hero-A")).toBeOnTheScreen();
+    expect(screen.getByTestId("home-scene-A")).toBeOnTheScreen();
   });
 
   it("shows the switch and the sleeps after it before the switch time", async () => {

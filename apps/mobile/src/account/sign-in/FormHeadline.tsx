@@ -1,6 +1,5 @@
-import { Headline, IconBadge, useIsLargeText, type IconName } from "@two-skies/ui";
+import { Headline, IconBadge, useIsLargeText, useIsShortWindow, type IconName } from "@two-skies/ui";
 import type { ReactNode } from "react";
-import { useIsShortWindow } from "../useIsShortWindow";
 
 /** A headline above a field. It omits its icon where the keyboard needs the room. */
 export function FormHeadline({ icon, ...textProps }: { icon: IconName; title: string; message: string }): ReactNode {

@@ -2,7 +2,7 @@ import { createBackup, PARENT_EMAIL } from "@test/accountScenario";
 import { createFakeBackend } from "@test/fakes/createFakeBackend";
 import { passParentalGate, submitGateAnswer } from "@test/passParentalGate";
 import { readStoredData } from "@test/readStoredData";
-import { advanceTime, pressControl, relaunchApp, renderApp } from "@test/renderApp";
+import { advanceTime, pressControl, relaunchApp, renderApp, resumeApp } from "@test/renderApp";
 import { signInWithCode } from "@test/signInWithCode";
 import { screen } from "@testing-library/react-native";
 import { STORAGE_KEY } from "./storageKey";
@@ -129,5 +129,29 @@ describe("restore", () => {
 
     expect(screen).toHavePathname("/");
     expect(readStoredData(services).calendar.profile.childName).toBe("Mia");
+  });
+});
+
+describe("a failed write", () => {
+  async function failCheckInWrite() {
+    const services = await renderApp();
+    services.storage.failsToWrite = true;
+    await resumeApp(services, "2027-01-16T08:00");
+    return services;
+  }
+
+  it("is shown", async () => {
+    await failCheckInWrite();
+
+    expect(screen.getByText(/is not saved yet/)).toBeOnTheScreen();
+  });
+
+  it("is no longer shown after a retry succeeds", async () => {
+    const { storage } = await failCheckInWrite();
+
+    storage.failsToWrite = false;
+    await advanceTime(5010);
+
+    expect(screen.queryByText(/is not saved yet/)).toBeNull();
   });
 });
