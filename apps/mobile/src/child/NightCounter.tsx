@@ -31,7 +31,7 @@ export function NightCounter({ nightHomes, destinationHome, width }: Props): Rea
 
   const cellCount = groups.length + 1;
   const [minCellWidth, maxCellWidth] = isTablet ? [64, 108] : [touchTarget.child, 74];
-  const getCellWidth = (count: number): number => Math.floor((width + CELL_GAP) / count) - CELL_GAP;
+  const getCellWidth = (columnCount: number): number => Math.floor((width + CELL_GAP) / columnCount) - CELL_GAP;
   const columnCount = getCellWidth(cellCount) >= minCellWidth ? cellCount : Math.ceil(cellCount / 2);
   const cellWidth = Math.min(getCellWidth(columnCount), maxCellWidth);
   const cellSize = { width: cellWidth, height: Math.max(cellWidth * 0.75, touchTarget.child) };

@@ -177,6 +177,6 @@ it("gives a voice that may be online no mood", async () => {
 
   expect(speech.utterances.map(({ anonymousText }) => anonymousText)).toEqual([
     "Every feeling is okay.",
-    "Every feeling is okay. New sticker! Fox. 2 more days open Ocean pals.",
+    "Every feeling is okay. New sticker! Fox. 2 more days open the Ocean pack",
   ]);
 });

@@ -15,11 +15,11 @@ export function getPackingGridLayout(
   area: Size,
   minTileWidth: number,
 ): { tileWidth: number; pictureSize: number } {
-  const getTileWidth = (columns: number): number => Math.floor((area.width + TILE_GAP) / columns) - TILE_GAP;
-  const getTileHeight = (columns: number): number =>
-    (area.height + TILE_GAP) / Math.ceil(itemCount / columns) - TILE_GAP;
-  const doTilesFit = (columns: number): boolean =>
-    getTileWidth(columns) <= Math.min(getTileHeight(columns) * MAX_TILE_ASPECT_RATIO, MAX_TILE_WIDTH);
+  const getTileWidth = (columnCount: number): number => Math.floor((area.width + TILE_GAP) / columnCount) - TILE_GAP;
+  const getTileHeight = (columnCount: number): number =>
+    (area.height + TILE_GAP) / Math.ceil(itemCount / columnCount) - TILE_GAP;
+  const doTilesFit = (columnCount: number): boolean =>
+    getTileWidth(columnCount) <= Math.min(getTileHeight(columnCount) * MAX_TILE_ASPECT_RATIO, MAX_TILE_WIDTH);
 
   let columnCount = MIN_COLUMN_COUNT;
   while (!doTilesFit(columnCount) && getTileWidth(columnCount + 1) >= minTileWidth) columnCount += 1;

@@ -1,7 +1,7 @@
 import { Button, ParentText, Screen, spacing, useIsShortWindow } from "@two-skies/ui";
 import { useRef, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NameFields, type NameFieldsHandle } from "@/profile/NameFields";
 import { SetupProgress } from "./SetupProgress";
 import { WelcomePicture } from "./WelcomePicture";
@@ -10,6 +10,7 @@ type Props = ComponentProps<typeof NameFields> & { onSubmit: () => void; onResto
 
 export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const fieldsRef = useRef<NameFieldsHandle>(null);
   // Above the keyboard, with a small phone or large text, a second footer button would hide the focused field.
   const isCompact = useIsShortWindow();

@@ -1,11 +1,11 @@
-import { createSignedInOptions, PARENT_EMAIL } from "@test/accountScenario";
+import { PARENT_EMAIL } from "@test/accountScenario";
 import { readStoredData } from "@test/readStoredData";
 import { startSignedInDevice, startSignedOutDevice } from "@test/startAccountStore";
 import { advanceTime } from "@test/startStore";
-import { EMPTY_CALENDAR_DATA } from "@two-skies/core";
 import { createEvent } from "@two-skies/core/test";
 import { describe, expect, it } from "vitest";
 import { eventSaved } from "@/events/eventsSlice";
+import { uploadApproved } from "../accountEvents";
 import { uploadRequested } from "./backupSlice";
 
 describe("a change", () => {
@@ -207,14 +207,12 @@ it("keeps the device state out of the payload", async () => {
 });
 
 it("uploads nothing before a pattern exists", async () => {
-  const device = await startSignedInDevice({
-    ...createSignedInOptions({ hasPendingChanges: true }),
-    calendar: EMPTY_CALENDAR_DATA,
-  });
+  const device = await startSignedOutDevice(undefined, { storedJson: null });
+  await device.signIn();
 
-  await device.setForeground(false);
+  await device.dispatch(uploadApproved({ expectedUpdatedAt: null }));
 
-  expect(device.backend.calls).toEqual([]);
+  expect(device.countUploads()).toBe(0);
 });
 
 it("makes no request during a signed-in visit without changes", async () => {

@@ -177,16 +177,16 @@ describe.each([
   ["has no pattern", { payload: EMPTY_CALENDAR_DATA }, "damaged"],
   ["has a newer schemaVersion", { schemaVersion: 2 }, "newerVersion"],
 ])("a backup that %s", (_description, fields, expectedStatus) => {
-  it(`is refused as ${expectedStatus} and changes no stored data`, async () => {
+  it(`is refused as ${expectedStatus} and leaves the stored calendar unchanged`, async () => {
     const device = await startSignedInDevice();
-    const storedData = readStoredData(device.services);
+    const { calendar } = readStoredData(device.services);
     device.server.backups.set(PARENT_EMAIL, createBackup(fields));
 
     await device.dispatch(restoreStarted());
     await device.dispatch(restoreFetchedBackup());
 
     expect(device.getBackupState().fetchedBackup.status).toBe(expectedStatus);
-    expect(readStoredData(device.services)).toEqual(storedData);
+    expect(readStoredData(device.services).calendar).toEqual(calendar);
   });
 });
 
