@@ -33,6 +33,8 @@ function createProject(platform) {
       "/node_modules/@react-native/babel-preset/",
       "/react-native-(reanimated|worklets)/plugin/",
     ],
+    // React reads these for every element, and a global is slow to look up in the sandbox.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Set", "Symbol"],
     setupFilesAfterEnv: ["<rootDir>/test/setUpScreenTests.ts", "<rootDir>/test/mockGraphics.ts"],
   };
 }

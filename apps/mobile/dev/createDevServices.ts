@@ -21,7 +21,7 @@ export async function createDevServices(): Promise<Services> {
     clock,
     storage: sampleName ? createSampleStorage(hostServices.storage, sampleName, clock) : hostServices.storage,
     notifier: await createHostNotifier(),
-    backend: createEmulatorBackend(),
+    backend: Platform.OS === "web" && location.search === "?without-backend" ? null : createEmulatorBackend(),
     // Errors already reach the console during development.
     crashReporter: { start: () => console.info("Crash reporting started"), stop() {}, captureError() {} },
   };

@@ -18,3 +18,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
+
+// React's development build captures a stack trace for each element. Jest raises the limit from Node's 10 to 100.
+Error.stackTraceLimit = 10;
+
+// React Native's preset mocks this function, and would record each of the scheduler's calls.
+performance.now = Date.now;

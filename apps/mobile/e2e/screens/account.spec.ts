@@ -72,6 +72,11 @@ test("a new account", async ({ page }) => {
   await captureState(page, "account-sign-in-again", "Backup is paused");
 });
 
+test("a build without a backend", async ({ page }) => {
+  await openParentScreen(page, "/parent/account?without-backend");
+  await captureState(page, "account-unavailable", "Backup is not available");
+});
+
 test("conflict", async ({ page }) => {
   await signInToAccount(page, await createAccountWithBackup({ ...sampleData, profile: createProfile(LONG_NAMES) }));
   await captureState(page, "account-conflict", "Which calendar stays?");
