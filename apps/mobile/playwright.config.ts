@@ -36,12 +36,10 @@ export default defineConfig({
     ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({ name, testDir: "e2e/screens", use: { viewport } })),
   ],
   webServer: {
-    command: `expo start --no-dev --port ${port}`,
+    command: `npm run serve:export -- --port ${port}`,
     cwd: "dev",
-    env: { EXPO_UNSTABLE_HEADLESS: "1" },
     url: `http://localhost:${port}`,
     reuseExistingServer: !process.env.CI,
-    timeout: 120_000,
+    timeout: 600_000,
   },
-  globalSetup: "./e2e/support/buildBundle.ts",
 });
