@@ -1,8 +1,8 @@
-import { Dimensions, View } from "react-native";
+import { View } from "react-native";
+import { setWindow } from "./setWindow";
 
 beforeEach(() => {
-  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: phone, screen: phone });
+  setWindow();
   jest.useFakeTimers();
 });
 

@@ -1,16 +1,13 @@
 import { pressControl, renderApp, resumeApp } from "@test/renderApp";
+import { setWindow } from "@test/setWindow";
 import { swipeScreen } from "@test/swipeScreen";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createEvent, createHolidayRule, createOverride } from "@two-skies/core/test";
-import { Dimensions, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 const renderCalendar = (options = {}) => renderApp({ path: "/calendar", ...options });
 const getHeading = (name: string) => screen.getByRole("heading", { name });
 const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
-
-function setWindowSize(width: number, height: number) {
-  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-}
 
 function pressRepeatedly(name: string, pressCount: number) {
   const button = getButton(name);
@@ -51,7 +48,7 @@ describe("month grid", () => {
   });
 
   it("keeps a cell at 44 points or more on a 320 × 568 phone", async () => {
-    setWindowSize(320, 568);
+    setWindow({ width: 320, height: 568 });
     await renderCalendar();
 
     const { width, height } = StyleSheet.flatten(getButton(/January 15/).props.style);
@@ -139,7 +136,7 @@ describe("changing the month", () => {
 });
 
 describe("on a tablet", () => {
-  beforeEach(() => setWindowSize(820, 1180));
+  beforeEach(() => setWindow({ width: 820, height: 1180 }));
 
   it("shows today's detail with the month", async () => {
     await renderCalendar();
@@ -160,8 +157,26 @@ describe("on a tablet", () => {
     await renderCalendar();
     await pressControl(/January 20/);
 
-    act(() => setWindowSize(1180, 820));
+    act(() => setWindow({ width: 1180, height: 820 }));
 
     expect(getHeading("Wednesday, January 20")).toBeOnTheScreen();
   });
+});
+
+it.each([
+  [1, 17],
+  [2, 34],
+  [3, 34],
+])("at a font scale of %d sets the day numbers in %d points", async (fontScale, expectedFontSize) => {
+  setWindow({ width: 391, fontScale });
+
+  await renderCalendar();
+
+  expect(screen.getByText("15").props.style.fontSize).toBeCloseTo(expectedFontSize);
+});
+
+it("tells the screen reader which day is today", async () => {
+  await renderCalendar();
+
+  expect(screen.getByHintText("Today")).toHaveAccessibleName(/^Friday, January 15/);
 });

@@ -22,15 +22,22 @@ export type CellMetrics = {
   dotCenterY: number;
 };
 
-/** How much taller a cell must be to hold its number at `fontScale` above an icon of the same size. */
-export function getCellHeightRatio(fontScale: number): number {
-  return 1 + (REFERENCE_CELL.lineHeight * (fontScale - 1)) / REFERENCE_CELL.height;
+/** The height that a cell of `width` × `height` needs to hold its number at `fontScale` above the same icon. */
+export function getEnlargedCellHeight(width: number, height: number, fontScale: number): number {
+  return Math.max(height, getCellScale(width, height, 1) * getReferenceHeight(fontScale));
+}
+
+function getCellScale(width: number, height: number, fontScale: number): number {
+  return Math.min(width / REFERENCE_CELL.width, height / getReferenceHeight(fontScale));
+}
+
+function getReferenceHeight(fontScale: number): number {
+  return REFERENCE_CELL.height + REFERENCE_CELL.lineHeight * (fontScale - 1);
 }
 
 /** Centers the number, the home icon and the event dot in a day cell. The text and the artwork layer share the result. */
 export function getCellMetrics(width: number, height: number, fontScale = 1): CellMetrics {
-  const referenceHeight = REFERENCE_CELL.height * getCellHeightRatio(fontScale);
-  const scale = Math.min(width / REFERENCE_CELL.width, height / referenceHeight);
+  const scale = getCellScale(width, height, fontScale);
   const inset = 2 * scale;
   const lineHeight = REFERENCE_CELL.lineHeight * scale * fontScale;
   const dotRadius = 4 * scale;

@@ -1,11 +1,12 @@
 import { spacing, touchTarget, useFontScale } from "@two-skies/ui";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize, type Size } from "@/child/useContentSize";
-import { getCellHeightRatio } from "./cellMetrics";
+import { getEnlargedCellHeight } from "./cellMetrics";
 import { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 
+const MAX_ROW_COUNT = 6;
 const MIN_GRID_WIDTH = 7 * touchTarget.minimum;
-const MIN_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * touchTarget.minimum;
+const MIN_GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + MAX_ROW_COUNT * touchTarget.minimum;
 /** The legend and the gap above it, at the default text size. */
 const LEGEND_HEIGHTS = { compact: 64, phone: 98, tablet: 62 };
 /** On a tablet the selected day takes the rest of the width in landscape, and of the height in portrait. */
@@ -14,10 +15,14 @@ const MAX_PHONE_HEIGHT_RATIO = 1.6;
 
 export type MonthCardSize = Size & { padding: number };
 
-/** With enlarged text the rows are taller, and the screen scrolls. */
+/** Enlarged text can need taller rows, and the screen then scrolls. */
 export function useMonthCardSize(): MonthCardSize {
-  const size = useFittingCardSize();
-  return { ...size, height: size.height * getCellHeightRatio(useFontScale()) };
+  const fontScale = useFontScale();
+  const { width, height, padding } = useFittingCardSize();
+  const cellWidth = (width - 2 * padding) / 7;
+  const cellHeight = (height - 2 * padding - WEEKDAY_ROW_HEIGHT) / MAX_ROW_COUNT;
+  const rowsHeight = MAX_ROW_COUNT * getEnlargedCellHeight(cellWidth, cellHeight, fontScale);
+  return { width, height: 2 * padding + WEEKDAY_ROW_HEIGHT * fontScale + rowsHeight, padding };
 }
 
 /** The largest month card that leaves the whole calendar visible at the default text size. */

@@ -21,6 +21,11 @@ export function getPackingGridLayout(
   const doTilesFit = (columnCount: number): boolean =>
     getTileWidth(columnCount) <= Math.min(getTileHeight(columnCount) * MAX_TILE_ASPECT_RATIO, MAX_TILE_WIDTH);
 
+  // Large text leaves room for one tile in a row, whose picture need not grow with it.
+  if (getTileWidth(MIN_COLUMN_COUNT) < minTileWidth) {
+    return { tileWidth: area.width, pictureSize: Math.floor(minTileWidth / 2) };
+  }
+
   let columnCount = MIN_COLUMN_COUNT;
   while (!doTilesFit(columnCount) && getTileWidth(columnCount + 1) >= minTileWidth) columnCount += 1;
 

@@ -1,4 +1,13 @@
-import { Icon, parentColors, ParentPressable, ParentText, spacing, touchTarget } from "@two-skies/ui";
+import {
+  Icon,
+  IconButton,
+  parentColors,
+  ParentPressable,
+  ParentText,
+  spacing,
+  touchTarget,
+  useIsLargeText,
+} from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,11 +19,15 @@ import { useAppDispatch } from "@/store/hooks";
 export function LockButton(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
 
   function endSession(): void {
     dispatch(parentSessionEnded());
     router.dismissTo("/");
   }
+
+  if (isLargeText)
+    return <IconButton icon="lock-closed" tone="primary" label={t("parentHub.lock")} onPress={endSession} />;
 
   return (
     <ParentPressable label={t("parentHub.lock")} onPress={endSession} style={styles.button}>

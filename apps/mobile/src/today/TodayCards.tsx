@@ -30,8 +30,8 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
     return (
       <CardColumn>
         {answerCard}
-        <CheckInCard />
         <TodayNavigation isGrid />
+        <CheckInCard />
         {detailCards}
       </CardColumn>
     );

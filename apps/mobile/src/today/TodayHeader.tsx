@@ -1,4 +1,4 @@
-import { ChildText, spacing, touchTarget, useChildFontSizes } from "@two-skies/ui";
+import { ChildText, spacing, touchTarget, useChildFontSizes, useIsLargeText } from "@two-skies/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +24,7 @@ export function TodayHeader(): ReactNode {
   const childName = useAppSelector(selectChildName);
   const isMuted = useAppSelector(selectIsMuted);
   const { margin } = useTodayMetrics();
+  const dateStyle = useIsLargeText() ? "short" : "long";
   const fontSizes = useChildFontSizes();
   const textWidth = useWindowDimensions().width - 2 * (margin + touchTarget.child);
   const greeting = childName ? t("today.greeting", { name: childName }) : t("today.greetingWithoutName");
@@ -48,7 +49,7 @@ export function TodayHeader(): ReactNode {
           {greeting}
         </ChildText>
         <ChildText color={color} isCentered style={{ fontSize: Math.min(fontSizes.body, greetingFontSize) }}>
-          {capitalizeText(formatDate(today, "long"))}
+          {capitalizeText(formatDate(today, dateStyle))}
         </ChildText>
       </View>
       <View style={styles.lock}>

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@test/durations";
 import { advanceTime, pressControl, renderApp, resumeApp } from "@test/renderApp";
+import { setWindow } from "@test/setWindow";
 import { createProfile } from "@test/scenario";
 import { createLongStay, createPackingList } from "@test/todayScenarios";
 import { screen } from "@testing-library/react-native";
@@ -228,4 +229,12 @@ describe("cards and buttons", () => {
 
     expect(screen).toHavePathname(expectedPath);
   });
+});
+
+it("names the new sticker on a card of its own with large text", async () => {
+  setWindow({ fontScale: 2 });
+
+  await renderApp();
+
+  expect(screen.getByText("New sticker! Fox.")).toBeOnTheScreen();
 });

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     backgroundColor: parentColors.surface,
   },
   row: { flexDirection: "row", gap: spacing.sm },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

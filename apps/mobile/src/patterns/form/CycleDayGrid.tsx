@@ -1,5 +1,5 @@
 import { getOffsetWeekday, type Home, type IsoWeekday } from "@two-skies/core";
-import { ParentPressable } from "@two-skies/ui";
+import { ParentPressable, useIsLargeText } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -21,6 +21,7 @@ type Props = {
 export function CycleDayGrid({ label, homes, firstWeekday, firstDayIndex = 0, homeNames, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday } = useDateFormatter();
+  const weekdayStyle = useIsLargeText() ? "weekdayNarrow" : "weekdayShort";
 
   return (
     <WeekGridField label={label} role="group">
@@ -34,7 +35,7 @@ export function CycleDayGrid({ label, homes, firstWeekday, firstDayIndex = 0, ho
         };
         return (
           <ParentPressable key={index} label={t("patterns.custom.day", values)} onPress={() => onToggle(dayIndex)}>
-            <NightTile home={home} text={formatWeekday(weekday, "weekdayShort")} style={styles.tile} />
+            <NightTile home={home} text={formatWeekday(weekday, weekdayStyle)} style={styles.tile} />
           </ParentPressable>
         );
       })}
