@@ -229,3 +229,19 @@ describe("editor", () => {
     expect(readPatterns(services)[1].weekdaySwitchTimes).toEqual([{ weekday: 5, time: "15:00" }]);
   });
 });
+
+it("keeps the week's start when the selected switch day is pressed again", async () => {
+  await chooseExtendedPreset("Even and odd weeks");
+  await pressControl("Friday", "radio");
+  await pressControl("Friday of that week", "radio");
+
+  await pressControl("Friday", "radio");
+
+  expect(screen.getByRole("radio", { name: "Friday of that week" })).toBeChecked();
+});
+
+it("does not say that the only pattern starts later, because it covers today", async () => {
+  await renderList([upcoming]);
+
+  expect(screen.getByText("Counted from Mon, Jun 7")).toBeOnTheScreen();
+});

@@ -127,3 +127,11 @@ describe("going back", () => {
     expect(readStoredData(services).calendar.patterns).toMatchObject([{ kind: "p223" }]);
   });
 });
+
+it("previews tonight when the first pattern has a later start date", async () => {
+  await submitNames();
+
+  await fillField("Start date", "2027-02-01");
+
+  expect(screen.getByLabelText("Fri, Jan 15: Dad's house")).toBeOnTheScreen();
+});
