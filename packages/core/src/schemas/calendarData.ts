@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { calendarEventSchema } from "./event";
-import { moodEntrySchema } from "./mood";
+import { moodEntriesSchema } from "./mood";
 import { packingListSchema } from "./packing";
 import { profileSchema } from "./profile";
 import { holidayRuleSchema, overrideSchema, patternSchema } from "./schedule";
@@ -16,8 +16,7 @@ export const calendarDataSchema = z
     overrides: z.array(overrideSchema),
     holidayRules: z.array(holidayRuleSchema),
     events: z.array(calendarEventSchema),
-    /** Ascending by date, one per date. */
-    moodEntries: z.array(moodEntrySchema),
+    moodEntries: moodEntriesSchema,
     stickers: stickerCollectionSchema,
     packing: packingListSchema,
     settings: settingsSchema,
