@@ -75,7 +75,8 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
   function signOut(): Promise<BackendResult<null>> {
     pendingSignIn = null;
     return runWithDeadline(async () => {
-      await options.clearPersistence?.();
+      // If this fails, Firebase's own sign-out below still erases the session.
+      await Promise.allSettled([options.clearPersistence?.()]);
       await getServices().auth.signOut();
       return null;
     });

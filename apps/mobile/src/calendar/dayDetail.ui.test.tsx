@@ -143,7 +143,7 @@ describe("text to speech", () => {
     );
   });
 
-  it("leaves user text out of the anonymous version", async () => {
+  it("leaves private text out of the anonymous version", async () => {
     const { speech } = await renderDay("2027-01-17", { calendar });
 
     await pressControl("Read aloud");

@@ -30,7 +30,7 @@ describe("describeEvents", () => {
     expect(describeEvents(events, formatter, true)).toBe("Library day. Swim lesson at 18:00.");
   });
 
-  it("says only the count without user text", () => {
+  it("says only the count without private text", () => {
     expect(describeEvents(events, formatter, false)).toBe("This day has 2 events.");
   });
 

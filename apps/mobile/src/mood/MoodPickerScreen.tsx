@@ -10,7 +10,7 @@ import { PictureChoiceGrid } from "@/child/PictureChoiceGrid";
 import { TodayButton } from "@/child/TodayButton";
 import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize } from "@/child/useContentSize";
-import { useSpeech } from "@/child/useSpeech";
+import { useSpeech, type SpeechContext } from "@/child/useSpeech";
 import { selectToday } from "@/clock/clockSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { describeMoodReply } from "./describeMoodReply";
@@ -34,14 +34,14 @@ export function MoodPickerScreen(): ReactNode {
   const footerHeight = isCompact ? 60 : 76;
   const size = useContentSize({ footerHeight });
 
-  useAnnouncement(rewardMood && getSpeechText(true));
+  useAnnouncement(rewardMood && describeScreen({ includesPrivateText: true }));
 
   function handleSelect(mood: Mood): void {
     setLoggedDate(dispatch(logMood(mood)).date);
     speakText(({ includesPrivateText }) => describeMoodReply(mood, includesPrivateText));
   }
 
-  function getSpeechText(includesPrivateText: boolean): string {
+  function describeScreen({ includesPrivateText }: Pick<SpeechContext, "includesPrivateText">): string {
     if (rewardMood) return `${describeMoodReply(rewardMood, includesPrivateText)} ${rewardDescription}`;
     if (todayMood && includesPrivateText) return t("mood.speech.change", { mood: t(`mood.names.${todayMood}`) });
     return t("mood.speech.pick");
@@ -61,7 +61,7 @@ export function MoodPickerScreen(): ReactNode {
   return (
     <ChildScreen
       title={rewardMood ? t("mood.rewardTitle") : t("mood.title")}
-      getSpeechText={({ includesPrivateText }) => getSpeechText(includesPrivateText)}
+      getSpeechText={describeScreen}
       contentKey={rewardMood ? "reward" : "picker"}
       footer={footer}
     >

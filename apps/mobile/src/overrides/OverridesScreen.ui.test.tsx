@@ -122,3 +122,13 @@ it("opens from a hub row that names the next override", async () => {
 
   expect(screen.getByRole("heading", { name: "Coming up" })).toBeOnTheScreen();
 });
+
+it("keeps the suggested home that the parent pressed when the dates change", async () => {
+  await renderParentScreen("/parent/overrides");
+  await pressControl("Add override");
+  await pressControl("Dad's house", "radio");
+
+  await pressControl("Next weekend", "radio");
+
+  expect(screen.getByRole("radio", { name: "Dad's house" })).toBeChecked();
+});

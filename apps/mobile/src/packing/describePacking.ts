@@ -16,7 +16,7 @@ export function describePackingStatus({ uncheckedItems }: PackingChecklist): str
   return count === 0 ? i18n.t("packing.speech.complete") : i18n.t("packing.speech.remaining", { count });
 }
 
-/** The spoken form of the checklist. Without user text, an item is named after its drawing. */
+/** The spoken form of the checklist. Without private text, an item is named after its drawing. */
 export function describeChecklist(
   checklist: PackingChecklist,
   { homeNames, includesPrivateText }: SpeechContext,

@@ -9,6 +9,7 @@ import { selectSchedule } from "@/schedule/scheduleSelectors";
 import type { ScheduledNotification } from "@/services/Notifier";
 import { selectSettings } from "@/settings/settingsSlice";
 import type { RootState } from "@/store/types";
+import { areNotificationsEqual } from "./reconcileNotifier";
 
 /** How late Android may deliver an inexact alarm. */
 const DELIVERY_WINDOW_MS = 3_600_000;
@@ -59,13 +60,14 @@ export function planNotifications(sources: NotificationSources, epochMs: number)
 
 /** True for a notification that has just become due and is still correct for `sources`. */
 export function isAwaitingDelivery(
-  { id, at, body }: ScheduledNotification,
+  notification: ScheduledNotification,
   sources: NotificationSources,
   epochMs: number,
 ): boolean {
-  const overdueMs = epochMs - at.getTime();
+  const overdueMs = epochMs - notification.at.getTime();
   if (overdueMs < 0 || overdueMs >= DELIVERY_WINDOW_MS) return false;
-  return planNotifications(sources, at.getTime() - 1).some((planned) => planned.id === id && planned.body === body);
+  const plannedBeforeDue = planNotifications(sources, notification.at.getTime() - 1);
+  return plannedBeforeDue.some((planned) => areNotificationsEqual(planned, notification));
 }
 
 /** The text names the day and never says "tomorrow", because an overdue alarm fires after a reboot. */

@@ -27,7 +27,7 @@ export async function reconcileNotifier(
   return [...cancelResults, ...scheduleResults].every((result) => result.status === "fulfilled");
 }
 
-function areNotificationsEqual(first: ScheduledNotification, second: ScheduledNotification): boolean {
+export function areNotificationsEqual(first: ScheduledNotification, second: ScheduledNotification): boolean {
   return (
     first.id === second.id &&
     first.at.getTime() === second.at.getTime() &&

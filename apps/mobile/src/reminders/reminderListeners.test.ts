@@ -126,6 +126,15 @@ describe("a reminder that was due at 19:00 and is not yet delivered", () => {
     expect(await listPendingIds(services)).not.toContain("switch-2027-01-18");
   });
 
+  it("is cancelled on mute, because it would chime", async () => {
+    const { store, services } = await resumeAt("19:05");
+
+    store.dispatch(muteToggled());
+    await advanceTime();
+
+    expect(await listPendingIds(services)).not.toContain("switch-2027-01-18");
+  });
+
   it("is cancelled by a reset", async () => {
     const { store, services } = await resumeAt("19:05");
 

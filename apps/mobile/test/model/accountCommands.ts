@@ -15,6 +15,7 @@ import { resetAllData } from "@/settings/resetAllData";
 import { addEventOnSecondDevice, signInWithEmailedCode } from "./accountSteps";
 import { awardStickers, createCalendarModel } from "./calendarModel";
 import { isCalendarOpen, type Command, type Run } from "./Command";
+import { SLOW_RESPONSE_MS } from "./startRun";
 
 const APPROVED_STATUSES = ["uploading", "failed", "pending", "upToDate"];
 const SIGNED_IN_STATUSES = ["unapproved", "conflict", ...APPROVED_STATUSES];
@@ -41,7 +42,7 @@ export const accountCommands: Record<string, Command> = {
     inputs: { mode: fc.constantFrom("online", "online", "online", "slow", "offline", "timeout", "serverError") },
     execute({ model, device: { backend, network } }, { mode }) {
       network.isConnected = mode !== "offline";
-      backend.responseDelayMs = mode === "slow" ? 10_000 : 0;
+      backend.responseDelayMs = mode === "slow" ? SLOW_RESPONSE_MS : 0;
       backend.dropsResponses = mode === "timeout";
       backend.errors = mode === "serverError" ? { putBackup: { reason: "serverError" } } : {};
       model.networkMode = mode;

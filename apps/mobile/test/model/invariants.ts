@@ -71,14 +71,15 @@ export function checkToday({ model: { calendar }, device }: Run) {
 export async function checkReminders({ model: { calendar }, device }: Run) {
   // The fake delivers nothing, and the app leaves a reminder of the last hour for Android to deliver.
   const nowMs = device.clock.getEpochMs();
-  const pending = (await device.notifier.listScheduled()).filter(({ at }) => at > nowMs || at <= nowMs - HOUR_MS);
+  const listed = await device.notifier.listScheduled();
+  const pending = listed.filter(({ at }) => at > nowMs || at <= nowMs - HOUR_MS);
   const canRemind = calendar.profile !== null && device.notifier.status === "granted";
 
   expect(pending.map(({ at, id }) => `${device.formatLocalTime(at)} ${id}`).sort(), "pending reminders").toEqual(
     canRemind ? listExpectedReminders(calendar, device.getLocalTime()) : [],
   );
   expect(
-    pending.filter(({ isSilent }) => isSilent !== calendar.profile.muted),
+    listed.filter(({ isSilent }) => isSilent !== calendar.profile.muted),
     "reminders that ignore the mute setting",
   ).toEqual([]);
 }

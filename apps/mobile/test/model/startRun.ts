@@ -4,6 +4,7 @@ import { createFakeStorage } from "../fakes/createFakeStorage";
 import { createCalendarModel } from "./calendarModel";
 
 export const WRITE_DELAY_MS = 2000;
+export const SLOW_RESPONSE_MS = 10_000;
 export const TIME_ZONES = ["America/New_York", "Europe/Berlin", "Pacific/Auckland", "Pacific/Pago_Pago"];
 
 // Swedish formats a date and time as ISO 8601 does.
@@ -46,8 +47,8 @@ async function startDevice() {
     formatLocalTime: (time) => FORMATTERS[services.clock.timeZone].format(time).replace(" ", "T"),
     getLocalTime: () => device.formatLocalTime(services.clock.getEpochMs()),
     getToday: () => device.getLocalTime().slice(0, 10),
-    /** Long enough for a slow write, the request in flight and the one queued after it. */
-    waitForResponses: () => advanceTime(WRITE_DELAY_MS + 2 * services.backend.responseDelayMs + 5),
+    /** Long enough for a slow write, the request in flight and the one queued after it, in any network mode. */
+    waitForResponses: () => advanceTime(WRITE_DELAY_MS + 2 * SLOW_RESPONSE_MS + 5),
     async relaunchApp() {
       services.storage.isWriting = false;
       app = await app.relaunchStore();

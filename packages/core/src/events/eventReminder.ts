@@ -8,7 +8,7 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
 /** The reminder of an event without a time counts back from this time. */
-export const UNTIMED_EVENT_TIME: TimeOfDay = "09:00";
+const UNTIMED_EVENT_TIME: TimeOfDay = "09:00";
 
 const TIMED_REMINDER_MINUTES = [
   0,

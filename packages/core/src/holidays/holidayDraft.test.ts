@@ -63,12 +63,21 @@ describe("nights", () => {
     expect(getHolidayNights(draft, 2028)).toEqual({ startDate: "2028-03-05", endDate: "2028-03-05" });
   });
 
-  it("moves a custom anchor when a new last night excludes it", () => {
+  it("moves an anchor after February 29 when a new last night excludes it", () => {
     const draft = createDraft({ anchor: createFixedAnchor(3, 20), startOffsetDays: -28, nightCount: 29 });
 
     expect(setHolidayNights(draft, { startDate: "2027-02-20", endDate: "2027-02-20" }).anchor).toMatchObject({
       month: 2,
       day: 20,
+    });
+  });
+
+  it("keeps January 1 as the anchor, and so each year's home, when the nights end before it", () => {
+    const draft = createDraft({ anchor: createFixedAnchor(1, 1), startOffsetDays: -2, nightCount: 4 });
+
+    expect(setHolidayNights(draft, { startDate: "2027-12-30", endDate: "2027-12-31" }).anchor).toMatchObject({
+      month: 1,
+      day: 1,
     });
   });
 

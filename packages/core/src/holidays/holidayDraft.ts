@@ -2,16 +2,14 @@ import type { DateRange } from "../dates/dateRange";
 import { getDateParts } from "../dates/isoDate";
 import { countNights, validateNightRange, type NightRangeError } from "../overrides/nightRange";
 import { getOtherHome } from "../schedule/getOtherHome";
-import type { HolidayTiming } from "../schedule/holidayOccurrences";
+import { getHolidayNights, type HolidayTiming } from "../schedule/holidayOccurrences";
 import type { Home, IsoDate } from "../schemas/primitives";
 import type { HolidayAnchor, HolidayRule } from "../schemas/schedule";
 import { validateText, type TextError } from "../schemas/textFields";
-import { areAnchorsEqual, createHolidayAnchor } from "./holidayAnchors";
-import { HOLIDAY_TEMPLATES } from "./holidayTemplates";
+import { createHolidayAnchor } from "./holidayAnchors";
 import { getNextHolidayNights, getOffsetFromAnchor } from "./holidayTiming";
 
-/** No template has a fixed date within this distance of February 29. */
-const MAX_PRESET_OFFSET_DAYS = 31;
+const LEAP_CYCLE_YEARS = [2024, 2025, 2026, 2027];
 
 /** How the anchor is entered: not at all, as a month and day, as the first night, or with every field. */
 export type HolidayEntryMode = "preset" | "birthday" | "dateRange" | "custom";
@@ -43,18 +41,10 @@ export function createHolidayDraft(
 export function toHolidayDraft(rule: HolidayRule, today: IsoDate): HolidayDraft {
   return {
     ...rule,
-    entryMode: getEntryMode(rule),
+    entryMode: rule.lastNight ? "dateRange" : "preset",
     nights: getNextHolidayNights(rule, today),
     isAlternating: rule.evenYearHome === null || rule.evenYearHome !== rule.oddYearHome,
   };
-}
-
-function getEntryMode({ anchor, lastNight }: HolidayRule): HolidayEntryMode {
-  if (lastNight) return "dateRange";
-  const isTemplateAnchor = Object.values(HOLIDAY_TEMPLATES).some((template) =>
-    areAnchorsEqual(template.anchor, anchor),
-  );
-  return anchor.kind === "fixed_date" && !isTemplateAnchor ? "custom" : "preset";
 }
 
 /** The nights move with the anchor. Nights with an error become one night. */
@@ -67,25 +57,29 @@ export function setHolidayNights(draft: HolidayDraft, nights: DateRange): Holida
   const { month, day } = getDateParts(nights.endDate);
   const nightCount = countNights(nights);
   const lastNight = draft.entryMode === "dateRange" && nightCount > 1 ? { month, day } : undefined;
-  const updatedDraft = { ...draft, nights, nightCount, lastNight };
-  const hasSameFirstNight = nights.startDate === draft.nights.startDate;
-  const keepsAnchor = hasSameFirstNight && (draft.entryMode === "dateRange" || nightCount < 1);
-  return keepsAnchor ? updatedDraft : anchorFirstNight(updatedDraft);
+  const hasNewFirstNight = nights.startDate !== draft.nights.startDate;
+  const startOffsetDays = hasNewFirstNight
+    ? getOffsetFromAnchor(draft.anchor, nights.startDate)
+    : draft.startOffsetDays;
+  const updatedDraft = { ...draft, nights, nightCount, lastNight, startOffsetDays };
+  if (!shouldMoveAnchor(updatedDraft, hasNewFirstNight)) return updatedDraft;
+  return { ...updatedDraft, anchor: createHolidayAnchor("fixed_date", nights.startDate), startOffsetDays: 0 };
 }
 
-/**
- * A fixed date follows nights that no longer include it, because its year decides even or odd, and because an offset
- * across February 29 is a day off in a leap year. A preset keeps its date for the nights around it.
- */
-function anchorFirstNight(draft: HolidayDraft): HolidayDraft {
-  const { anchor, entryMode, nights, nightCount } = draft;
-  const startOffsetDays = getOffsetFromAnchor(anchor, nights.startDate);
+/** Whether the first night becomes the anchor. Only a fixed date that the nights do not include gives way. */
+function shouldMoveAnchor(draft: HolidayDraft, hasNewFirstNight: boolean): boolean {
+  const { anchor, entryMode, startOffsetDays, nightCount } = draft;
+  if (entryMode === "dateRange") return hasNewFirstNight;
   const includesAnchor = startOffsetDays <= 0 && startOffsetDays + nightCount > 0;
-  const isNearPreset = entryMode === "preset" && Math.abs(startOffsetDays) <= MAX_PRESET_OFFSET_DAYS;
-  if (entryMode === "dateRange" || (anchor.kind === "fixed_date" && !includesAnchor && !isNearPreset)) {
-    return { ...draft, anchor: createHolidayAnchor("fixed_date", nights.startDate), startOffsetDays: 0 };
-  }
-  return { ...draft, startOffsetDays };
+  if (anchor.kind !== "fixed_date" || includesAnchor) return false;
+  // A date that the parent is entering follows the first night, because its year decides even or odd.
+  return (hasNewFirstNight && entryMode !== "preset") || (nightCount > 0 && shiftsInLeapYears(draft));
+}
+
+/** True if the offset from a fixed date crosses February 29, so that the first night's date differs by year. */
+function shiftsInLeapYears(timing: HolidayTiming): boolean {
+  const monthDays = LEAP_CYCLE_YEARS.map((year) => getHolidayNights(timing, year).startDate.slice(5));
+  return new Set(monthDays).size > 1;
 }
 
 export function setHolidayAlternation(draft: HolidayDraft, isAlternating: boolean): HolidayDraft {

@@ -12,6 +12,7 @@ import {
   toggleCycleDay,
 } from "./draftEdits";
 import { createPatternDraft, validatePatternDraft } from "./patternDraft";
+import { toPatternDraft } from "./toPatternDraft";
 import { findConsecutiveOddWeeks, findNextEvenWeek, listPatternDays, listSwitchWeekdays } from "./patternPreview";
 import { getDefaultWeekOffset, getWeekOffsets } from "./weekOffsets";
 
@@ -113,6 +114,24 @@ describe("custom cycle", () => {
     const draft = setPreset(setPreset(toggleCycleDay(customDraft, 1), "p2255"), "custom");
 
     expect(readHomes(draft, 14)).toBe("ABBBAAABBAABBB");
+  });
+
+  it("keeps a stored cycle while another preset is tried", () => {
+    const storedDraft = toPatternDraft(buildPreviewPattern(setCycleLength(customDraft, 3)));
+
+    expect(readHomes(setPreset(setPreset(storedDraft, "p2255"), "custom"), 6)).toBe("AABAAB");
+  });
+
+  it("keeps toggled nights while the other custom preset is edited", () => {
+    const parityDraft = toggleCycleDay(setPreset(toggleCycleDay(customDraft, 1), "parity_custom"), 0);
+
+    expect(readHomes(setPreset(parityDraft, "custom"), 14)).toBe("ABBBAAABBAABBB");
+  });
+
+  it("keeps the switch day of edited even and odd weeks while another preset is tried", () => {
+    const editedDraft = toggleCycleDay(createDraft("parity_custom", { startOffsetDays: -3 }), 9);
+
+    expect(setPreset(setPreset(editedDraft, "parity_weekends"), "parity_custom").startOffsetDays).toBe(-3);
   });
 
   it("replaces toggled nights with a copy of another preset on request", () => {

@@ -12,16 +12,20 @@ import { getPresetCycle } from "./presetCycles";
 export function setPreset(draft: PatternDraft, presetId: PresetId): PatternDraft {
   if (presetId === draft.presetId) return draft;
   const home = isPresetInGroup(draft.presetId, "basic") ? getStartingHome(draft) : draft.home;
-  const nextDraft = { ...draft, presetId, home, anchorDate: getDefaultAnchorDate(presetId, draft.startDate) };
-  if (presetId === draft.editedPresetId) return nextDraft;
+  const { customCycle, trimmedHomes, startOffsetDays } = draft;
+  const editedCycles = draft.hasCycleEdits
+    ? { ...draft.editedCycles, [draft.presetId]: { customCycle, trimmedHomes, startOffsetDays } }
+    : draft.editedCycles;
+  const anchorDate = getDefaultAnchorDate(presetId, draft.startDate);
+  const nextDraft = { ...draft, presetId, home, anchorDate, editedCycles, hasCycleEdits: false, trimmedHomes: [] };
 
-  const uneditedDraft = { ...nextDraft, editedPresetId: null, trimmedHomes: [] };
+  if (editedCycles[presetId]) return { ...nextDraft, ...editedCycles[presetId], hasCycleEdits: true };
   if (presetId === "custom") {
-    return { ...uneditedDraft, customCycle: listHomesFromStart(draft, getPresetCycle(draft).length) };
+    return { ...nextDraft, customCycle: listHomesFromStart(draft, getPresetCycle(draft).length) };
   }
   if (presetId === "parity_custom") {
     const sourcePresetId = isPresetInGroup(draft.presetId, "weekParity") ? draft.presetId : "parity_weeks";
-    return { ...uneditedDraft, customCycle: getPresetCycle({ ...draft, presetId: sourcePresetId }) };
+    return { ...nextDraft, customCycle: getPresetCycle({ ...draft, presetId: sourcePresetId }) };
   }
   // The weeks of the weekend presets start on Monday.
   return presetId === "parity_weekends" ? { ...nextDraft, startOffsetDays: 0 } : nextDraft;
@@ -29,7 +33,7 @@ export function setPreset(draft: PatternDraft, presetId: PresetId): PatternDraft
 
 /** Starts the custom preset `presetId` from the draft's nights, in place of any earlier edits. */
 export function copyNightsToPreset(draft: PatternDraft, presetId: PresetId): PatternDraft {
-  return setPreset({ ...draft, editedPresetId: null }, presetId);
+  return setPreset({ ...draft, editedCycles: { ...draft.editedCycles, [presetId]: undefined } }, presetId);
 }
 
 /**
@@ -71,7 +75,7 @@ export function setCycleLength(draft: PatternDraft, dayCount: number): PatternDr
 
 export function toggleCycleDay(draft: PatternDraft, dayIndex: number): PatternDraft {
   const customCycle = draft.customCycle.map((home, index) => (index === dayIndex ? getOtherHome(home) : home));
-  return { ...draft, customCycle, editedPresetId: draft.presetId };
+  return { ...draft, customCycle, hasCycleEdits: true };
 }
 
 /** A `time` equal to the draft's `switchTime` makes `weekday` follow `switchTime` again. */

@@ -9,14 +9,18 @@ export type PatternDraft = PatternPreset & {
   weekdaySwitchTimes: Pattern["weekdaySwitchTimes"];
   /** The cycle of "custom", or the even week followed by the odd week of "parity_custom". */
   customCycle: Home[];
-  /** The custom preset whose `customCycle` the parent has toggled by hand. Returning to it keeps that cycle. */
-  editedPresetId: PresetId | null;
+  /** True if `customCycle` is the parent's own work: a stored cycle, or one with a toggled night. */
+  hasCycleEdits: boolean;
+  /** The edited cycle of each custom preset that the parent has left. Returning to the preset restores it. */
+  editedCycles: Partial<Record<PresetId, EditedCycle>>;
   /** The nights after `customCycle` that a shorter length removed. A longer one brings them back. */
   trimmedHomes: Home[];
   weekendOrdinals: number[];
   anchorWeekday: 5 | 6;
   startOffsetDays: number;
 };
+
+type EditedCycle = { customCycle: Home[]; trimmedHomes: Home[]; startOffsetDays: number };
 
 export type PatternErrors = { weekendWeekdays?: "required"; weekendOrdinals?: "required" };
 
@@ -29,7 +33,8 @@ export function createPatternDraft(startDate: IsoDate): PatternDraft {
     weekdaySwitchTimes: undefined,
     home: "A",
     customCycle: ["A"],
-    editedPresetId: null,
+    hasCycleEdits: false,
+    editedCycles: {},
     trimmedHomes: [],
     weekendHome: "B",
     weekendWeekdays: [5, 6],
@@ -61,12 +66,10 @@ export function isWeekendPreset(presetId: PresetId): boolean {
   return isPresetInGroup(presetId, "weekends") || presetId === "parity_weekends";
 }
 
-/**
- * The custom preset that can hold the exact nights of the draft's preset. No cycle can follow the months, and a basic
- * preset needs none while selecting "custom" copies it.
- */
-export function getAdjustablePresetId({ presetId, editedPresetId }: PatternDraft): PresetId | null {
+/** The custom preset that can hold the exact nights of the draft's preset. No cycle can follow the months. */
+export function getAdjustablePresetId({ presetId, editedCycles }: PatternDraft): PresetId | null {
   if (presetId === "custom" || presetId === "parity_custom" || presetId === "monthly_weekends") return null;
-  if (isPresetInGroup(presetId, "basic") && editedPresetId !== "custom") return null;
+  // Selecting "custom" already copies a basic preset, unless it restores an edited cycle.
+  if (isPresetInGroup(presetId, "basic") && !editedCycles.custom) return null;
   return isPresetInGroup(presetId, "weekParity") ? "parity_custom" : "custom";
 }

@@ -20,7 +20,8 @@ export function toPatternDraft(pattern: Pattern): PatternDraft {
   if (presetDraft.presetId === "custom") presetDraft.anchorDate = startDate;
 
   const presetRuleFields = getRuleFields(buildPattern(presetDraft, pattern));
-  return JSON.stringify(presetRuleFields) === JSON.stringify(ruleFields) ? presetDraft : ruleDraft;
+  const draft = JSON.stringify(presetRuleFields) === JSON.stringify(ruleFields) ? presetDraft : ruleDraft;
+  return { ...draft, hasCycleEdits: draft.presetId === "custom" || draft.presetId === "parity_custom" };
 }
 
 /** The same nights and switch times under another `startDate`. */

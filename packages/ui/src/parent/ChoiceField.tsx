@@ -10,13 +10,8 @@ type Props<Value, Selection> = FieldProps & {
   onChange: (value: Selection) => void;
 };
 
-/** A press on the checked option does not call `onChange`, which may reset other fields. */
 export function ChoiceField<Value>({ value, onChange, ...groupProps }: Props<Value, Value>): ReactNode {
-  function selectValue(pressedValue: Value): void {
-    if (pressedValue !== value) onChange(pressedValue);
-  }
-
-  return <ChoiceGroup {...groupProps} role="radio" checkedValues={[value]} onPressOption={selectValue} />;
+  return <ChoiceGroup {...groupProps} role="radio" checkedValues={[value]} onPressOption={onChange} />;
 }
 
 /** `onChange` receives the checked values in the order of `options`. */

@@ -13,7 +13,7 @@ type Props = PatternFieldProps & { presetId: PresetId; description?: string };
 export function PresetCard({ draft, presetId, description, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const isChecked = presetId === draft.presetId;
-  const customCycle = presetId === draft.editedPresetId ? draft.customCycle : EXAMPLE_CYCLE;
+  const customCycle = draft.editedCycles[presetId]?.customCycle ?? EXAMPLE_CYCLE;
 
   return (
     <RadioCard

@@ -11,7 +11,13 @@ type Props = { label: string; value: IsoWeekday; onChange: (weekday: IsoWeekday)
 export function WeekdayField({ label, value, onChange }: Props): ReactNode {
   const options = useWeekdayOptions(ISO_WEEKDAYS);
   const isLargeText = useIsLargeText();
-  if (isLargeText) return <ChoiceField label={label} options={options} value={value} onChange={onChange} />;
+
+  // A new weekday also resets the week that it belongs to, which a second press must not do.
+  function selectWeekday(weekday: IsoWeekday): void {
+    if (weekday !== value) onChange(weekday);
+  }
+
+  if (isLargeText) return <ChoiceField label={label} options={options} value={value} onChange={selectWeekday} />;
 
   return (
     <WeekGridField label={label} role="radiogroup">
@@ -23,9 +29,7 @@ export function WeekdayField({ label, value, onChange }: Props): ReactNode {
             role="radio"
             label={option.label}
             aria-checked={isChecked}
-            onPress={() => {
-              if (!isChecked) onChange(option.value);
-            }}
+            onPress={() => selectWeekday(option.value)}
           >
             <View style={[styles.weekday, getOptionStyle(isChecked)]}>
               <ParentText variant="label" tone={isChecked ? "text" : "muted"} isCentered>
