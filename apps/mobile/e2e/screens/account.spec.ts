@@ -84,7 +84,7 @@ test("conflict", async ({ page }) => {
   await pressButton(page, "Restore the backup");
   await captureState(page, "account-restore", "Restore this calendar");
   await pressButton(page, "Cancel");
-  await pressButton(page, "Replace it with this phone’s calendar");
+  await pressButton(page, "Replace it with this device’s calendar");
   await captureState(page, "account-replace", "Replace the backup?");
 
   await failNextCall(page, "putBackup", { reason: "serverError" });

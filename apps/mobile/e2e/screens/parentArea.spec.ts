@@ -59,8 +59,8 @@ test("German with long names, a backup and no switch", async ({ page }) => {
   await captureState(page, "reset-backed-up-german", "Dieser Kalender ist gesichert");
   await pressButton(page, "Abbrechen");
   await pressButton(page, /^Einstellungen/);
-  await pressButton(page, /^Dieses Handy/);
-  await captureState(page, "settings-device-home-german", "Bleibt dieses Handy");
+  await pressButton(page, /^Dieses Gerät/);
+  await captureState(page, "settings-device-home-german", "Bleibt dieses Gerät");
 });
 
 test("recovery", async ({ page }) => {

@@ -54,7 +54,7 @@ export const de: Translation = {
     },
     writeError: {
       unavailable:
-        "Die letzte Änderung ist noch nicht gespeichert. Wir versuchen es weiter. Ist der Speicher des Handys voll?",
+        "Die letzte Änderung ist noch nicht gespeichert. Wir versuchen es weiter. Ist der Speicher des Geräts voll?",
       tooLarge:
         "Der Kalender ist voll, die letzte Änderung ist noch nicht gespeichert. Erwachsene können alte Termine löschen, um Platz zu schaffen.",
     },
@@ -123,6 +123,7 @@ export const de: Translation = {
     form: {
       editTitle: "Eintrag bearbeiten",
       name: "Name (optional)",
+      nameShort: "Name",
       icon: "Bild",
       save: "In der Liste speichern",
       saved: "Packliste gespeichert",
@@ -556,7 +557,7 @@ export const de: Translation = {
     },
     removal: {
       title: "Diesen Plan entfernen?",
-      message: "„{{description}}“ wird entfernt, und der angrenzende Plan übernimmt diese Tage.",
+      message: "„{{description}}“ wird entfernt, und „{{successor}}“ übernimmt diese Tage.",
       confirm: "Plan entfernen",
       done: "Plan entfernt",
     },
@@ -584,13 +585,13 @@ export const de: Translation = {
     title: "Erwachsene",
     lock: "Sperren",
     calendarGroup: "Kalender",
-    deviceGroup: "Dieses Handy",
+    deviceGroup: "Dieses Gerät",
     nextSwitch: {
       title: "Nächster Wechsel",
       dateWithTime: "{{date}} um {{time}}",
-      nextHome: "Danach hier: {{home}}",
+      nextHome: "Danach: {{home}}",
       none: "Keiner in 12 Monaten",
-      currentHome: "Bleibt hier: {{home}}",
+      currentHome: "Zuhause: {{home}}",
     },
   },
   settings: {
@@ -601,27 +602,27 @@ export const de: Translation = {
     preferencesGroup: "Allgemein",
     language: {
       title: "Sprache",
-      device: "Sprache des Handys",
+      device: "Sprache des Geräts",
     },
     firstDayOfWeek: {
       title: "Erster Tag der Woche",
-      device: "Wie auf dem Handy",
+      device: "Wie auf dem Gerät",
     },
     deviceHome: {
-      title: "Dieses Handy",
-      hint: "Bleibt dieses Handy in einem Zuhause, kann dein Kind im anderen kein Gefühl eintragen. Diese Tage unterbrechen seine Serie dann nicht.",
+      title: "Dieses Gerät",
+      hint: "Bleibt dieses Gerät in einem Zuhause, kann dein Kind im anderen kein Gefühl eintragen. Diese Tage unterbrechen seine Serie dann nicht.",
       travels: "Reist mit meinem Kind",
-      stays: "Bleibt hier: {{home}}",
+      stays: "Bleibt im Zuhause „{{home}}“",
     },
     aboutGroup: "Über Two Skies",
-    privacyDetail: "Was dieses Handy verlässt",
+    privacyDetail: "Was dieses Gerät verlässt",
     version: "App-Version",
     reset: {
       title: "Alle Daten löschen",
       prompt: "Löse die Aufgabe. Noch wird nichts gelöscht.",
       confirmTitle: "Alles löschen?",
       confirm: "Alles löschen",
-      erasedTitle: "Wird vom Handy gelöscht",
+      erasedTitle: "Wird vom Gerät gelöscht",
       erasedDetail:
         "Namen, Pläne, Ausnahmen, Feiertage, Termine, Packliste, Einstellungen sowie die Gefühle und Sticker deines Kindes. Erinnerungen enden und du wirst abgemeldet.",
       keptTitle: "Bleibt erhalten",
@@ -638,7 +639,7 @@ export const de: Translation = {
     title: "Datenschutz",
     summary: {
       title: "Dein Kalender gehört dir",
-      body: "Keine Werbung, kein Tracking. Two Skies kontaktiert keinen Server, bis du einen Anmeldecode anforderst. Hier steht alles, was dieses Handy verlassen kann.",
+      body: "Keine Werbung, kein Tracking. Two Skies kontaktiert keinen Server, bis du einen Anmeldecode anforderst. Hier steht alles, was dieses Gerät verlassen kann.",
     },
     signIn: {
       title: "Deine E-Mail-Adresse",
@@ -646,7 +647,7 @@ export const de: Translation = {
     },
     backup: {
       title: "Die Sicherung",
-      body: "Sobald du dich anmeldest und zustimmst, geht nach Änderungen eine Kopie an diesen Server. Sie enthält den Namen deines Kindes, die Namen beider Zuhause, Pläne, Ausnahmen, Feiertage, Termine, Packliste, Einstellungen, jedes eingetragene Gefühl, die Sticker und die Tage, an denen die App geöffnet wurde, dazu eine zufällige Kennung dieses Handys.\n\nSie wird verschlüsselt übertragen, ist aber nicht Ende-zu-Ende-verschlüsselt. Wir könnten sie also auf dem Server lesen. Sie wird nicht mit dem anderen Elternteil geteilt. Wer deine E-Mails lesen kann, kann sie wiederherstellen.",
+      body: "Sobald du dich anmeldest und zustimmst, geht nach Änderungen eine Kopie an diesen Server. Sie enthält den Namen deines Kindes, die Namen beider Zuhause, Pläne, Ausnahmen, Feiertage, Termine, Packliste, Einstellungen, jedes eingetragene Gefühl, die Sticker und die Tage, an denen die App geöffnet wurde, dazu eine zufällige Kennung dieses Geräts.\n\nSie wird verschlüsselt übertragen, ist aber nicht Ende-zu-Ende-verschlüsselt. Wir könnten sie also auf dem Server lesen. Sie wird nicht mit dem anderen Elternteil geteilt. Wer deine E-Mails lesen kann, kann sie wiederherstellen.",
     },
     crashReports: {
       title: "Absturzberichte",
@@ -654,23 +655,23 @@ export const de: Translation = {
     },
     speech: {
       title: "Vorlesen",
-      body: "iPhone und iPad erzeugen die Stimme auf dem Gerät. Manche Android-Stimmen senden den Text an ihren Hersteller. Wenn wir nicht wissen, dass eine Stimme auf dem Handy arbeitet, lassen wir Gefühle und alles weg, was du eingegeben hast, und sagen „Sonnenhaus“ und „Mondhaus“. Der Rest, etwa Tage und Nächte, kann diesen Hersteller erreichen.",
+      body: "iPhone und iPad erzeugen die Stimme auf dem Gerät. Manche Android-Stimmen senden den Text an ihren Hersteller. Wenn wir nicht wissen, dass eine Stimme den Text auf dem Gerät lässt, lassen wir Gefühle und alles weg, was du eingegeben hast, und sagen „Sonnenhaus“ und „Mondhaus“. Der Rest, etwa Tage und Nächte, kann diesen Hersteller erreichen.",
     },
     printing: {
       title: "Drucken",
-      body: "Die Seiten gehen über den Druckdialog des Handys an den Drucker oder Dienst deiner Wahl. Sie zeigen die Namen beider Zuhause, Nächte, Wechselzeiten, Ausnahmen, Feiertage und auf Wunsch Termine. Niemals Gefühle.",
+      body: "Die Seiten gehen über den Druckdialog des Geräts an den Drucker oder Dienst deiner Wahl. Sie zeigen die Namen beider Zuhause, Nächte, Wechselzeiten, Ausnahmen, Feiertage und auf Wunsch Termine. Niemals Gefühle.",
     },
     systemBackup: {
-      title: "Die Sicherung des Handys",
-      body: "Der Kalender ist unter iOS von iCloud- und Computer-Backups und unter Android von der Google-Sicherung ausgenommen. Erinnerungen verwaltet das Handy selbst: Ihr Text kann auf dem Sperrbildschirm oder einer gekoppelten Uhr erscheinen, und iOS kann ihn in sein Backup aufnehmen.",
+      title: "Die Sicherung des Geräts",
+      body: "Der Kalender ist unter iOS von iCloud- und Computer-Backups und unter Android von der Google-Sicherung ausgenommen. Erinnerungen verwaltet das Gerät selbst: Ihr Text kann auf dem Sperrbildschirm oder einer gekoppelten Uhr erscheinen, und iOS kann ihn in sein Backup aufnehmen.",
     },
     gate: {
       title: "Die Rechenaufgabe",
-      body: "Sie hält ein kleines Kind von den Einstellungen fern. Sie ist kein Passwort: Jeder Erwachsene mit diesem Handy kann sie lösen und den Kalender lesen, ändern oder löschen. Solange du angemeldet bist, werden auch diese Änderungen gesichert.",
+      body: "Sie hält ein kleines Kind von den Einstellungen fern. Sie ist kein Passwort: Jeder Erwachsene mit diesem Gerät kann sie lösen und den Kalender lesen, ändern oder löschen. Solange du angemeldet bist, werden auch diese Änderungen gesichert.",
     },
     deletion: {
       title: "Deine Daten löschen",
-      body: "„Alle Daten löschen“ löscht den Kalender auf diesem Handy und lässt die Sicherung bestehen. Wenn du dein Konto löschst, werden deine Adresse und die Sicherung von unserem Server entfernt.",
+      body: "„Alle Daten löschen“ löscht den Kalender auf diesem Gerät und lässt die Sicherung bestehen. Wenn du dein Konto löschst, werden deine Adresse und die Sicherung von unserem Server entfernt.",
     },
   },
   recovery: {
@@ -687,7 +688,7 @@ export const de: Translation = {
     unavailable: {
       title: "Der Kalender lässt sich nicht öffnen",
       message:
-        "Der Speicher des Handys antwortet nicht. Wir haben nichts verändert. Versuch es noch einmal oder bitte einen Erwachsenen, das Handy neu zu starten.",
+        "Der Speicher des Geräts antwortet nicht. Wir haben nichts verändert. Versuch es noch einmal oder bitte einen Erwachsenen, das Gerät neu zu starten.",
     },
     retryFailed_one: "Auch der neue Versuch hat nicht geklappt.",
     retryFailed_other: "Auch {{count}} neue Versuche haben nicht geklappt.",
@@ -729,6 +730,8 @@ export const de: Translation = {
     deleteTitle: "Diese Ausnahme löschen?",
     deleteMessage: "Für ihre Nächte gilt wieder der Plan, ein Feiertag oder eine andere Ausnahme.",
     deleted: "Ausnahme gelöscht",
+    replacedNights_one: "{{count}} Nacht durch eine neuere Ausnahme ersetzt",
+    replacedNights_other: "{{count}} Nächte durch eine neuere Ausnahme ersetzt",
   },
   holidays: {
     title: "Feiertage",
@@ -919,23 +922,23 @@ export const de: Translation = {
     showAll: "Alle {{total}} anzeigen",
     emptyTitle: "Keine Erinnerungen geplant",
     emptyMessage: "Erinnerungen an Wechsel und Termine erscheinen hier, sobald sie eingeschaltet und erlaubt sind.",
-    failed: "Einige Erinnerungen konnten auf diesem Handy nicht geplant werden.",
+    failed: "Einige Erinnerungen konnten auf diesem Gerät nicht geplant werden.",
     dateWithTime: "{{date}} um {{time}}",
     channel: { chime: "Erinnerungen", silent: "Erinnerungen ohne Ton" },
     notification: { switchTitle: "Wechsel am {{date}}", switchBody: "Ziel: {{home}}, um {{time}}" },
     permission: {
       title: "Berechtigung",
       granted: "Mitteilungen sind erlaubt",
-      undetermined: "Dieses Handy braucht deine Erlaubnis, um Erinnerungen anzuzeigen.",
+      undetermined: "Dieses Gerät braucht deine Erlaubnis, um Erinnerungen anzuzeigen.",
       allow: "Erinnerungen erlauben",
-      denied: "Erinnerungen sind in den Handy-Einstellungen ausgeschaltet. Der Kalender funktioniert weiter.",
+      denied: "Erinnerungen sind in den Geräteeinstellungen ausgeschaltet. Der Kalender funktioniert weiter.",
       openSettings: "Einstellungen öffnen",
     },
     hub: {
       on: "Am Abend vor dem Wechsel, {{time}}",
       off: "Wechsel-Erinnerung ist aus",
       undetermined: "Braucht deine Erlaubnis",
-      denied: "Im Handy ausgeschaltet",
+      denied: "Im Gerät ausgeschaltet",
       failed: "Einige Erinnerungen fehlen",
     },
     setup: {
@@ -946,7 +949,7 @@ export const de: Translation = {
       events: {
         title: "Erinnerungen an deine Termine",
         message:
-          "Einige deiner Termine haben eine Erinnerung. Dieses Handy braucht deine Erlaubnis, um sie anzuzeigen.",
+          "Einige deiner Termine haben eine Erinnerung. Dieses Gerät braucht deine Erlaubnis, um sie anzuzeigen.",
       },
       accept: "Erinnerungen einschalten",
       decline: "Jetzt nicht",
@@ -969,11 +972,11 @@ export const de: Translation = {
     unavailable: {
       title: "Die Sicherung ist nicht verfügbar",
       message:
-        "Diese Version von Two Skies hat keine Cloud-Sicherung. Der ganze Kalender funktioniert trotzdem auf diesem Handy.",
+        "Diese Version von Two Skies hat keine Cloud-Sicherung. Der ganze Kalender funktioniert trotzdem auf diesem Gerät.",
     },
     intro: {
       title: "Damit nichts verloren geht",
-      message: "Geht dieses Handy verloren oder wird es zurückgesetzt, holt eine Sicherung alles zurück.",
+      message: "Geht dieses Gerät verloren oder wird es zurückgesetzt, holt eine Sicherung alles zurück.",
       contentsTitle: "Das wird gesichert",
       contentsDetail: "Namen, Plan, Termine, Packliste, Gefühle, Sticker und Einstellungen.",
       optionalTitle: "Kostenlos und freiwillig",
@@ -1026,7 +1029,7 @@ export const de: Translation = {
       pending: "Noch nicht alles gesichert",
       upToDate: "Alles ist gesichert",
       lastBackup: "Letzte Sicherung: {{time}}",
-      noBackup: "Noch keine Sicherung von diesem Handy",
+      noBackup: "Noch keine Sicherung von diesem Gerät",
       backUpNow: "Jetzt sichern",
       automatic: "Änderungen werden automatisch gesichert.",
     },
@@ -1037,27 +1040,27 @@ export const de: Translation = {
     },
     firstBackup: {
       title: "Noch keine Sicherung",
-      message: "Den Kalender dieses Handys in diesem Konto sichern? Danach wird jede Änderung automatisch gesichert.",
+      message: "Den Kalender dieses Geräts in diesem Konto sichern? Danach wird jede Änderung automatisch gesichert.",
       start: "Sicherung starten",
     },
     expired: {
       title: "Bitte melde dich neu an",
       message:
-        "Bis dahin pausiert die Sicherung. Dein Kalender und die letzten Änderungen sind auf diesem Handy sicher.",
+        "Bis dahin pausiert die Sicherung. Dein Kalender und die letzten Änderungen sind auf diesem Gerät sicher.",
       signIn: "Neu anmelden",
     },
     conflict: {
       title: "Welcher Kalender soll bleiben?",
       message: "Dieses Konto hat schon eine Sicherung. Bis du wählst, ändert sich nichts.",
       restore: "Sicherung wiederherstellen",
-      replace: "Durch den Kalender dieses Handys ersetzen",
+      replace: "Durch den Kalender dieses Geräts ersetzen",
       replaceTitle: "Sicherung ersetzen?",
-      replaceMessage: "Die Sicherung wird endgültig gelöscht und durch den Kalender dieses Handys ersetzt.",
+      replaceMessage: "Die Sicherung wird endgültig gelöscht und durch den Kalender dieses Geräts ersetzt.",
       replaceConfirm: "Sicherung ersetzen",
     },
     summary: {
       backup: "Die Sicherung",
-      device: "Dieses Handy",
+      device: "Dieses Gerät",
       savedAt: "Gesichert {{time}}",
       unknownDate: "Datum unbekannt",
       lastEntryAt: "Letzter Eintrag {{time}}",
@@ -1071,34 +1074,34 @@ export const de: Translation = {
     unusable: {
       missing: {
         title: "Keine Sicherung gefunden",
-        message: "Dieses Konto hat keine Sicherung. Auf diesem Handy hat sich nichts geändert.",
+        message: "Dieses Konto hat keine Sicherung. Auf diesem Gerät hat sich nichts geändert.",
       },
       damaged: {
         title: "Diese Sicherung ist nicht lesbar",
         message:
-          "Die Sicherung ist beschädigt und lässt sich nicht wiederherstellen. Auf diesem Handy hat sich nichts geändert.",
+          "Die Sicherung ist beschädigt und lässt sich nicht wiederherstellen. Auf diesem Gerät hat sich nichts geändert.",
       },
       newerVersion: {
         title: "Bitte aktualisiere die App",
         message:
-          "Die Sicherung stammt aus einer neueren Version von Two Skies. Aktualisiere die App, um sie wiederherzustellen. Auf diesem Handy hat sich nichts geändert.",
+          "Die Sicherung stammt aus einer neueren Version von Two Skies. Aktualisiere die App, um sie wiederherzustellen. Auf diesem Gerät hat sich nichts geändert.",
       },
     },
     restore: {
       screenTitle: "Wiederherstellen",
       start: "Sicherung wiederherstellen",
       title: "Sicherung wiederherstellen?",
-      message: "Sie ersetzt den Kalender auf diesem Handy. Alles, was es nur auf diesem Handy gibt, wird gelöscht.",
+      message: "Sie ersetzt den Kalender auf diesem Gerät. Alles, was es nur auf diesem Gerät gibt, wird gelöscht.",
       confirm: "Kalender wiederherstellen",
       foundTitle: "Wir haben deinen Kalender gefunden",
       foundMessage:
-        "Das Wiederherstellen ersetzt alles, was in dieser App gespeichert ist. Danach hält dieses Handy die Sicherung aktuell.",
+        "Das Wiederherstellen ersetzt alles, was in dieser App gespeichert ist. Danach hält dieses Gerät die Sicherung aktuell.",
       otherAddress: "Andere Adresse verwenden",
       done: "Kalender wiederhergestellt",
     },
     settings: {
       title: "Konto",
-      signedInAs: "Angemeldet als",
+      signedInAs: "Adresse des Kontos",
       crashReports: "Absturzberichte senden",
       crashReportsDetail: "Ohne Namen und E-Mail-Adresse",
     },
@@ -1106,15 +1109,15 @@ export const de: Translation = {
       action: "Abmelden",
       title: "Abmelden?",
       message:
-        "Es wird nicht mehr gesichert. Der Kalender bleibt auf diesem Handy, eine vorhandene Sicherung in deinem Konto.",
-      pendingWarning: "Die letzten Änderungen auf diesem Handy sind nicht gesichert.",
+        "Es wird nicht mehr gesichert. Der Kalender bleibt auf diesem Gerät, eine vorhandene Sicherung in deinem Konto.",
+      pendingWarning: "Die letzten Änderungen auf diesem Gerät sind nicht gesichert.",
       confirm: "Ja, abmelden",
       done: "Abgemeldet",
     },
     deletion: {
       action: "Konto löschen",
       title: "Dein Konto löschen?",
-      message: "Das Konto und seine Sicherung werden endgültig gelöscht. Der Kalender auf diesem Handy bleibt.",
+      message: "Das Konto und seine Sicherung werden endgültig gelöscht. Der Kalender auf diesem Gerät bleibt.",
       codeNotice: "Um sicherzugehen, dass du es bist, schicken wir einen Code an {{email}}.",
       confirm: "Konto und Sicherung löschen",
       done: "Konto gelöscht",

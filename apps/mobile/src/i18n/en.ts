@@ -50,7 +50,7 @@ export const en = {
       usualTime: "Usual time",
     },
     writeError: {
-      unavailable: "The latest change is not saved yet. We keep trying. Is this phone’s storage full?",
+      unavailable: "The latest change is not saved yet. We keep trying. Is this device’s storage full?",
       tooLarge:
         "The calendar is full, so the latest change is not saved yet. A grown-up can delete old events to make room.",
     },
@@ -119,6 +119,7 @@ export const en = {
     form: {
       editTitle: "Edit item",
       name: "Name (optional)",
+      nameShort: "Name",
       icon: "Picture",
       save: "Save to the list",
       saved: "Packing list saved",
@@ -453,7 +454,7 @@ export const en = {
       anchorWeekday: "How weekends are counted",
       countBy: "By the {{weekday}}",
       anchorWeekdayHint: {
-        "5": "The 1st weekend has the first Friday, as in Texas.",
+        "5": "The 1st weekend has the first Friday.",
         "6": "The 1st weekend has the first Saturday, as is common in California.",
       },
       parity: "Which weekends?",
@@ -525,14 +526,14 @@ export const en = {
     },
     changes: {
       past: {
-        none: "No past night changes.",
+        none: "Past nights stay the same.",
         fullList: "In the past, only these nights change:",
-        partialList: "Past nights change, most recently:",
+        partialList: "The latest past nights that change:",
       },
       future: {
-        none: "No night changes from today on.",
+        none: "Nights from today on stay the same.",
         fullList: "From today on, only these nights change:",
-        partialList: "Nights ahead change, starting with:",
+        partialList: "The first nights that change:",
       },
     },
     replacement: {
@@ -543,7 +544,7 @@ export const en = {
     },
     removal: {
       title: "Remove this pattern?",
-      message: "“{{description}}” will be removed, and the pattern next to it takes over its days.",
+      message: "“{{description}}” will be removed, and “{{successor}}” takes over its days.",
       confirm: "Remove pattern",
       done: "Pattern removed",
     },
@@ -571,7 +572,7 @@ export const en = {
     title: "Grown-ups",
     lock: "Lock",
     calendarGroup: "Calendar",
-    deviceGroup: "This phone",
+    deviceGroup: "This device",
     nextSwitch: {
       title: "Next switch",
       dateWithTime: "{{date}} at {{time}}",
@@ -588,27 +589,27 @@ export const en = {
     preferencesGroup: "Preferences",
     language: {
       title: "Language",
-      device: "Phone’s language",
+      device: "Device’s language",
     },
     firstDayOfWeek: {
       title: "First day of the week",
-      device: "Phone’s setting",
+      device: "Device’s setting",
     },
     deviceHome: {
-      title: "This phone",
-      hint: "If this phone stays in one home, your child can’t log a feeling while away, so those days won’t break their streak.",
+      title: "This device",
+      hint: "If this device stays in one home, your child can’t log a feeling while away, so those days won’t break their streak.",
       travels: "Travels with my child",
       stays: "Stays at {{home}}",
     },
     aboutGroup: "About Two Skies",
-    privacyDetail: "What leaves this phone",
+    privacyDetail: "What leaves this device",
     version: "App version",
     reset: {
       title: "Reset all data",
       prompt: "Answer to continue. Nothing is erased yet.",
       confirmTitle: "Erase everything?",
       confirm: "Erase all",
-      erasedTitle: "Erased from this phone",
+      erasedTitle: "Erased from this device",
       erasedDetail:
         "Names, patterns, overrides, holidays, events, the packing list, settings, and your child’s feelings and stickers. Reminders stop and you are signed out.",
       keptTitle: "Stays as it is",
@@ -625,7 +626,7 @@ export const en = {
     title: "Privacy",
     summary: {
       title: "Your calendar is yours",
-      body: "No ads, no tracking. Two Skies contacts no server until you ask for a sign-in code. Here is everything that can leave this phone.",
+      body: "No ads, no tracking. Two Skies contacts no server until you ask for a sign-in code. Here is everything that can leave this device.",
     },
     signIn: {
       title: "Your e-mail address",
@@ -633,7 +634,7 @@ export const en = {
     },
     backup: {
       title: "The backup",
-      body: "Once you sign in and agree, a copy goes to that server after changes. It holds your child’s name, the home names, patterns, overrides, holidays, events, the packing list, settings, every feeling your child logged, their stickers and the days they opened the app, plus a random ID for this phone.\n\nIt is sent encrypted, but it is not end-to-end encrypted, so we could read it on the server. It is not shared with the other parent. Anyone who can read your e-mail can restore it.",
+      body: "Once you sign in and agree, a copy goes to that server after changes. It holds your child’s name, the home names, patterns, overrides, holidays, events, the packing list, settings, every feeling your child logged, their stickers and the days they opened the app, plus a random ID for this device.\n\nIt is sent encrypted, but it is not end-to-end encrypted, so we could read it on the server. It is not shared with the other parent. Anyone who can read your e-mail can restore it.",
     },
     crashReports: {
       title: "Crash reports",
@@ -641,23 +642,23 @@ export const en = {
     },
     speech: {
       title: "Read aloud",
-      body: "An iPhone or iPad speaks on the device. Some Android voices send the text to the voice’s maker. Unless a voice is known to work on the phone, we leave out your child’s feelings and everything you typed, and say “the sun house” and “the moon house”. The rest, such as dates and sleeps, may reach that company.",
+      body: "An iPhone or iPad speaks on the device. Some Android voices send the text to the voice’s maker. Unless a voice is known to keep the text on the device, we leave out your child’s feelings and everything you typed, and say “the sun house” and “the moon house”. The rest, such as dates and sleeps, may reach that company.",
     },
     printing: {
       title: "Printing",
-      body: "The pages go through the phone’s print dialog to the printer or service that you pick. They show the home names, nights, switch times, override and holiday labels and, if you choose, events. Never feelings.",
+      body: "The pages go through the device’s print dialog to the printer or service that you pick. They show the home names, nights, switch times, override and holiday labels and, if you choose, events. Never feelings.",
     },
     systemBackup: {
-      title: "The phone’s own backup",
-      body: "The calendar is left out of iCloud and computer backups on iOS, and out of Google’s backup on Android. Reminders are kept by the phone itself: their text can show on the lock screen or a paired watch, and iOS may include it in its backup.",
+      title: "The device’s own backup",
+      body: "The calendar is left out of iCloud and computer backups on iOS, and out of Google’s backup on Android. Reminders are kept by the device itself: their text can show on the lock screen or a paired watch, and iOS may include it in its backup.",
     },
     gate: {
       title: "The math question",
-      body: "It keeps a young child out of the settings. It is not a password: any adult holding this phone can pass it, then read, change or erase the calendar. While you are signed in, their changes are backed up too.",
+      body: "It keeps a young child out of the settings. It is not a password: any adult holding this device can pass it, then read, change or erase the calendar. While you are signed in, their changes are backed up too.",
     },
     deletion: {
       title: "Deleting your data",
-      body: "Reset all data erases the calendar on this phone and leaves the backup. Deleting your account removes your address and the backup from our server.",
+      body: "Reset all data erases the calendar on this device and leaves the backup. Deleting your account removes your address and the backup from our server.",
     },
   },
   recovery: {
@@ -674,7 +675,7 @@ export const en = {
     unavailable: {
       title: "We can’t open the calendar",
       message:
-        "This phone’s storage didn’t answer. We have changed nothing. Try again, or ask a grown-up to restart the phone.",
+        "This device’s storage didn’t answer. We have changed nothing. Try again, or ask a grown-up to restart the device.",
     },
     retryFailed_one: "We tried again, and it still won’t open.",
     retryFailed_other: "We tried {{count}} more times, and it still won’t open.",
@@ -715,6 +716,8 @@ export const en = {
     deleteTitle: "Delete this override?",
     deleteMessage: "Its nights go back to your pattern, or to a holiday or another override that covers them.",
     deleted: "Override deleted",
+    replacedNights_one: "{{count}} night replaced by a newer override",
+    replacedNights_other: "{{count}} nights replaced by a newer override",
   },
   holidays: {
     title: "Holidays",
@@ -808,7 +811,7 @@ export const en = {
         "{{count}} past night, on {{date}}, will show the other home. To change only one year, add an override instead.",
       message_other:
         "{{count}} past nights, the first on {{date}}, will show the other home. To change only one year, add an override instead.",
-      none: "No past night changes.",
+      none: "Past nights stay the same.",
       confirm: "Change every year",
     },
     save: "Save holiday",
@@ -905,14 +908,14 @@ export const en = {
     showAll: "Show all {{total}}",
     emptyTitle: "No reminders waiting",
     emptyMessage: "Reminders for switches and events appear here once they are on and allowed.",
-    failed: "Some reminders could not be set on this phone.",
+    failed: "Some reminders could not be set on this device.",
     dateWithTime: "{{date}} at {{time}}",
     channel: { chime: "Reminders", silent: "Reminders while muted" },
     notification: { switchTitle: "Switch on {{date}}", switchBody: "To {{home}} at {{time}}" },
     permission: {
-      title: "Phone permission",
+      title: "Device permission",
       granted: "Notifications are allowed",
-      undetermined: "This phone needs your permission to show reminders.",
+      undetermined: "This device needs your permission to show reminders.",
       allow: "Allow reminders",
       denied: "Right now, reminders are off in phone settings. The calendar still works.",
       openSettings: "Open phone settings",
@@ -931,7 +934,7 @@ export const en = {
       },
       events: {
         title: "Reminders for your events",
-        message: "Some of your events have a reminder. This phone needs your permission to show them.",
+        message: "Some of your events have a reminder. This device needs your permission to show them.",
       },
       accept: "Turn on reminders",
       decline: "Not now",
@@ -953,11 +956,11 @@ export const en = {
     },
     unavailable: {
       title: "Backup is not available",
-      message: "This version of Two Skies has no cloud backup. The whole calendar still works on this phone.",
+      message: "This version of Two Skies has no cloud backup. The whole calendar still works on this device.",
     },
     intro: {
       title: "Keep the calendar safe",
-      message: "If this phone is lost or reset, a backup brings everything back.",
+      message: "If this device is lost or reset, a backup brings everything back.",
       contentsTitle: "What is backed up",
       contentsDetail: "Names, schedule, events, packing list, feelings, stickers and settings.",
       optionalTitle: "Free and optional",
@@ -1009,37 +1012,37 @@ export const en = {
       pending: "Changes are waiting",
       upToDate: "Everything is backed up",
       lastBackup: "Last backup: {{time}}",
-      noBackup: "No backup from this phone yet",
+      noBackup: "No backup from this device yet",
       backUpNow: "Back up now",
       automatic: "Changes are backed up automatically.",
     },
     checking: "Looking for your backup…",
     checkFailed: {
       title: "We couldn’t look for your backup",
-      message: "Nothing is backed up or replaced until we can.",
+      message: "Backups are paused until we can check.",
     },
     firstBackup: {
       title: "No backup yet",
-      message: "Back up this phone’s calendar to this account? Later changes follow automatically.",
+      message: "Back up this device’s calendar to this account? Later changes follow automatically.",
       start: "Start backing up",
     },
     expired: {
       title: "Please sign in again",
-      message: "Backup is paused until you do. Your calendar and its latest changes are safe on this phone.",
+      message: "Backup is paused until you do. Your calendar and its latest changes are safe on this device.",
       signIn: "Sign in again",
     },
     conflict: {
       title: "Which calendar stays?",
       message: "This account already has a backup. Nothing changes until you choose.",
       restore: "Restore the backup",
-      replace: "Replace it with this phone’s calendar",
+      replace: "Replace it with this device’s calendar",
       replaceTitle: "Replace the backup?",
-      replaceMessage: "The backup will be erased for good, and this phone’s calendar will take its place.",
+      replaceMessage: "The backup will be erased for good, and this device’s calendar will take its place.",
       replaceConfirm: "Replace the backup",
     },
     summary: {
       backup: "The backup",
-      device: "This phone",
+      device: "This device",
       savedAt: "Saved {{time}}",
       unknownDate: "Date unknown",
       lastEntryAt: "Last entry {{time}}",
@@ -1051,46 +1054,46 @@ export const en = {
       stickers_other: "stickers",
     },
     unusable: {
-      missing: { title: "No backup found", message: "This account has no backup. Nothing on this phone has changed." },
+      missing: { title: "No backup found", message: "This account has no backup. Nothing on this device has changed." },
       damaged: {
         title: "This backup can’t be read",
-        message: "The backup is damaged and can’t be restored. Nothing on this phone has changed.",
+        message: "The backup is damaged and can’t be restored. Nothing on this device has changed.",
       },
       newerVersion: {
         title: "Please update the app",
         message:
-          "The backup comes from a newer version of Two Skies. Update the app to restore it. Nothing on this phone has changed.",
+          "The backup comes from a newer version of Two Skies. Update the app to restore it. Nothing on this device has changed.",
       },
     },
     restore: {
       screenTitle: "Restore from a backup",
       start: "Restore from the backup",
       title: "Restore the backup?",
-      message: "It replaces the calendar on this phone. Anything that is only on this phone will be erased.",
+      message: "It replaces the calendar on this device. Anything that is only on this device will be erased.",
       confirm: "Restore this calendar",
       foundTitle: "We found your calendar",
-      foundMessage: "Restoring replaces anything saved in this app. This phone then takes over backing up.",
+      foundMessage: "Restoring replaces anything saved in this app. This device then takes over backing up.",
       otherAddress: "Use another address",
       done: "Calendar restored",
     },
     settings: {
       title: "Account",
-      signedInAs: "Signed in as",
+      signedInAs: "Account address",
       crashReports: "Send crash reports",
       crashReportsDetail: "No names or e-mail address",
     },
     signOut: {
       action: "Sign out",
       title: "Sign out?",
-      message: "Backing up stops. The calendar stays on this phone, and any backup stays in your account.",
-      pendingWarning: "The latest changes on this phone are not backed up.",
+      message: "Backing up stops. The calendar stays on this device, and any backup stays in your account.",
+      pendingWarning: "The latest changes on this device are not backed up.",
       confirm: "Yes, sign out",
       done: "Signed out",
     },
     deletion: {
       action: "Delete account",
       title: "Delete your account?",
-      message: "This erases the account and its backup for good. The calendar on this phone stays.",
+      message: "This erases the account and its backup for good. The calendar on this device stays.",
       codeNotice: "To be sure that it’s you, we’ll send a code to {{email}}.",
       confirm: "Delete account and backup",
       done: "Account deleted",

@@ -54,7 +54,7 @@ export const es: Translation = {
     },
     writeError: {
       unavailable:
-        "El último cambio aún no se ha guardado. Seguimos intentándolo. ¿Está lleno el almacenamiento del teléfono?",
+        "El último cambio aún no se ha guardado. Seguimos intentándolo. ¿Está lleno el almacenamiento del dispositivo?",
       tooLarge:
         "El calendario está lleno y el último cambio aún no se ha guardado. Un adulto puede eliminar eventos antiguos para hacer sitio.",
     },
@@ -123,6 +123,7 @@ export const es: Translation = {
     form: {
       editTitle: "Editar el objeto",
       name: "Nombre (opcional)",
+      nameShort: "Nombre",
       icon: "Dibujo",
       save: "Guardar en la lista",
       saved: "Lista guardada",
@@ -476,7 +477,7 @@ export const es: Translation = {
       anchorWeekday: "Cómo se cuentan los fines de semana",
       countBy: "Por el {{weekday}}",
       anchorWeekdayHint: {
-        "5": "El primer fin de semana es el del primer viernes del mes, como en Texas.",
+        "5": "El primer fin de semana es el del primer viernes del mes.",
         "6": "El primer fin de semana es el del primer sábado del mes, como es habitual en California.",
       },
       parity: "¿Qué fines de semana?",
@@ -566,7 +567,7 @@ export const es: Translation = {
     },
     removal: {
       title: "¿Eliminar esta rutina?",
-      message: "Se eliminará «{{description}}» y la rutina contigua ocupará sus días.",
+      message: "Se eliminará «{{description}}» y «{{successor}}» ocupará sus días.",
       confirm: "Eliminar rutina",
       done: "Rutina eliminada",
     },
@@ -594,13 +595,13 @@ export const es: Translation = {
     title: "Adultos",
     lock: "Bloquear",
     calendarGroup: "Calendario",
-    deviceGroup: "Este teléfono",
+    deviceGroup: "Este dispositivo",
     nextSwitch: {
       title: "Próximo cambio",
       dateWithTime: "{{date}}, {{time}}",
       nextHome: "Destino: {{home}}",
       none: "Ninguno en 12 meses",
-      currentHome: "Se queda aquí: {{home}}",
+      currentHome: "Su casa: {{home}}",
     },
   },
   settings: {
@@ -611,27 +612,27 @@ export const es: Translation = {
     preferencesGroup: "Preferencias",
     language: {
       title: "Idioma",
-      device: "Idioma del teléfono",
+      device: "Idioma del dispositivo",
     },
     firstDayOfWeek: {
       title: "Primer día de la semana",
-      device: "Como en el teléfono",
+      device: "Como en el dispositivo",
     },
     deviceHome: {
-      title: "Este teléfono",
-      hint: "Si este teléfono se queda en una casa, tu peque no puede anotar sus emociones cuando está en la otra, así que esos días no rompen su racha.",
+      title: "Este dispositivo",
+      hint: "Si este dispositivo se queda en una casa, tu peque no puede anotar sus emociones cuando está en la otra, así que esos días no rompen su racha.",
       travels: "Viaja con mi peque",
-      stays: "Se queda aquí: {{home}}",
+      stays: "Siempre en esta casa: {{home}}",
     },
     aboutGroup: "Acerca de Two Skies",
-    privacyDetail: "Qué sale de este teléfono",
+    privacyDetail: "Qué sale de este dispositivo",
     version: "Versión de la app",
     reset: {
       title: "Borrar todos los datos",
       prompt: "Responde para continuar. Aún no se borra nada.",
       confirmTitle: "¿Borrar todo?",
       confirm: "Borrar todo",
-      erasedTitle: "Se borra de este teléfono",
+      erasedTitle: "Se borra de este dispositivo",
       erasedDetail:
         "Nombres, rutinas, excepciones, festivos, eventos, la lista de la mochila, los ajustes y las emociones y pegatinas de tu peque. Se cancelan los recordatorios y se cierra tu sesión.",
       keptTitle: "Se conserva",
@@ -648,7 +649,7 @@ export const es: Translation = {
     title: "Privacidad",
     summary: {
       title: "Tu calendario es tuyo",
-      body: "Sin anuncios ni seguimiento. Two Skies no contacta con ningún servidor hasta que pides un código de acceso. Esto es todo lo que puede salir de este teléfono.",
+      body: "Sin anuncios ni seguimiento. Two Skies no contacta con ningún servidor hasta que pides un código de acceso. Esto es todo lo que puede salir de este dispositivo.",
     },
     signIn: {
       title: "Tu correo electrónico",
@@ -656,7 +657,7 @@ export const es: Translation = {
     },
     backup: {
       title: "La copia de seguridad",
-      body: "Cuando inicias sesión y aceptas, se envía una copia a ese servidor tras los cambios. Contiene el nombre de tu peque, los nombres de las casas, rutinas, excepciones, festivos, eventos, la lista de la mochila, los ajustes, todas las emociones anotadas, sus pegatinas y los días en que abrió la app, además de un identificador aleatorio de este teléfono.\n\nSe envía cifrada, pero no de extremo a extremo, así que podríamos leerla en el servidor. No se comparte con el otro progenitor. Quien pueda leer tu correo puede restaurarla.",
+      body: "Cuando inicias sesión y aceptas, se envía una copia a ese servidor tras los cambios. Contiene el nombre de tu peque, los nombres de las casas, rutinas, excepciones, festivos, eventos, la lista de la mochila, los ajustes, todas las emociones anotadas, sus pegatinas y los días en que abrió la app, además de un identificador aleatorio de este dispositivo.\n\nSe envía cifrada, pero no de extremo a extremo, así que podríamos leerla en el servidor. No se comparte con el otro progenitor. Quien pueda leer tu correo puede restaurarla.",
     },
     crashReports: {
       title: "Informes de fallos",
@@ -664,23 +665,23 @@ export const es: Translation = {
     },
     speech: {
       title: "Lectura en voz alta",
-      body: "En iPhone y iPad, la voz se genera en el dispositivo. Algunas voces de Android envían el texto a su fabricante. Si no sabemos que una voz funciona en el teléfono, omitimos las emociones y todo lo que has escrito, y decimos «la casa del sol» y «la casa de la luna». El resto, como fechas y noches, puede llegar a esa empresa.",
+      body: "En iPhone y iPad, la voz se genera en el dispositivo. Algunas voces de Android envían el texto a su fabricante. Si no sabemos que una voz mantiene el texto en el dispositivo, omitimos las emociones y todo lo que has escrito, y decimos «la casa del sol» y «la casa de la luna». El resto, como fechas y noches, puede llegar a esa empresa.",
     },
     printing: {
       title: "Impresión",
-      body: "Las páginas pasan por el diálogo de impresión del teléfono a la impresora o el servicio que elijas. Muestran los nombres de las casas, noches, horas de cambio, excepciones, festivos y, si quieres, eventos. Nunca emociones.",
+      body: "Las páginas pasan por el diálogo de impresión del dispositivo a la impresora o el servicio que elijas. Muestran los nombres de las casas, noches, horas de cambio, excepciones, festivos y, si quieres, eventos. Nunca emociones.",
     },
     systemBackup: {
-      title: "La copia del propio teléfono",
-      body: "El calendario queda fuera de las copias de iCloud y del ordenador en iOS, y de la copia de Google en Android. Los recordatorios los guarda el propio teléfono: su texto puede verse en la pantalla de bloqueo o en un reloj enlazado, e iOS puede incluirlo en su copia.",
+      title: "La copia del propio dispositivo",
+      body: "El calendario queda fuera de las copias de iCloud y del ordenador en iOS, y de la copia de Google en Android. Los recordatorios los guarda el propio dispositivo: su texto puede verse en la pantalla de bloqueo o en un reloj enlazado, e iOS puede incluirlo en su copia.",
     },
     gate: {
       title: "La pregunta de cálculo",
-      body: "Evita que un niño pequeño entre en los ajustes. No es una contraseña: cualquier adulto con este teléfono puede responderla y leer, cambiar o borrar el calendario. Con la sesión iniciada, sus cambios también pasan a la copia de seguridad.",
+      body: "Evita que un niño pequeño entre en los ajustes. No es una contraseña: cualquier adulto con este dispositivo puede responderla y leer, cambiar o borrar el calendario. Con la sesión iniciada, sus cambios también pasan a la copia de seguridad.",
     },
     deletion: {
       title: "Borrar tus datos",
-      body: "«Borrar todos los datos» borra el calendario de este teléfono y conserva la copia de seguridad. Al eliminar tu cuenta, se borran tu dirección y la copia de nuestro servidor.",
+      body: "«Borrar todos los datos» borra el calendario de este dispositivo y conserva la copia de seguridad. Al eliminar tu cuenta, se borran tu dirección y la copia de nuestro servidor.",
     },
   },
   recovery: {
@@ -697,7 +698,7 @@ export const es: Translation = {
     unavailable: {
       title: "No podemos abrir el calendario",
       message:
-        "La memoria del teléfono no responde. No hemos cambiado nada. Prueba de nuevo o pide a un adulto que reinicie el teléfono.",
+        "La memoria del dispositivo no responde. No hemos cambiado nada. Prueba de nuevo o pide a un adulto que reinicie el dispositivo.",
     },
     retryFailed_one: "Lo hemos intentado otra vez y sigue sin abrirse.",
     retryFailed_other: "Lo hemos intentado {{count}} veces más y sigue sin abrirse.",
@@ -738,6 +739,8 @@ export const es: Translation = {
     deleteTitle: "¿Eliminar esta excepción?",
     deleteMessage: "Sus noches vuelven a seguir la rutina, o el festivo o la excepción que las incluya.",
     deleted: "Excepción eliminada",
+    replacedNights_one: "{{count}} noche sustituida por un cambio posterior",
+    replacedNights_other: "{{count}} noches sustituidas por un cambio posterior",
   },
   holidays: {
     title: "Festivos",
@@ -931,23 +934,23 @@ export const es: Translation = {
     showAll: "Ver todos ({{total}})",
     emptyTitle: "No hay recordatorios",
     emptyMessage: "Los recordatorios de cambios y eventos aparecen aquí cuando están activados y permitidos.",
-    failed: "No se han podido programar algunos recordatorios en este teléfono.",
+    failed: "No se han podido programar algunos recordatorios en este dispositivo.",
     dateWithTime: "{{date}}, {{time}}",
     channel: { chime: "Recordatorios", silent: "Recordatorios sin sonido" },
     notification: { switchTitle: "Cambio el {{date}}", switchBody: "Destino: {{home}}, {{time}}" },
     permission: {
-      title: "Permiso del teléfono",
+      title: "Permiso del dispositivo",
       granted: "Notificaciones permitidas",
-      undetermined: "Este teléfono necesita tu permiso para mostrar recordatorios.",
+      undetermined: "Este dispositivo necesita tu permiso para mostrar recordatorios.",
       allow: "Permitir recordatorios",
-      denied: "Los recordatorios están desactivados en los ajustes del teléfono. El calendario sigue funcionando.",
-      openSettings: "Abrir ajustes del teléfono",
+      denied: "Los recordatorios están desactivados en los ajustes del dispositivo. El calendario sigue funcionando.",
+      openSettings: "Abrir ajustes del dispositivo",
     },
     hub: {
       on: "La tarde antes del cambio, {{time}}",
       off: "Recordatorio de cambio desactivado",
       undetermined: "Necesita tu permiso",
-      denied: "Desactivadas en el teléfono",
+      denied: "Desactivadas en el dispositivo",
       failed: "Faltan algunos recordatorios",
     },
     setup: {
@@ -957,7 +960,7 @@ export const es: Translation = {
       },
       events: {
         title: "Recordatorios de tus eventos",
-        message: "Algunos de tus eventos tienen recordatorio. Este teléfono necesita tu permiso para mostrarlos.",
+        message: "Algunos de tus eventos tienen recordatorio. Este dispositivo necesita tu permiso para mostrarlos.",
       },
       accept: "Activar recordatorios",
       decline: "Ahora no",
@@ -980,11 +983,11 @@ export const es: Translation = {
     unavailable: {
       title: "La copia de seguridad no está disponible",
       message:
-        "Esta versión de Two Skies no tiene copia en la nube. Todo el calendario sigue funcionando en este teléfono.",
+        "Esta versión de Two Skies no tiene copia en la nube. Todo el calendario sigue funcionando en este dispositivo.",
     },
     intro: {
       title: "Pon el calendario a salvo",
-      message: "Si este teléfono se pierde o se restablece, una copia de seguridad lo recupera todo.",
+      message: "Si este dispositivo se pierde o se restablece, una copia de seguridad lo recupera todo.",
       contentsTitle: "Qué se guarda",
       contentsDetail: "Nombres, rutina, eventos, lista de la mochila, emociones, pegatinas y ajustes.",
       optionalTitle: "Gratis y opcional",
@@ -1037,7 +1040,7 @@ export const es: Translation = {
       pending: "Hay cambios pendientes",
       upToDate: "La copia está al día",
       lastBackup: "Última copia: {{time}}",
-      noBackup: "Aún no hay copia de este teléfono",
+      noBackup: "Aún no hay copia de este dispositivo",
       backUpNow: "Hacer copia ahora",
       automatic: "Los cambios se copian automáticamente.",
     },
@@ -1049,27 +1052,27 @@ export const es: Translation = {
     firstBackup: {
       title: "Aún no hay copia",
       message:
-        "¿Guardamos el calendario de este teléfono en esta cuenta? Después, cada cambio se copiará automáticamente.",
+        "¿Guardamos el calendario de este dispositivo en esta cuenta? Después, cada cambio se copiará automáticamente.",
       start: "Empezar a hacer copias",
     },
     expired: {
       title: "Vuelve a iniciar sesión",
       message:
-        "Hasta entonces, la copia está en pausa. Tu calendario y sus últimos cambios están a salvo en este teléfono.",
+        "Hasta entonces, la copia está en pausa. Tu calendario y sus últimos cambios están a salvo en este dispositivo.",
       signIn: "Iniciar sesión de nuevo",
     },
     conflict: {
       title: "¿Qué calendario conservamos?",
       message: "Esta cuenta ya tiene una copia de seguridad. Nada cambia hasta que elijas.",
       restore: "Restaurar la copia",
-      replace: "Sustituirla por el calendario de este teléfono",
+      replace: "Sustituirla por el calendario de este dispositivo",
       replaceTitle: "¿Sustituir la copia?",
-      replaceMessage: "La copia se borrará para siempre y el calendario de este teléfono ocupará su lugar.",
+      replaceMessage: "La copia se borrará para siempre y el calendario de este dispositivo ocupará su lugar.",
       replaceConfirm: "Sustituir la copia",
     },
     summary: {
       backup: "La copia",
-      device: "Este teléfono",
+      device: "Este dispositivo",
       savedAt: "Guardada: {{time}}",
       unknownDate: "Fecha desconocida",
       lastEntryAt: "Última entrada: {{time}}",
@@ -1083,33 +1086,33 @@ export const es: Translation = {
     unusable: {
       missing: {
         title: "No hay ninguna copia",
-        message: "Esta cuenta no tiene copia de seguridad. Nada ha cambiado en este teléfono.",
+        message: "Esta cuenta no tiene copia de seguridad. Nada ha cambiado en este dispositivo.",
       },
       damaged: {
         title: "No se puede leer esta copia",
-        message: "La copia está dañada y no se puede restaurar. Nada ha cambiado en este teléfono.",
+        message: "La copia está dañada y no se puede restaurar. Nada ha cambiado en este dispositivo.",
       },
       newerVersion: {
         title: "Actualiza la app",
         message:
-          "La copia es de una versión más reciente de Two Skies. Actualiza la app para restaurarla. Nada ha cambiado en este teléfono.",
+          "La copia es de una versión más reciente de Two Skies. Actualiza la app para restaurarla. Nada ha cambiado en este dispositivo.",
       },
     },
     restore: {
       screenTitle: "Restaurar una copia",
       start: "Restaurar desde la copia",
       title: "¿Restaurar la copia?",
-      message: "Sustituye el calendario de este teléfono. Se borrará lo que solo esté en este teléfono.",
+      message: "Sustituye el calendario de este dispositivo. Se borrará lo que solo esté en este dispositivo.",
       confirm: "Restaurar este calendario",
       foundTitle: "Hemos encontrado tu calendario",
       foundMessage:
-        "Al restaurar se sustituye lo guardado en esta app. Desde entonces, este teléfono mantiene la copia al día.",
+        "Al restaurar se sustituye lo guardado en esta app. Desde entonces, este dispositivo mantiene la copia al día.",
       otherAddress: "Usar otra dirección",
       done: "Calendario restaurado",
     },
     settings: {
       title: "Cuenta",
-      signedInAs: "Sesión iniciada como",
+      signedInAs: "Dirección de la cuenta",
       crashReports: "Enviar informes de fallos",
       crashReportsDetail: "Sin nombres ni correo",
     },
@@ -1117,15 +1120,16 @@ export const es: Translation = {
       action: "Cerrar sesión",
       title: "¿Cerrar sesión?",
       message:
-        "Dejarán de hacerse copias. El calendario se queda en este teléfono y la copia, si la hay, en tu cuenta.",
-      pendingWarning: "Los últimos cambios de este teléfono no están en la copia.",
+        "Dejarán de hacerse copias. El calendario se queda en este dispositivo y la copia, si la hay, en tu cuenta.",
+      pendingWarning: "Los últimos cambios de este dispositivo no están en la copia.",
       confirm: "Sí, cerrar sesión",
       done: "Sesión cerrada",
     },
     deletion: {
       action: "Eliminar cuenta",
       title: "¿Eliminar tu cuenta?",
-      message: "La cuenta y su copia de seguridad se borran para siempre. El calendario de este teléfono se conserva.",
+      message:
+        "La cuenta y su copia de seguridad se borran para siempre. El calendario de este dispositivo se conserva.",
       codeNotice: "Para comprobar que eres tú, enviaremos un código a {{email}}.",
       confirm: "Eliminar cuenta y copia",
       done: "Cuenta eliminada",

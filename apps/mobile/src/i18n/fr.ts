@@ -54,7 +54,7 @@ export const fr: Translation = {
     },
     writeError: {
       unavailable:
-        "La dernière modification n’est pas encore enregistrée. Nous réessayons. Le stockage du téléphone est-il plein ?",
+        "La dernière modification n’est pas encore enregistrée. Nous réessayons. Le stockage de l’appareil est-il plein ?",
       tooLarge:
         "Le calendrier est plein et la dernière modification n’est pas encore enregistrée. Un adulte peut supprimer d’anciens événements.",
     },
@@ -123,6 +123,7 @@ export const fr: Translation = {
     form: {
       editTitle: "Modifier l’objet",
       name: "Nom (facultatif)",
+      nameShort: "Nom",
       icon: "Image",
       save: "Enregistrer dans la liste",
       saved: "Liste enregistrée",
@@ -579,7 +580,7 @@ export const fr: Translation = {
     },
     removal: {
       title: "Supprimer ce rythme ?",
-      message: "« {{description}} » sera supprimé, et le rythme voisin reprendra ses jours.",
+      message: "« {{description}} » sera supprimé, et « {{successor}} » reprendra ses jours.",
       confirm: "Supprimer le rythme",
       done: "Rythme supprimé",
     },
@@ -607,13 +608,13 @@ export const fr: Translation = {
     title: "Adultes",
     lock: "Verrouiller",
     calendarGroup: "Calendrier",
-    deviceGroup: "Ce téléphone",
+    deviceGroup: "Cet appareil",
     nextSwitch: {
       title: "Prochain changement",
       dateWithTime: "{{date}} à {{time}}",
       nextHome: "Destination : {{home}}",
       none: "Aucun d’ici un an",
-      currentHome: "Reste ici : {{home}}",
+      currentHome: "Sa maison : {{home}}",
     },
   },
   settings: {
@@ -624,27 +625,27 @@ export const fr: Translation = {
     preferencesGroup: "Préférences",
     language: {
       title: "Langue",
-      device: "Langue du téléphone",
+      device: "Langue de l’appareil",
     },
     firstDayOfWeek: {
       title: "Premier jour de la semaine",
-      device: "Comme sur le téléphone",
+      device: "Comme sur l’appareil",
     },
     deviceHome: {
-      title: "Ce téléphone",
-      hint: "Si ce téléphone reste dans une maison, votre enfant ne peut pas noter ses émotions depuis l’autre : ces jours-là n’interrompent donc pas sa série.",
+      title: "Cet appareil",
+      hint: "Si cet appareil reste dans une maison, votre enfant ne peut pas noter ses émotions depuis l’autre : ces jours-là n’interrompent donc pas sa série.",
       travels: "Suit mon enfant",
-      stays: "Reste ici : {{home}}",
+      stays: "Toujours dans cette maison : {{home}}",
     },
     aboutGroup: "À propos de Two Skies",
-    privacyDetail: "Ce qui quitte ce téléphone",
+    privacyDetail: "Ce qui quitte cet appareil",
     version: "Version de l’app",
     reset: {
       title: "Tout réinitialiser",
       prompt: "Répondez pour continuer. Rien n’est encore effacé.",
       confirmTitle: "Tout effacer ?",
       confirm: "Tout effacer",
-      erasedTitle: "Effacé de ce téléphone",
+      erasedTitle: "Effacé de cet appareil",
       erasedDetail:
         "Noms, rythmes, exceptions, fêtes, événements, liste du sac, réglages, émotions et autocollants de votre enfant. Les rappels s’arrêtent et votre session est fermée.",
       keptTitle: "Conservé",
@@ -661,7 +662,7 @@ export const fr: Translation = {
     title: "Confidentialité",
     summary: {
       title: "Votre calendrier est à vous",
-      body: "Ni publicité, ni suivi. Two Skies ne contacte aucun serveur tant que vous ne demandez pas de code de connexion. Voici tout ce qui peut quitter ce téléphone.",
+      body: "Ni publicité, ni suivi. Two Skies ne contacte aucun serveur tant que vous ne demandez pas de code de connexion. Voici tout ce qui peut quitter cet appareil.",
     },
     signIn: {
       title: "Votre adresse e-mail",
@@ -669,7 +670,7 @@ export const fr: Translation = {
     },
     backup: {
       title: "La sauvegarde",
-      body: "Après votre connexion et votre accord, une copie part vers ce serveur à la suite des modifications. Elle contient le prénom de votre enfant, les noms des maisons, les rythmes, exceptions, fêtes, événements, la liste du sac, les réglages, toutes les émotions notées, ses autocollants et les jours d’ouverture de l’app, ainsi qu’un identifiant aléatoire de ce téléphone.\n\nL’envoi est chiffré, mais pas de bout en bout, et nous pourrions donc la lire sur le serveur. La sauvegarde n’est pas partagée avec l’autre parent. Toute personne qui peut lire vos e-mails peut la restaurer.",
+      body: "Après votre connexion et votre accord, une copie part vers ce serveur à la suite des modifications. Elle contient le prénom de votre enfant, les noms des maisons, les rythmes, exceptions, fêtes, événements, la liste du sac, les réglages, toutes les émotions notées, ses autocollants et les jours d’ouverture de l’app, ainsi qu’un identifiant aléatoire de cet appareil.\n\nL’envoi est chiffré, mais pas de bout en bout, et nous pourrions donc la lire sur le serveur. La sauvegarde n’est pas partagée avec l’autre parent. Toute personne qui peut lire vos e-mails peut la restaurer.",
     },
     crashReports: {
       title: "Rapports de plantage",
@@ -677,23 +678,23 @@ export const fr: Translation = {
     },
     speech: {
       title: "Lecture à voix haute",
-      body: "Sur iPhone et iPad, la voix est produite sur l’appareil. Certaines voix Android envoient le texte à leur éditeur. Sauf si une voix est connue pour fonctionner sur le téléphone, nous omettons les émotions et tout ce que vous avez saisi, et disons « la maison du soleil » et « la maison de la lune ». Le reste, comme les dates et les dodos, peut parvenir à cet éditeur.",
+      body: "Sur iPhone et iPad, la voix est produite sur l’appareil. Certaines voix Android envoient le texte à leur éditeur. Sauf si une voix est connue pour garder le texte sur l’appareil, nous omettons les émotions et tout ce que vous avez saisi, et disons « la maison du soleil » et « la maison de la lune ». Le reste, comme les dates et les dodos, peut parvenir à cet éditeur.",
     },
     printing: {
       title: "Impression",
-      body: "Les pages passent par la fenêtre d’impression du téléphone vers l’imprimante ou le service de votre choix. Elles montrent les noms des maisons, les nuits, les heures de changement, les exceptions, les fêtes et, si vous le souhaitez, les événements. Jamais les émotions.",
+      body: "Les pages passent par la fenêtre d’impression de l’appareil vers l’imprimante ou le service de votre choix. Elles montrent les noms des maisons, les nuits, les heures de changement, les exceptions, les fêtes et, si vous le souhaitez, les événements. Jamais les émotions.",
     },
     systemBackup: {
-      title: "La sauvegarde du téléphone",
-      body: "Le calendrier est exclu des sauvegardes iCloud et sur ordinateur sous iOS, et de la sauvegarde Google sous Android. Les rappels sont conservés par le téléphone : leur texte peut s’afficher sur l’écran verrouillé ou une montre jumelée, et iOS peut l’inclure dans sa sauvegarde.",
+      title: "La sauvegarde de l’appareil",
+      body: "Le calendrier est exclu des sauvegardes iCloud et sur ordinateur sous iOS, et de la sauvegarde Google sous Android. Les rappels sont conservés par l’appareil : leur texte peut s’afficher sur l’écran verrouillé ou une montre jumelée, et iOS peut l’inclure dans sa sauvegarde.",
     },
     gate: {
       title: "La question de calcul",
-      body: "Elle tient un jeune enfant à l’écart des réglages. Ce n’est pas un mot de passe : tout adulte qui a ce téléphone en main peut y répondre, puis lire, modifier ou effacer le calendrier. Si votre session est ouverte, ses modifications sont aussi sauvegardées.",
+      body: "Elle tient un jeune enfant à l’écart des réglages. Ce n’est pas un mot de passe : tout adulte qui a cet appareil en main peut y répondre, puis lire, modifier ou effacer le calendrier. Si votre session est ouverte, ses modifications sont aussi sauvegardées.",
     },
     deletion: {
       title: "Supprimer vos données",
-      body: "« Tout réinitialiser » efface le calendrier de ce téléphone et laisse la sauvegarde. Supprimer votre compte retire votre adresse et la sauvegarde de notre serveur.",
+      body: "« Tout réinitialiser » efface le calendrier de cet appareil et laisse la sauvegarde. Supprimer votre compte retire votre adresse et la sauvegarde de notre serveur.",
     },
   },
   recovery: {
@@ -710,7 +711,7 @@ export const fr: Translation = {
     unavailable: {
       title: "Impossible d’ouvrir le calendrier",
       message:
-        "La mémoire du téléphone ne répond pas. Nous n’avons rien modifié. Réessaie, ou demande à un adulte de redémarrer le téléphone.",
+        "La mémoire de l’appareil ne répond pas. Nous n’avons rien modifié. Réessaie, ou demande à un adulte de redémarrer l’appareil.",
     },
     retryFailed_one: "Nous avons réessayé, sans succès.",
     retryFailed_other: "Nous avons réessayé {{count}} fois, sans succès.",
@@ -751,6 +752,8 @@ export const fr: Translation = {
     deleteTitle: "Supprimer cette exception ?",
     deleteMessage: "Ses nuits suivront de nouveau le rythme, ou la fête ou l’exception qui les couvre.",
     deleted: "Exception supprimée",
+    replacedNights_one: "{{count}} nuit remplacée par un changement plus récent",
+    replacedNights_other: "{{count}} nuits remplacées par un changement plus récent",
   },
   holidays: {
     title: "Fêtes",
@@ -946,23 +949,23 @@ export const fr: Translation = {
     showAll: "Tout afficher ({{total}})",
     emptyTitle: "Aucun rappel prévu",
     emptyMessage: "Les rappels des changements et des événements apparaissent ici une fois activés et autorisés.",
-    failed: "Certains rappels n’ont pas pu être programmés sur ce téléphone.",
+    failed: "Certains rappels n’ont pas pu être programmés sur cet appareil.",
     dateWithTime: "{{date}} à {{time}}",
     channel: { chime: "Rappels", silent: "Rappels sans son" },
     notification: { switchTitle: "Changement le {{date}}", switchBody: "Destination : {{home}}, à {{time}}" },
     permission: {
-      title: "Autorisation du téléphone",
+      title: "Autorisation de l’appareil",
       granted: "Notifications autorisées",
-      undetermined: "Ce téléphone a besoin de votre autorisation pour afficher les rappels.",
+      undetermined: "Cet appareil a besoin de votre autorisation pour afficher les rappels.",
       allow: "Autoriser les rappels",
-      denied: "Les rappels sont désactivés dans les réglages du téléphone. Le calendrier fonctionne toujours.",
+      denied: "Les rappels sont désactivés dans les réglages de l’appareil. Le calendrier fonctionne toujours.",
       openSettings: "Ouvrir les réglages",
     },
     hub: {
       on: "La veille d’un changement, {{time}}",
       off: "Rappel de changement désactivé",
       undetermined: "Autorisation nécessaire",
-      denied: "Désactivées sur le téléphone",
+      denied: "Désactivées sur l’appareil",
       failed: "Certains rappels manquent",
     },
     setup: {
@@ -973,7 +976,7 @@ export const fr: Translation = {
       events: {
         title: "Les rappels de vos événements",
         message:
-          "Certains de vos événements ont un rappel. Ce téléphone a besoin de votre autorisation pour les afficher.",
+          "Certains de vos événements ont un rappel. Cet appareil a besoin de votre autorisation pour les afficher.",
       },
       accept: "Activer les rappels",
       decline: "Pas maintenant",
@@ -996,11 +999,11 @@ export const fr: Translation = {
     unavailable: {
       title: "La sauvegarde n’est pas disponible",
       message:
-        "Cette version de Two Skies n’a pas de sauvegarde en ligne. Tout le calendrier fonctionne sur ce téléphone.",
+        "Cette version de Two Skies n’a pas de sauvegarde en ligne. Tout le calendrier fonctionne sur cet appareil.",
     },
     intro: {
       title: "Mettez le calendrier à l’abri",
-      message: "Si ce téléphone est perdu ou réinitialisé, une sauvegarde permet de tout retrouver.",
+      message: "Si cet appareil est perdu ou réinitialisé, une sauvegarde permet de tout retrouver.",
       contentsTitle: "Ce qui est sauvegardé",
       contentsDetail: "Noms, rythme, événements, liste du sac, émotions, autocollants et réglages.",
       optionalTitle: "Gratuit et facultatif",
@@ -1053,7 +1056,7 @@ export const fr: Translation = {
       pending: "Modifications en attente",
       upToDate: "Tout est sauvegardé",
       lastBackup: "Dernière sauvegarde : {{time}}",
-      noBackup: "Pas encore de sauvegarde depuis ce téléphone",
+      noBackup: "Pas encore de sauvegarde depuis cet appareil",
       backUpNow: "Sauvegarder maintenant",
       automatic: "Les modifications sont sauvegardées automatiquement.",
     },
@@ -1065,27 +1068,27 @@ export const fr: Translation = {
     firstBackup: {
       title: "Pas encore de sauvegarde",
       message:
-        "Sauvegarder le calendrier de ce téléphone sur ce compte ? Ensuite, chaque modification sera sauvegardée automatiquement.",
+        "Sauvegarder le calendrier de cet appareil sur ce compte ? Ensuite, chaque modification sera sauvegardée automatiquement.",
       start: "Lancer la sauvegarde",
     },
     expired: {
       title: "Veuillez vous reconnecter",
       message:
-        "D’ici là, la sauvegarde est en pause. Votre calendrier et ses dernières modifications sont en sécurité sur ce téléphone.",
+        "D’ici là, la sauvegarde est en pause. Votre calendrier et ses dernières modifications sont en sécurité sur cet appareil.",
       signIn: "Se reconnecter",
     },
     conflict: {
       title: "Quel calendrier garder ?",
       message: "Ce compte a déjà une sauvegarde. Rien ne change avant votre choix.",
       restore: "Restaurer la sauvegarde",
-      replace: "La remplacer par le calendrier de ce téléphone",
+      replace: "La remplacer par le calendrier de cet appareil",
       replaceTitle: "Remplacer la sauvegarde ?",
-      replaceMessage: "La sauvegarde sera définitivement effacée, et le calendrier de ce téléphone prendra sa place.",
+      replaceMessage: "La sauvegarde sera définitivement effacée, et le calendrier de cet appareil prendra sa place.",
       replaceConfirm: "Remplacer la sauvegarde",
     },
     summary: {
       backup: "La sauvegarde",
-      device: "Ce téléphone",
+      device: "Cet appareil",
       savedAt: "Enregistrée {{time}}",
       unknownDate: "Date inconnue",
       lastEntryAt: "Dernier ajout {{time}}",
@@ -1099,27 +1102,27 @@ export const fr: Translation = {
     unusable: {
       missing: {
         title: "Aucune sauvegarde trouvée",
-        message: "Ce compte n’a pas de sauvegarde. Rien n’a changé sur ce téléphone.",
+        message: "Ce compte n’a pas de sauvegarde. Rien n’a changé sur cet appareil.",
       },
       damaged: {
         title: "Cette sauvegarde est illisible",
-        message: "La sauvegarde est endommagée et ne peut pas être restaurée. Rien n’a changé sur ce téléphone.",
+        message: "La sauvegarde est endommagée et ne peut pas être restaurée. Rien n’a changé sur cet appareil.",
       },
       newerVersion: {
         title: "Mettez l’app à jour",
         message:
-          "La sauvegarde vient d’une version plus récente de Two Skies. Mettez l’app à jour pour la restaurer. Rien n’a changé sur ce téléphone.",
+          "La sauvegarde vient d’une version plus récente de Two Skies. Mettez l’app à jour pour la restaurer. Rien n’a changé sur cet appareil.",
       },
     },
     restore: {
       screenTitle: "Restaurer une sauvegarde",
       start: "Restaurer la sauvegarde",
       title: "Restaurer la sauvegarde ?",
-      message: "Elle remplace le calendrier de ce téléphone. Tout ce qui n’existe que sur ce téléphone sera effacé.",
+      message: "Elle remplace le calendrier de cet appareil. Tout ce qui n’existe que sur cet appareil sera effacé.",
       confirm: "Restaurer ce calendrier",
       foundTitle: "Nous avons trouvé votre calendrier",
       foundMessage:
-        "La restauration remplace ce qui est enregistré dans cette app. Ensuite, ce téléphone tient la sauvegarde à jour.",
+        "La restauration remplace ce qui est enregistré dans cette app. Ensuite, cet appareil tient la sauvegarde à jour.",
       otherAddress: "Utiliser une autre adresse",
       done: "Calendrier restauré",
     },
@@ -1133,15 +1136,15 @@ export const fr: Translation = {
       action: "Se déconnecter",
       title: "Se déconnecter ?",
       message:
-        "Les sauvegardes s’arrêtent. Le calendrier reste sur ce téléphone, et toute sauvegarde reste sur votre compte.",
-      pendingWarning: "Les dernières modifications de ce téléphone ne sont pas sauvegardées.",
+        "Les sauvegardes s’arrêtent. Le calendrier reste sur cet appareil, et toute sauvegarde reste sur votre compte.",
+      pendingWarning: "Les dernières modifications de cet appareil ne sont pas sauvegardées.",
       confirm: "Oui, me déconnecter",
       done: "Déconnexion effectuée",
     },
     deletion: {
       action: "Supprimer le compte",
       title: "Supprimer votre compte ?",
-      message: "Le compte et sa sauvegarde seront définitivement effacés. Le calendrier reste sur ce téléphone.",
+      message: "Le compte et sa sauvegarde seront définitivement effacés. Le calendrier reste sur cet appareil.",
       codeNotice: "Pour vérifier que c’est bien vous, nous enverrons un code à {{email}}.",
       confirm: "Supprimer le compte et la sauvegarde",
       done: "Compte supprimé",

@@ -1,5 +1,12 @@
 import { CalendarPicture, HomeIcon } from "@two-skies/artwork";
-import { countNights, getWeekendNights, LIMITS, type Override, type OverrideDraft } from "@two-skies/core";
+import {
+  countNights,
+  countReplacedNights,
+  getWeekendNights,
+  LIMITS,
+  type Override,
+  type OverrideDraft,
+} from "@two-skies/core";
 import { MenuRow } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +20,7 @@ import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { OverrideForm } from "./OverrideForm";
 import { selectOverrideGroups } from "./overrideSelectors";
+import { selectOverrides } from "./overridesSlice";
 
 const EMPTY_PICTURE = (
   <EmptyListPicture
@@ -56,12 +64,14 @@ function OverrideRow({ override, onPress }: { override: Override; onPress: () =>
   const homeNames = useAppSelector(selectHomeNames);
   const dates = formatDateRange(override, "short");
   const summary = `${t("common.nightCount", { count: countNights(override) })} · ${homeNames[override.home]}`;
+  const replacedCount = countReplacedNights(useAppSelector(selectOverrides), override);
+  const replacedNote = replacedCount > 0 && t("overrides.replacedNights", { count: replacedCount });
 
   return (
     <MenuRow
       leading={<HomeIcon home={override.home} size={40} />}
       title={override.label || dates}
-      detail={override.label ? `${dates}\n${summary}` : summary}
+      detail={[override.label && dates, summary, replacedNote].filter(Boolean).join("\n")}
       onPress={onPress}
     />
   );

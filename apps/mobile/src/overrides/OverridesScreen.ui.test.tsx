@@ -132,3 +132,12 @@ it("keeps the suggested home that the parent pressed when the dates change", asy
 
   expect(screen.getByRole("radio", { name: "Dad's house" })).toBeChecked();
 });
+
+it("says in the list which nights a later override has replaced", async () => {
+  const nights = { startDate: "2027-01-30", endDate: "2027-01-31" };
+  const later = createOverride({ ...nights, id: "later", home: "A", updatedAt: "2027-01-14T00:00:00.000Z" });
+
+  await renderParentScreen("/parent/overrides", { calendar: { overrides: [createOverride(nights), later] } });
+
+  expect(screen.getByText(/2 nights replaced by a newer override/)).toBeOnTheScreen();
+});

@@ -45,7 +45,7 @@ export function PackingItemSheet({ item, onClose }: { item?: PackingItem; onClos
       title={t(item ? "packing.form.editTitle" : "packing.list.add")}
       saveLabel={t("packing.form.save")}
       hasChanges={hasChanges}
-      invalidFieldLabels={listInvalidFieldLabels(errors, { name: t("packing.form.name") })}
+      invalidFieldLabels={listInvalidFieldLabels(errors, { name: t("packing.form.nameShort") })}
       deletion={deletion}
       onSave={() => submitDraft(saveItem)}
       onClose={onClose}

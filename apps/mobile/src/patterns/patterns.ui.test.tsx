@@ -74,7 +74,7 @@ describe("changing the current pattern", () => {
     await fillField("Switch time", "18:00");
     await pressControl("Save pattern");
 
-    expect(screen.getByText("No night changes from today on.")).toBeOnTheScreen();
+    expect(screen.getByText("Nights from today on stay the same.")).toBeOnTheScreen();
   });
 
   it("names the past nights that a correction changes", async () => {

@@ -80,7 +80,7 @@ describe("names", () => {
 describe("preferences", () => {
   it.each([
     ["Monday", /^First day of the week/, { firstDayOfWeek: 1 }],
-    ["Stays at Dad's house", /^This phone/, { deviceHome: "B" }],
+    ["Stays at Dad's house", /^This device/, { deviceHome: "B" }],
     ["Français", /^Language/, { language: "fr" }],
   ])("stores the option %s", async (optionLabel, rowLabel, expectedSettings) => {
     const services = await renderSettings();
@@ -121,7 +121,7 @@ describe("about", () => {
 
     await pressControl(/^Privacy/);
 
-    expect(screen.getByText(/any adult holding this phone can pass it/)).toBeVisible();
+    expect(screen.getByText(/any adult holding this device can pass it/)).toBeVisible();
   });
 });
 

@@ -1,3 +1,4 @@
+export * from "./countReplacedNights";
 export * from "./groupOverrides";
 export * from "./nightRange";
 export * from "./overrideDraft";

@@ -50,7 +50,7 @@ describe("a conflict", () => {
   it("replaces the backup after a confirmation", async () => {
     const { server } = (await signInToAccount(createBackendWithBackup())).backend;
 
-    await pressControl("Replace it with this phone’s calendar");
+    await pressControl("Replace it with this device’s calendar");
     expect(server.backups.get(PARENT_EMAIL).payload.events).toEqual(BACKUP_EVENTS);
     await pressControl("Replace the backup");
 
