@@ -6,11 +6,18 @@ import type { DateTimeInputProps } from "@/services/DateTimeInputProps";
 const SCHEMAS = { date: isoDateSchema.refine((date) => date >= "1900"), time: timeOfDaySchema };
 
 /** The browser's own input, invisible above the button that a phone shows. */
-export function BrowserDateTimeInput({ mode, label, value, valueText, onChange }: DateTimeInputProps): ReactNode {
+export function BrowserDateTimeInput({
+  mode,
+  label,
+  value,
+  valueText,
+  isInvalid,
+  onChange,
+}: DateTimeInputProps): ReactNode {
   return (
     <div style={{ position: "relative" }}>
       <div inert aria-hidden style={{ display: "grid" }}>
-        <PickerButton label="" valueText={valueText} onPress={() => {}} />
+        <PickerButton label="" valueText={valueText} isInvalid={isInvalid} onPress={() => {}} />
       </div>
       <input
         type={mode}

@@ -13,7 +13,14 @@ import { useAppSelector } from "@/store/hooks";
 // The picker takes an instant, so the half that is not being picked is fixed, away from daylight-saving changes.
 const REFERENCE_DATE_TIME = { date: "2027-01-15", time: "12:00" };
 
-export function NativeDateTimeInput({ mode, label, value, valueText, onChange }: DateTimeInputProps): ReactNode {
+export function NativeDateTimeInput({
+  mode,
+  label,
+  value,
+  valueText,
+  isInvalid,
+  onChange,
+}: DateTimeInputProps): ReactNode {
   const { t } = useTranslation();
   const timeZone = useAppSelector(selectTimeZone);
   const languageTag = useAppSelector(selectLanguageTag);
@@ -41,7 +48,7 @@ export function NativeDateTimeInput({ mode, label, value, valueText, onChange }:
 
   return (
     <>
-      <PickerButton label={label} valueText={valueText} onPress={openPicker} />
+      <PickerButton label={label} valueText={valueText} isInvalid={isInvalid} onPress={openPicker} />
       {isSheetOpen && (
         <Sheet title={label} onClose={closeSheet} footer={<Button label={t("common.done")} onPress={closeSheet} />}>
           <DateTimePicker

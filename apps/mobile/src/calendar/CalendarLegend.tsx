@@ -7,12 +7,15 @@ import { useChildLayout } from "@/child/useChildLayout";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 
+const MAX_SHORT_NAMES_LENGTH = 24;
+
 export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useChildLayout();
   const homeNames = useAppSelector(selectHomeNames);
   const isLargeText = useIsLargeText();
   const entryWidth = isLargeText ? "100%" : isTablet ? "auto" : "50%";
+  const hasLongNames = homeNames.A.length + homeNames.B.length > MAX_SHORT_NAMES_LENGTH;
   const iconSize = isCompact ? 22 : 32;
   const entries = [
     { label: homeNames.A, picture: <HomeIcon home="A" size={iconSize} /> },
@@ -26,7 +29,7 @@ export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
       {entries.map(({ label, picture }, index) => (
         <View key={index} style={[styles.entry, { width: entryWidth }]}>
           <View style={[styles.picture, { width: iconSize }]}>{picture}</View>
-          <ChildText variant="label" style={[styles.label, isTablet && styles.singleRowLabel]}>
+          <ChildText variant="label" style={[styles.label, isTablet && hasLongNames && styles.singleRowLabel]}>
             {label}
           </ChildText>
         </View>

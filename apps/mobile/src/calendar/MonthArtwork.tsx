@@ -40,7 +40,15 @@ export function MonthArtwork({ month, metrics, today, selectedDate }: Props): Re
           fill={HOME_COLORS[home].tint}
         />
       ))}
-      {selectedDay && <Path d={getOutlinePath(metrics, selectedDay)} fill={HOME_COLORS[selectedDay.home].symbol} />}
+      {selectedDay && (
+        <Path
+          d={getOutlinePath(metrics, selectedDay)}
+          fill={HOME_COLORS[selectedDay.home].symbol}
+          stroke={childColors.text}
+          strokeWidth={inset * 1.5}
+          strokeDasharray={[inset * 3, inset * 3]}
+        />
+      )}
       {currentDay && (
         <Path d={getOutlinePath(metrics, currentDay)} fill="none" stroke={childColors.text} strokeWidth={inset * 1.5} />
       )}

@@ -8,9 +8,12 @@ import { selectToday } from "@/clock/clockSlice";
 import { useDateFormatter } from "@/locale/useDateFormatter";
 import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
-import { MonthGrid } from "./MonthGrid";
+import { MonthGrid, WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 import { useMonth } from "./useMonth";
 import type { MonthCardSize } from "./useMonthCardSize";
+
+/** In cell widths. Only a month of four rows reaches it. */
+const MAX_ROW_HEIGHT_RATIO = 2.2;
 
 type Props = { monthStart: IsoDate; size: MonthCardSize; selectedDate?: IsoDate; onDayPress: (date: IsoDate) => void };
 
@@ -22,6 +25,8 @@ export function MonthCard({ monthStart, size, selectedDate, onDayPress }: Props)
   const homeNames = useAppSelector(selectHomeNames);
   const month = useMonth(monthStart);
   const weekdayStyle = useIsLargeText() ? "weekdayNarrow" : "weekdayShort";
+  const gridWidth = size.width - 2 * size.padding;
+  const maxGridHeight = WEEKDAY_ROW_HEIGHT + month.rowCount * MAX_ROW_HEIGHT_RATIO * (gridWidth / 7);
 
   function getDayLabel(day: MonthDay): string {
     return describeDay({ ...day, eventCount: day.events.length }, homeNames, formatter);
@@ -33,11 +38,11 @@ export function MonthCard({ monthStart, size, selectedDate, onDayPress }: Props)
   }
 
   return (
-    <ChildCard style={[styles.card, size]}>
+    <ChildCard style={[styles.card, { padding: size.padding }]}>
       <MonthGrid
         month={month}
-        width={size.width - 2 * size.padding}
-        height={size.height - 2 * size.padding}
+        width={gridWidth}
+        height={Math.min(size.height - 2 * size.padding, maxGridHeight)}
         today={today}
         selectedDate={selectedDate}
         weekdayLabels={month.weekdays.map((weekday) => formatter.formatWeekday(weekday, weekdayStyle))}

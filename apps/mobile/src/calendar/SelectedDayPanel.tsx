@@ -1,5 +1,5 @@
 import { HOME_COLORS } from "@two-skies/artwork";
-import { ChildCard, childColors, ChildText, spacing } from "@two-skies/ui";
+import { ChildCard, childColors, ChildText, radius, spacing } from "@two-skies/ui";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { CARD_GAP } from "@/child/useContentSize";
@@ -9,7 +9,7 @@ import type { DayDetails } from "./calendarSelectors";
 import { DayCards } from "./DayCards";
 import { DayScene } from "./DayScene";
 
-const SCENE_HEIGHTS = { row: 260, column: 200 };
+const SCENE_HEIGHTS = { row: 260, column: 150 };
 /** The scene's share of the width when the cards are beside it. */
 const ROW_SCENE_RATIO = 0.42;
 
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   sceneCard: { gap: spacing.xs },
   cards: { flexGrow: 1 },
   // Out of the flow, so that a long day scrolls while the month stays. It reaches below the panel for the cards' shadow.
-  scrollView: { position: "absolute", top: 0, right: 0, bottom: -spacing.xs, left: 0 },
+  scrollView: { position: "absolute", top: 0, right: 0, bottom: -spacing.xs, left: 0, borderRadius: radius.parent },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xs },
 });

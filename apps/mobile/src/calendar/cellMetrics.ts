@@ -41,7 +41,7 @@ export function getCellMetrics(width: number, height: number, fontScale = 1): Ce
   const inset = 2 * scale;
   const lineHeight = REFERENCE_CELL.lineHeight * scale * fontScale;
   const dotRadius = 4 * scale;
-  const iconSize = Math.min(width * 0.76, height - lineHeight - 11 * scale);
+  const iconSize = Math.min(width * 0.76, height - lineHeight - 14 * scale);
   const textTop = (height - lineHeight - iconSize) / 2 - 2.5 * scale;
   const iconTop = textTop + lineHeight;
 

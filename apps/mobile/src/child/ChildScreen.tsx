@@ -12,6 +12,14 @@ import { useChildLayout } from "./useChildLayout";
 import { CARD_GAP, DEFAULT_MAX_CONTENT_WIDTH, HEADER_HEIGHT } from "./useContentSize";
 import type { GetSpeechText } from "./useSpeech";
 
+/** Cards that fill the screen would show pieces of the scene's characters through their gaps. */
+const LAYOUT_WITHOUT_CHARACTERS = {
+  isLeftGroundClear: true,
+  isRightGroundClear: true,
+  isLeftSkyClear: true,
+  isRightSkyClear: true,
+};
+
 type Props = {
   title?: string;
   getSpeechText: GetSpeechText;
@@ -34,7 +42,7 @@ export function ChildScreen({
   getSpeechText,
   speechKey,
   parentHref = "/",
-  backgroundLayout,
+  backgroundLayout = LAYOUT_WITHOUT_CHARACTERS,
   contentKey,
   maxContentWidth = DEFAULT_MAX_CONTENT_WIDTH,
   footer,

@@ -49,7 +49,7 @@ export function NightCounter({ nightHomes, destinationHome, width }: Props): Rea
           key={group.lastNight}
           {...cellSize}
           group={group}
-          home={nightHomes[group.lastNight - 1] ?? destinationHome}
+          homes={nightHomes.slice(group.firstNight - 1, group.lastNight)}
           isCounted={group.lastNight <= countedNightCount}
           onPress={() => countUpTo(group.lastNight)}
         />

@@ -9,12 +9,22 @@ import type { NightGroup } from "./groupNights";
 
 const SMALL_BED_RATIO = 0.42;
 
-type Props = { group: NightGroup; home: Home; width: number; height: number; isCounted: boolean; onPress: () => void };
+type Props = {
+  group: NightGroup;
+  /** The home of each night of `group`. */
+  homes: Home[];
+  width: number;
+  height: number;
+  isCounted: boolean;
+  onPress: () => void;
+};
 
-/** A numbered bed. A group of several nights has two small beds above it. */
-export function NightGroupButton({ group, home, width, height, isCounted, onPress }: Props): ReactNode {
+/** A numbered bed. A group of several nights has two small beds above it, one for each home if it has both. */
+export function NightGroupButton({ group, homes, width, height, isCounted, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const isSingleNight = group.firstNight === group.lastNight;
+  const home = homes.at(-1) ?? "A";
+  const otherHome = homes.find((nightHome) => nightHome !== home) ?? home;
   const bedWidth = isSingleNight ? width * 0.88 : Math.min(width * 0.88, height);
 
   return (
@@ -28,7 +38,7 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
     >
       {!isSingleNight && (
         <View style={[styles.smallBeds, { marginBottom: -bedWidth * 0.08 }]}>
-          <Bed home={home} width={bedWidth * SMALL_BED_RATIO} />
+          <Bed home={otherHome} width={bedWidth * SMALL_BED_RATIO} />
           <Bed home={home} width={bedWidth * SMALL_BED_RATIO} />
         </View>
       )}
@@ -38,7 +48,7 @@ export function NightGroupButton({ group, home, width, height, isCounted, onPres
           <ChildText
             variant="label"
             allowFontScaling={false}
-            style={{ fontSize: bedWidth * (group.lastNight < 100 ? 0.33 : 0.29) }}
+            style={{ fontSize: bedWidth * (group.lastNight < 100 ? 0.33 : 0.25) }}
           >
             {group.lastNight}
           </ChildText>

@@ -1,7 +1,7 @@
 /** Lengths are in house widths. `symbolX` is measured from the center and `symbolY` from the ground. */
 const ARRANGEMENTS = {
-  /** The sun or moon stands on the peak of the roof. */
-  tall: { minSymbolSize: 0.78, maxSymbolSize: 0.96, symbolX: 0, symbolY: 0.59, minSideWidth: 0.46 },
+  /** The sun or moon rises behind the peak of the roof. */
+  tall: { minSymbolSize: 0.84, maxSymbolSize: 1, symbolX: 0, symbolY: 0.5, minSideWidth: 0.46 },
   /** It rises behind the left slope, so that it and the house stay large under a low sky. */
   low: { minSymbolSize: 0.6, maxSymbolSize: 0.66, symbolX: -0.38, symbolY: 0.37, minSideWidth: 0.54 },
 };

@@ -4,7 +4,7 @@ import { useChildLayout } from "./useChildLayout";
 
 export const HEADER_HEIGHT = 76;
 export const CARD_GAP = 12;
-export const DEFAULT_MAX_CONTENT_WIDTH = 760;
+export const DEFAULT_MAX_CONTENT_WIDTH = 840;
 
 export type Size = { width: number; height: number };
 

@@ -9,7 +9,7 @@ import type { DateTimeInputProps } from "@/services/DateTimeInputProps";
 import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 
-type Props = FieldProps & Omit<DateTimeInputProps, "valueText"> & { onClear?: () => void };
+type Props = FieldProps & Omit<DateTimeInputProps, "valueText" | "isInvalid"> & { onClear?: () => void };
 
 export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,13 @@ export function DateTimeField({ mode, value, onChange, onClear, ...fieldProps }:
   return (
     <Field {...fieldProps}>
       <View>
-        <DateTimeInput mode={mode} label={label} value={value} {...inputProps} />
+        <DateTimeInput
+          mode={mode}
+          label={label}
+          value={value}
+          isInvalid={fieldProps.error !== undefined}
+          {...inputProps}
+        />
         {onClear && (
           <ParentPressable label={t("common.form.clearValue", { label })} onPress={onClear} style={styles.clearButton}>
             <Icon name="close-circle" color={parentColors.muted} />

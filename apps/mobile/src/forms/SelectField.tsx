@@ -41,6 +41,7 @@ export function SelectField<Value>({
   return (
     <Field {...fieldProps}>
       <PickerButton
+        isInvalid={fieldProps.error !== undefined}
         icon="chevron-down"
         label={label}
         leading={selectedOption?.leading}

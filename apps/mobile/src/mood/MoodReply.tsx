@@ -18,7 +18,7 @@ export function MoodReply({ mood, faceSize }: { mood: Mood; faceSize: number }):
           <MoodFace mood={mood} size={faceSize} />
         </Sway>
       </PopIn>
-      <View style={[styles.bubble, { minHeight: faceSize }]}>
+      <View style={[styles.bubble, { minHeight: faceSize, paddingHorizontal: Math.max(faceSize * 0.16, spacing.sm) }]}>
         <View style={styles.tail} />
         <ChildText variant="heading" isCentered>
           {t(`mood.replies.${mood}`)}
@@ -31,7 +31,7 @@ export function MoodReply({ mood, faceSize }: { mood: Mood; faceSize: number }):
 const styles = StyleSheet.create({
   reply: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   face: { ...childCardStyle, padding: 2, borderRadius: radius.pill },
-  bubble: { ...childCardStyle, flex: 1, justifyContent: "center", paddingHorizontal: 12, paddingVertical: spacing.sm },
+  bubble: { ...childCardStyle, flex: 1, justifyContent: "center", paddingVertical: spacing.sm },
   tail: {
     position: "absolute",
     left: -TAIL_SIZE / 3,

@@ -22,7 +22,11 @@ export function PackingScreen(): ReactNode {
     const title = t("packing.empty.title");
     const message = t(hasItems ? "packing.empty.noSwitch" : "packing.empty.noItems");
     return (
-      <ChildScreen getSpeechText={() => `${title}. ${message}`} footer={<TodayButton onPress={goBack} />}>
+      <ChildScreen
+        backgroundLayout={{}}
+        getSpeechText={() => `${title}. ${message}`}
+        footer={<TodayButton onPress={goBack} />}
+      >
         <PictureMessage Picture={BagPicture} title={title} message={message} />
       </ChildScreen>
     );

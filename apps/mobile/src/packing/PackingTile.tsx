@@ -16,6 +16,7 @@ export function PackingTile({ item, isChecked, width, pictureSize }: Props): Rea
   const dispatch = useAppDispatch();
   const name = getPackingItemName(item);
   const markSize = Math.max(Math.round(pictureSize * 0.26), 20);
+  const markStyle = [styles.mark, { top: markSize * 0.16, right: markSize * 0.16 }];
 
   return (
     <ChildButton
@@ -33,9 +34,9 @@ export function PackingTile({ item, isChecked, width, pictureSize }: Props): Rea
         </ChildText>
       </View>
       {isChecked ? (
-        <CheckBadge size={markSize} style={styles.mark} />
+        <CheckBadge size={markSize} style={markStyle} />
       ) : (
-        <View style={[styles.mark, styles.emptyMark, { width: markSize, height: markSize }]} />
+        <View style={[markStyle, styles.emptyMark, { width: markSize, height: markSize }]} />
       )}
     </ChildButton>
   );
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
   },
   checkedTile: { borderColor: childColors.success, backgroundColor: CHECKED_COLOR },
   name: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" },
-  mark: { position: "absolute", top: 3, right: 3 },
+  mark: { position: "absolute" },
   emptyMark: {
     borderRadius: radius.pill,
     borderWidth: 2,

@@ -12,7 +12,7 @@ it("shrinks the pictures so that a short list fits a low area", () => {
 });
 
 it("stops adding columns at minTileWidth", () => {
-  expect(getPackingGridLayout(30, PHONE_AREA, 92)).toEqual({ tileWidth: 112, pictureSize: 76 });
+  expect(getPackingGridLayout(30, PHONE_AREA, 92)).toEqual({ tileWidth: 112, pictureSize: 62 });
 });
 
 it("has one column when large text is wider than half of the area", () => {

@@ -6,6 +6,8 @@ const MAX_TILE_WIDTH = 390;
 /** A tile may be this much wider than tall before another column is added. */
 const MAX_TILE_ASPECT_RATIO = 1.4;
 const PICTURE_WIDTH_RATIO = 0.68;
+/** Smaller, so that a part of the next row shows that the list goes on. */
+const SCROLLING_PICTURE_WIDTH_RATIO = 0.56;
 /** The name, padding and border of a tile. */
 const TILE_CHROME_HEIGHT = 50;
 
@@ -30,6 +32,8 @@ export function getPackingGridLayout(
   while (!doTilesFit(columnCount) && getTileWidth(columnCount + 1) >= minTileWidth) columnCount += 1;
 
   const tileWidth = getTileWidth(columnCount);
-  const maxPictureHeight = doTilesFit(columnCount) ? getTileHeight(columnCount) - TILE_CHROME_HEIGHT : Infinity;
-  return { tileWidth, pictureSize: Math.floor(Math.min(tileWidth * PICTURE_WIDTH_RATIO, maxPictureHeight)) };
+  const pictureSize = doTilesFit(columnCount)
+    ? Math.min(tileWidth * PICTURE_WIDTH_RATIO, getTileHeight(columnCount) - TILE_CHROME_HEIGHT)
+    : tileWidth * SCROLLING_PICTURE_WIDTH_RATIO;
+  return { tileWidth, pictureSize: Math.floor(pictureSize) };
 }

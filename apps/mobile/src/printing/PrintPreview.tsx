@@ -43,17 +43,26 @@ export function PrintPreview({ job }: { job: PrintJob }): ReactNode {
 }
 
 function PageThumbnail({ job, title }: { job: PrintJob; title: string }): ReactNode {
-  const width = Math.min(useWindowDimensions().width * 0.42, MAX_PAGE_WIDTH);
+  const { formatWeekday } = useDateFormatter();
+  const window = useWindowDimensions();
+  const width = Math.min(window.width * 0.42, window.height * 0.24, MAX_PAGE_WIDTH);
   const paperSize = PAPER_SIZES[job.paper];
   const height = (width * paperSize.height) / paperSize.width;
   const month = buildMonth(job.source, job.firstMonth);
-  const metrics = getCellMetrics((width * 0.9) / 7, (height * 0.78) / month.rowCount);
+  const metrics = getCellMetrics((width * 0.9) / 7, (height * 0.74) / month.rowCount);
 
   return (
     <View style={[styles.page, { width, height }]}>
       <ChildText variant="label" allowFontScaling={false} style={{ fontSize: width * 0.075 }}>
         {title}
       </ChildText>
+      <View style={styles.weekdays}>
+        {month.weekdays.map((weekday) => (
+          <Text key={weekday} allowFontScaling={false} style={[getDayNumberStyle(metrics), { width: metrics.width }]}>
+            {formatWeekday(weekday, "weekdayNarrow")}
+          </Text>
+        ))}
+      </View>
       <View>
         <MonthArtwork month={month} metrics={metrics} />
         {month.days.map((day) => (
@@ -71,6 +80,7 @@ function PageThumbnail({ job, title }: { job: PrintJob; title: string }): ReactN
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: spacing.md },
   page: { alignItems: "center", justifyContent: "space-evenly", borderRadius: 4, backgroundColor: childColors.card },
-  rearPage: { opacity: 0.5, transform: [{ rotate: "3deg" }] },
+  weekdays: { flexDirection: "row" },
+  rearPage: { opacity: 0.5, transform: [{ rotate: "2deg" }] },
   summary: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

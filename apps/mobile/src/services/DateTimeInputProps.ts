@@ -5,5 +5,6 @@ export type DateTimeInputProps = {
   value: string;
   /** `value` as the user reads it. */
   valueText: string;
+  isInvalid?: boolean;
   onChange: (value: string) => void;
 };

@@ -39,8 +39,9 @@ export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactN
           {t("setup.message")}
         </ParentText>
       </View>
+      {isCompact && restoreButton}
       <NameFields {...fieldProps} ref={fieldsRef} />
-      {isCompact ? restoreButton : <View style={styles.spacer} />}
+      {!isCompact && <View style={styles.spacer} />}
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
     >
       <SparklingSticker stickerId={sticker.stickerId} size={stickerSize} />
       {hasCaption && (
-        <PopIn delayMs={150} style={styles.caption}>
+        <PopIn delayMs={150} style={[styles.caption, { paddingHorizontal: fontSizes.caption * 0.6 }]}>
           <ChildText variant="label" {...textProps}>
             {sticker.headline}
           </ChildText>
@@ -77,5 +77,5 @@ export function CheckInCelebration({ maxSize }: { maxSize: Size }): ReactNode {
 
 const styles = StyleSheet.create({
   button: { alignSelf: "center", alignItems: "center" },
-  caption: { ...childCardStyle, maxWidth: "100%", paddingHorizontal: 5, paddingVertical: spacing.xs, borderRadius: 14 },
+  caption: { ...childCardStyle, maxWidth: "100%", paddingVertical: spacing.xs, borderRadius: 14 },
 });

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 18,
-    borderWidth: 3,
+    borderWidth: 2,
     borderColor: childColors.card,
   },
   wideTab: { flexBasis: "30%" },

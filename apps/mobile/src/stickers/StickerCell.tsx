@@ -27,7 +27,7 @@ export function StickerCell({ stickerId, size, onPress }: Props): ReactNode {
     <ChildButton label={label} onPress={onPress} style={[styles.cell, size]}>
       <View style={[styles.cell, { width: pictureSize, height: pictureSize }]}>
         {isTodaySticker ? (
-          <SparklingSticker stickerId={stickerId} size={pictureSize * 1.1} />
+          <SparklingSticker stickerId={stickerId} size={pictureSize} />
         ) : (
           <Sticker stickerId={stickerId} size={pictureSize * 0.92} isOutline={count === 0} />
         )}

@@ -10,6 +10,8 @@ import { useAppSelector } from "@/store/hooks";
 import { useProgressText } from "./useProgressText";
 
 const ROW_COUNTS = [1, 2, 3, 5];
+/** Dashes on a smaller circle no longer read as a circle. */
+const MIN_DASHED_SLOT_SIZE = 28;
 const FACE_SIZE_RATIO = 0.88;
 
 type Props = {
@@ -42,7 +44,13 @@ export function StreakProgress({ lockedPack, maxSize }: Props): ReactNode {
               {entries[index] ? (
                 <MoodFace mood={entries[index].mood} size={faceSize} />
               ) : (
-                <View style={[styles.emptySlot, { borderRadius: slotSize / 2 }]} />
+                <View
+                  style={[
+                    styles.emptySlot,
+                    slotSize >= MIN_DASHED_SLOT_SIZE && styles.dashedSlot,
+                    { borderRadius: slotSize / 2 },
+                  ]}
+                />
               )}
             </View>
           ))}
@@ -71,5 +79,6 @@ const styles = StyleSheet.create({
   pictures: { flexDirection: "row", alignItems: "center" },
   slots: { flexDirection: "row", flexWrap: "wrap" },
   slot: { alignItems: "center", justifyContent: "center" },
-  emptySlot: { width: "82%", height: "82%", borderWidth: 2, borderStyle: "dashed", borderColor: childColors.textMuted },
+  emptySlot: { width: "82%", height: "82%", borderWidth: 1, borderColor: childColors.textMuted },
+  dashedSlot: { borderWidth: 2, borderStyle: "dashed" },
 });

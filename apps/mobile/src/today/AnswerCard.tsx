@@ -34,9 +34,10 @@ export function AnswerCard({ status }: { status: TodayStatus }): ReactNode {
   // A first line that can reach the card's corner starts below the text-to-speech button.
   const isFirstLineWide = pendingSwitchTime !== null || fontScale > 1;
   const paddingTop = isFirstLineWide ? touchTarget.child - speechButtonOffset : cardPadding;
+  const paddingBottom = isFirstLineWide ? cardPadding * 1.5 : cardPadding;
 
   return (
-    <ChildCard style={[styles.card, { padding: cardPadding, paddingTop, gap: cardPadding / 3 }]}>
+    <ChildCard style={[styles.card, { padding: cardPadding, paddingTop, paddingBottom, gap: cardPadding / 3 }]}>
       {pendingSwitchTime !== null && (
         <View style={[styles.switchBadge, { backgroundColor: HOME_COLORS[day.home].tint }]}>
           <ChildText variant="bodyBold" isCentered style={styles.switchText}>

@@ -22,7 +22,6 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
     <>
       <PackingButton />
       <DayEventList date={status.day.date} />
-      <UpcomingNights />
     </>
   );
 
@@ -33,6 +32,7 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
         <TodayNavigation isGrid />
         <CheckInCard />
         {detailCards}
+        <UpcomingNights />
       </CardColumn>
     );
   }
@@ -43,6 +43,7 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
         <CardColumn>
           {answerCard}
           {detailCards}
+          <UpcomingNights />
         </CardColumn>
         <TodayNavigation />
       </View>
@@ -56,7 +57,10 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
           <CardColumn>{answerCard}</CardColumn>
         </View>
         <View style={[styles.fill, { gap }]}>
-          <CardColumn>{detailCards}</CardColumn>
+          <CardColumn>
+            <UpcomingNights />
+            {detailCards}
+          </CardColumn>
           <TodayNavigation />
         </View>
       </View>
@@ -71,6 +75,7 @@ export function TodayCards({ status }: { status: TodayStatus }): ReactNode {
           <TodayNavigation isGrid />
         </View>
       </View>
+      <UpcomingNights />
       {detailCards}
     </CardColumn>
   );

@@ -37,7 +37,7 @@ export function UpcomingNightButton({ day, isToday, eventCount }: Props): ReactN
         variant={isToday ? "label" : "caption"}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize: fontSizes.caption }}
+        style={{ fontSize: fontSizes.caption - (isToday ? 1 : 0) }}
       >
         {isToday ? t("today.todayShort") : formatter.formatDate(day.date, "weekdayShort")}
       </ChildText>
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     flexBasis: 0,
     alignItems: "center",
     justifyContent: "center",
-    paddingVertical: 3,
+    paddingTop: 3,
+    paddingBottom: 5,
     borderRadius: 16,
     borderWidth: 2,
     borderColor: "transparent",
@@ -70,7 +71,7 @@ const styles = StyleSheet.create({
   star: { position: "absolute", top: 0, right: -1 },
   eventDot: {
     position: "absolute",
-    bottom: -3,
+    bottom: -4,
     alignSelf: "center",
     aspectRatio: 1,
     borderRadius: radius.pill,

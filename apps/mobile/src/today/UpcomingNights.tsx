@@ -26,6 +26,6 @@ export function UpcomingNights(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: "row", flexWrap: "wrap", padding: spacing.sm },
-  compactCard: { padding: 0, borderRadius: 16 },
+  card: { flexGrow: 1, flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", padding: spacing.sm },
+  compactCard: { paddingHorizontal: 0, paddingVertical: 3, borderRadius: 16 },
 });

@@ -6,9 +6,12 @@ import type { SceneDefinition } from "./sceneDefinition";
 import type { SceneLayout } from "./sceneLayout";
 
 /** Areas beside the house that stay free of motifs, because the screen draws something of its own there. */
-export type SceneClearance = { isLeftGroundClear?: boolean; isRightGroundClear?: boolean; isRightSkyClear?: boolean };
-
-const GROUND_ROLES = ["landmark", "groundCharacter"];
+export type SceneClearance = {
+  isLeftGroundClear?: boolean;
+  isRightGroundClear?: boolean;
+  isLeftSkyClear?: boolean;
+  isRightSkyClear?: boolean;
+};
 
 type SceneMotifsProps = SceneClearance & { scene: SceneDefinition; layout: SceneLayout };
 
@@ -17,10 +20,11 @@ export function SceneMotifs({
   layout,
   isLeftGroundClear,
   isRightGroundClear,
+  isLeftSkyClear,
   isRightSkyClear,
 }: SceneMotifsProps): ReactElement {
-  const omittedLeftRoles = isLeftGroundClear ? GROUND_ROLES : [];
-  const omittedRightRoles = [...(isRightGroundClear ? GROUND_ROLES : []), ...(isRightSkyClear ? ["skyCharacter"] : [])];
+  const omittedLeftRoles = listOmittedRoles(isLeftGroundClear, isLeftSkyClear);
+  const omittedRightRoles = listOmittedRoles(isRightGroundClear, isRightSkyClear);
 
   return (
     <>
@@ -39,4 +43,8 @@ export function SceneMotifs({
       {layout.isThumbnail && <G transform={`translate(0 ${getThumbnailBaselineY(layout)})`}>{scene.thumbnailMotif}</G>}
     </>
   );
+}
+
+function listOmittedRoles(isGroundClear = false, isSkyClear = false): string[] {
+  return [...(isGroundClear ? ["landmark", "groundCharacter"] : []), ...(isSkyClear ? ["skyCharacter"] : [])];
 }

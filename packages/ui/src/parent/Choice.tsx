@@ -1,9 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useIsLargeText } from "../fontScale";
+import { isTabletSize } from "../isTabletSize";
 import { spacing, touchTarget } from "../theme";
 import { getOptionStyle } from "./getOptionStyle";
 import { ParentPressable } from "./ParentPressable";
 import { ParentText } from "./ParentText";
+
+/** On a tablet, this many options fit one row whatever their labels. */
+const MAX_EQUAL_WIDTH_COUNT = 5;
 
 export type ChoiceOption<Value> = {
   value: Value;
@@ -22,13 +27,22 @@ type Props = {
 };
 
 export function Choice({ option, optionCount, role, isChecked, onPress }: Props): ReactNode {
+  const isTablet = isTabletSize(useWindowDimensions());
+  const isLargeText = useIsLargeText();
+  const hasEqualWidth = isTablet && !isLargeText && optionCount <= MAX_EQUAL_WIDTH_COUNT;
+
   return (
     <ParentPressable
       role={role}
       label={option.label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.choice, optionCount === 2 && styles.halfWidth, getOptionStyle(isChecked)]}
+      style={[
+        styles.choice,
+        optionCount === 2 && styles.halfWidth,
+        hasEqualWidth && styles.equalWidth,
+        getOptionStyle(isChecked),
+      ]}
     >
       {option.leading}
       <ParentText variant="bodyBold" tone={isChecked ? "text" : "muted"} isCentered style={styles.label}>
@@ -52,5 +66,6 @@ const styles = StyleSheet.create({
   },
   // A pair has equal widths, unless a label needs more.
   halfWidth: { minWidth: "48%" },
+  equalWidth: { flexBasis: 0 },
   label: { flexShrink: 1 },
 });

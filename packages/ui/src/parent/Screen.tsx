@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   content: { ...parentColumnStyle, flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   footer: {
     ...parentColumnStyle,
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: 12,

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { parentColumnStyle, spacing } from "../theme";
+import { parentColors, parentColumnStyle, radius, spacing } from "../theme";
 import { Banner } from "./Banner";
 import { FLOATING_BUTTON_INSET } from "./FloatingAddButton";
 
@@ -32,7 +32,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       {children}
       {toast && (
         <View style={[styles.toast, { bottom: insets.bottom + FLOATING_BUTTON_INSET }]}>
-          <Banner tone="success" message={toast.message} />
+          <View style={styles.shadow}>
+            <Banner tone="success" message={toast.message} />
+          </View>
         </View>
       )}
     </ToastContext>
@@ -40,5 +42,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  toast: { ...parentColumnStyle, position: "absolute", paddingHorizontal: spacing.md, pointerEvents: "none" },
+  toast: { ...parentColumnStyle, position: "absolute", paddingHorizontal: spacing.xl, pointerEvents: "none" },
+  shadow: { borderRadius: radius.parent, boxShadow: `0px 4px 20px ${parentColors.backdrop}` },
 });

@@ -1,5 +1,5 @@
 import { getLastEntryTime } from "@two-skies/core";
-import { Button, Headline, spacing } from "@two-skies/ui";
+import { Button, Headline, spacing, useIsShortWindow } from "@two-skies/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,23 +22,28 @@ export function ConflictPanel({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
+  const isShortWindow = useIsShortWindow();
   const isReadable = fetchedBackup.status === "readable";
 
   // The server refuses to replace the backup of a newer app.
   if (fetchedBackup.status === "newerVersion") return <UnusableBackupNotice status="newerVersion" />;
+
+  const summaries = isReadable && (
+    <View style={styles.stack}>
+      <BackupSummaryCard fetchedBackup={fetchedBackup} />
+      <DeviceSummaryCard />
+    </View>
+  );
+
+  // On a short window the summaries would push both buttons out of view.
   return (
     <>
       {isReadable ? (
-        <>
-          <Headline title={t("account.conflict.title")} message={t("account.conflict.message")} />
-          <View style={styles.stack}>
-            <BackupSummaryCard fetchedBackup={fetchedBackup} />
-            <DeviceSummaryCard />
-          </View>
-        </>
+        <Headline title={t("account.conflict.title")} message={t("account.conflict.message")} />
       ) : (
         <UnusableBackupNotice status="damaged" />
       )}
+      {!isShortWindow && summaries}
       <View style={styles.stack}>
         {isReadable && (
           <Button
@@ -53,6 +58,7 @@ export function ConflictPanel({
           onPress={() => setIsConfirmingReplace(true)}
         />
       </View>
+      {isShortWindow && summaries}
       {isConfirmingReplace && (
         <Confirmation
           title={t("account.conflict.replaceTitle")}

@@ -93,7 +93,7 @@ export const SNOW_SCENE: SceneDefinition = {
   ],
   groundLayers: [
     { kind: "scatter", path: "q12-6 26 0", color: "#CBDFF5", spacing: 90, strokeWidth: 3 },
-    { kind: "silhouette", path: "q30 12 60 0t60 0", color: "#FFFFFF", y: 24, tileWidth: 120 },
+    { kind: "silhouette", path: "q30 12 60 0t60 0", color: "#D3E3F7", y: 24, tileWidth: 120 },
   ],
   motifs: {
     landmark: { left: <SnowyPine />, right: <SnowyPine /> },

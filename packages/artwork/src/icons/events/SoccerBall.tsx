@@ -8,7 +8,7 @@ import { palette } from "../palette";
 export function SoccerBall(): ReactElement {
   return (
     <>
-      <Circle cx={50} cy={50} r={41} fill={palette.grayLight} />
+      <Circle cx={50} cy={50} r={45} fill={palette.grayLight} />
       <Circle cx={48} cy={47} r={37} fill={palette.white} />
       <RoundedShape d="M50 36L63.3 45.7L58.2 61.3H41.8L36.7 45.7Z" color={palette.slate} radius={2} />
       {[0, 72, 144, 216, 288].map((angle) => (

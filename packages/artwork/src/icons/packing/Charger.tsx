@@ -10,11 +10,7 @@ export function Charger(): ReactElement {
   return (
     <>
       <Stroke d="M22 9V24M38 9V24" color={palette.gray} width={5.5} />
-      <Stroke
-        d="M30 60V72C30 97 58 97 56 76C55 62 43 66 49 78C56 92 79 88 79 68V54"
-        color={palette.slate}
-        width={5.5}
-      />
+      <Stroke d="M30 60V72C30 97 58 97 56 76C55 62 43 66 49 78C56 92 79 88 79 68V54" color={palette.gray} width={5.5} />
       <Rect x={23} y={54} width={14} height={12} rx={4} fill={palette.blueDark} />
       <Rect x={8} y={21} width={44} height={38} rx={11} fill={palette.blue} />
       <SmilingFace x={30} y={40} scale={0.75} />
