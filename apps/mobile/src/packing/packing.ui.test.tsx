@@ -155,7 +155,7 @@ describe("parent's list", () => {
     await fillField("Name (optional)", "x".repeat(25));
     await pressControl("Save to the list");
 
-    expect(screen.getByText(/^Not saved yet\..*Name \(optional\)$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not saved yet\..*Name$/)).toBeOnTheScreen();
   });
 
   it("deletes an item after a confirmation", async () => {

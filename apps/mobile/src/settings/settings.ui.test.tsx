@@ -102,7 +102,7 @@ describe("preferences", () => {
     await renderSettings();
     await selectOption(/^Language/, "Español");
 
-    await selectOption(/^Idioma/, "Idioma del teléfono");
+    await selectOption(/^Idioma/, "Idioma del dispositivo");
 
     expect(screen.getByRole("heading", { name: "Settings" })).toBeVisible();
   });
