@@ -8,13 +8,15 @@ import { selectHomeNames } from "@/profile/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
 
 const MAX_SHORT_NAMES_LENGTH = 24;
+/** By device and text size. */
+const ENTRY_WIDTHS = { phone: { regular: "50%", large: "100%" }, tablet: { regular: "auto", large: "50%" } } as const;
 
 export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useChildLayout();
   const homeNames = useAppSelector(selectHomeNames);
   const isLargeText = useIsLargeText();
-  const entryWidth = isLargeText ? "100%" : isTablet ? "auto" : "50%";
+  const entryWidth = ENTRY_WIDTHS[isTablet ? "tablet" : "phone"][isLargeText ? "large" : "regular"];
   const hasLongNames = homeNames.A.length + homeNames.B.length > MAX_SHORT_NAMES_LENGTH;
   const iconSize = isCompact ? 22 : 32;
   const entries = [

@@ -20,6 +20,7 @@ import { PaginationBar } from "./PaginationBar";
 import { SelectedDayPanel } from "./SelectedDayPanel";
 import { SwipeArea } from "./SwipeArea";
 import { useCalendarSelection } from "./useCalendarSelection";
+import { useHasDayPanel } from "./useHasDayPanel";
 import { useMonthCardSize } from "./useMonthCardSize";
 
 /** On a phone a day opens its own screen. A tablet shows the selected day next to the month. */
@@ -27,12 +28,13 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useDateFormatter();
   const window = useWindowDimensions();
-  const { isTablet, isLandscape } = useChildLayout();
+  const { isLandscape } = useChildLayout();
+  const hasDayPanel = useHasDayPanel();
   const { width: contentWidth } = useContentSize({ maxContentWidth: window.width });
   const cardSize = useMonthCardSize();
   const { selectedDate, monthStart, selectDate, pagination } = useCalendarSelection();
   const hasPattern = useAppSelector(selectHasPattern);
-  const selectedDay = useAppSelector((state) => (isTablet ? selectDayDetails(state, selectedDate) : null));
+  const selectedDay = useAppSelector((state) => (hasDayPanel ? selectDayDetails(state, selectedDate) : null));
   const title = capitalizeText(formatter.formatDate(monthStart, "monthWithYear"));
   const homeNames = useAppSelector(selectHomeNames);
   useAnnouncement(
@@ -40,7 +42,7 @@ export function CalendarScreen(): ReactNode {
   );
   if (!hasPattern) return null;
 
-  const isSideBySide = isTablet && isLandscape;
+  const isSideBySide = hasDayPanel && isLandscape;
 
   function getSpeechText(context: SpeechContext): string {
     const { A: homeA, B: homeB } = context.homeNames;
@@ -74,7 +76,7 @@ export function CalendarScreen(): ReactNode {
               monthStart={monthStart}
               size={cardSize}
               selectedDate={selectedDay?.date}
-              onDayPress={(date) => (isTablet ? selectDate(date) : router.navigate(`/day/${date}`))}
+              onDayPress={(date) => (hasDayPanel ? selectDate(date) : router.navigate(`/day/${date}`))}
             />
           </SwipeArea>
           <CalendarLegend />

@@ -180,3 +180,12 @@ it("tells the screen reader which day is today", async () => {
 
   expect(screen.getByHintText("Today")).toHaveAccessibleName(/^Friday, January 15/);
 });
+
+it("opens a day's own screen on a tablet with large text", async () => {
+  setWindow({ width: 820, height: 1180, fontScale: 2 });
+  await renderCalendar();
+
+  await pressControl(/^Saturday, January 16/);
+
+  expect(screen).toHavePathname("/day/2027-01-16");
+});

@@ -3,6 +3,7 @@ import { useChildLayout } from "@/child/useChildLayout";
 import { useContentSize, type Size } from "@/child/useContentSize";
 import { getEnlargedCellHeight } from "./cellMetrics";
 import { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
+import { useHasDayPanel } from "./useHasDayPanel";
 
 const MAX_ROW_COUNT = 6;
 const MIN_GRID_WIDTH = 7 * touchTarget.minimum;
@@ -27,14 +28,15 @@ export function useMonthCardSize(): MonthCardSize {
 
 /** The largest month card that leaves the whole calendar visible at the default text size. */
 function useFittingCardSize(): MonthCardSize {
-  const { isCompact, isTablet, isLandscape, margin } = useChildLayout();
+  const { isCompact, isLandscape, margin } = useChildLayout();
+  const hasDayPanel = useHasDayPanel();
   const { width, height: contentHeight } = useContentSize({
     maxContentWidth: Infinity,
     footerHeight: touchTarget.child,
   });
   const padding = spacing.sm;
 
-  if (isTablet) {
+  if (hasDayPanel) {
     const height = contentHeight - LEGEND_HEIGHTS.tablet;
     return isLandscape
       ? { width: width * TABLET_MONTH_RATIO, height, padding }
