@@ -1,11 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import type { FakeServicesOptions } from "./fakes/createFakeServices";
-import { pressControl, renderApp } from "./renderApp";
+import { advanceTime, renderApp } from "./renderApp";
 import { MATH_QUESTION_PATTERN, solveMathQuestion, SUBMIT_LABEL_PATTERN } from "./solveMathQuestion";
 
+/** Half of all screen tests pass the gate, and a query by label is several times faster than one by role. */
 export async function submitGateAnswer(answer: string) {
-  for (const digit of answer) await pressControl(digit);
-  await pressControl(SUBMIT_LABEL_PATTERN);
+  for (const label of [...answer, SUBMIT_LABEL_PATTERN]) fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
 }
 
 /** Answers the question on the screen. */
