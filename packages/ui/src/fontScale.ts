@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 export const MAX_FONT_SCALE = 2;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 
-/** As on both platforms, large variants grow less. Each still ends larger than body text at `MAX_FONT_SCALE`. */
+/** Large variants grow less. Each still ends larger than body text at `MAX_FONT_SCALE`. */
 const MAX_VARIANT_FONT_SCALES: Record<string, number> = { display: 1.3, title: 1.6, heading: 1.8 };
 
 export function getMaxFontScale(variant: string): number {

@@ -100,6 +100,7 @@ test("damaged backup", async ({ page }) => {
 test("restore from Welcome", async ({ page }) => {
   await openApp(page, { storedJson: null });
   await pressButton(page, "Restore from a backup");
+  await captureState(page, "restore-email", "turns on crash reports");
   await signIn(page, createUniqueEmail());
   await captureState(page, "restore-no-backup", "No backup found");
 

@@ -1,5 +1,6 @@
 import { test } from "@playwright/test";
 import { captureScreen } from "../support/captureScreen";
+import { captureState } from "../support/captureState";
 import { openApp } from "../support/openApp";
 
 test("not-found screen and failed write", async ({ page }) => {
@@ -16,4 +17,18 @@ test("not-found screen and failed write", async ({ page }) => {
   await page.getByLabel("Happy").click();
   await page.getByText("is not saved yet").waitFor();
   await captureScreen(page, "write-error");
+});
+
+test("a screen that throws", async ({ page }) => {
+  await openApp(page);
+  // The calendar needs a date format that Today has not created.
+  await page.evaluate(() => {
+    Intl.DateTimeFormat = function () {
+      throw new Error("format unavailable");
+    };
+  });
+
+  await page.getByRole("button", { name: "Calendar" }).click();
+
+  await captureState(page, "render-error", "Oops!");
 });

@@ -1,4 +1,4 @@
-import { test, type Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
 import { createCalendarData, LONG_NAMES } from "@test/scenario";
 import { buildPattern, createPatternDraft, EMPTY_CALENDAR_DATA, setPreset } from "@two-skies/core";
 import { createPattern } from "@two-skies/core/test";
@@ -25,7 +25,7 @@ test("setup with the basic presets", async ({ page }) => {
   await page.getByLabel("Sun home").fill("Home");
   await page.getByLabel("Moon home").fill("home");
   await clickControl(page, "Choose a schedule");
-  await page.getByRole("alert").waitFor();
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   await captureScreen(page, "setup-names-duplicate");
 
   await page.getByLabel("Sun home").fill(HOME_NAMES.A);

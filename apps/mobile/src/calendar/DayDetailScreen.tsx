@@ -40,6 +40,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   const formatter = useDateFormatter();
   const window = useWindowDimensions();
   const { isLandscape } = useChildLayout();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const skyTextColor = useSkyTextColor();
   const today = useAppSelector(selectToday);
@@ -47,7 +48,7 @@ function DayDetail({ day }: { day: DayDetails }): ReactNode {
   useAnnouncement(formatter.formatDateInContext(day.date, "long"));
 
   // The date sign is a picture and keeps its size, so with large text the title has the date too.
-  const title = useIsLargeText()
+  const title = isLargeText
     ? formatter.formatDateInContext(day.date, "short")
     : formatter.formatDate(day.date, "weekdayLong");
   const { width } = useContentSize();

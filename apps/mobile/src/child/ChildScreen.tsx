@@ -28,6 +28,7 @@ type Props = {
   /** Where the back button leads when the screen was opened by a link. */
   parentHref?: Href;
   maxContentWidth?: number;
+  /** By default the scene has no characters. An empty layout shows them all. */
   backgroundLayout?: BackgroundLayout;
   /** A new value scrolls the content back to the top. */
   contentKey?: string;

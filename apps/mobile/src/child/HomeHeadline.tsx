@@ -19,6 +19,7 @@ export function HomeHeadline({ prefix, home, width }: Props): ReactNode {
   return (
     <View accessible>
       <ChildText isCentered>{prefix}</ChildText>
+      {/* Not "display", which grows less with large text and would end smaller than the prefix. */}
       <ChildText variant="bodyBold" color={HOME_COLORS[home].text} isCentered style={{ fontSize: nameFontSize }}>
         {name}
       </ChildText>

@@ -46,8 +46,9 @@ export function PictureChoiceGrid<Value extends string>({
   onSelect,
 }: Props<Value>): ReactNode {
   const fontSizes = useChildFontSizes();
+  const isLargeText = useIsLargeText();
   // Large text has fewer and wider tiles of the same height, and the screen scrolls.
-  const width = getTileLength(size.width, useIsLargeText() ? Math.max(columnCount - 1, 2) : columnCount);
+  const width = getTileLength(size.width, isLargeText ? Math.max(columnCount - 1, 2) : columnCount);
   const height = getTileLength(size.height, Math.ceil(values.length / columnCount));
   const labelVariant = height >= MIN_LARGE_TILE_HEIGHT ? "heading" : "bodyBold";
   const labelHeight = Math.ceil(fontSizes[labelVariant] * LABEL_HEIGHT_RATIO);

@@ -989,8 +989,9 @@ export const de: Translation = {
       screenTitle: "Anmelden",
       title: "Deine E-Mail-Adresse",
       message: "Wir schicken dir einen 6-stelligen Code. Du musst dir kein Passwort merken.",
-      restoreMessage:
-        "Nimm die Adresse, mit der du gesichert hast. Wir schicken dir einen 6-stelligen Code. Mit der Anmeldung starten auch Absturzberichte ohne Namen. Du kannst sie im Konto ausschalten.",
+      restoreMessage: "Nimm die Adresse, mit der du gesichert hast. Wir schicken dir einen 6-stelligen Code.",
+      crashReportsHint:
+        "Mit der Anmeldung starten auch Absturzberichte ohne Namen. Du kannst sie im Konto ausschalten.",
       label: "E-Mail-Adresse",
       send: "Code senden",
       haveCode: "Ich habe schon einen Code",

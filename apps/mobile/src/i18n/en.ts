@@ -973,8 +973,9 @@ export const en = {
       screenTitle: "Sign in",
       title: "Your e-mail address",
       message: "We’ll send you a 6-digit code. There is no password to remember.",
-      restoreMessage:
-        "Use the address that you backed up with. We’ll send it a 6-digit code. Signing in also turns on crash reports without names. You can turn them off under Account and backup.",
+      restoreMessage: "Use the address that you backed up with. We’ll send it a 6-digit code.",
+      crashReportsHint:
+        "Signing in also turns on crash reports without names. You can turn them off under Account and backup.",
       label: "E-mail address",
       send: "Send me a code",
       haveCode: "I already have a code",

@@ -1000,8 +1000,9 @@ export const es: Translation = {
       screenTitle: "Iniciar sesión",
       title: "¿Cuál es tu correo?",
       message: "Te enviaremos un código de 6 cifras. No hay contraseña que recordar.",
-      restoreMessage:
-        "Usa la dirección con la que hiciste la copia. Te enviaremos un código de 6 cifras. Al iniciar sesión también se activan los informes de fallos, sin nombres. Puedes desactivarlos en tu cuenta.",
+      restoreMessage: "Usa la dirección con la que hiciste la copia. Te enviaremos un código de 6 cifras.",
+      crashReportsHint:
+        "Al iniciar sesión también se activan los informes de fallos, sin nombres. Puedes desactivarlos en tu cuenta.",
       label: "Correo electrónico",
       send: "Enviarme un código",
       haveCode: "Ya tengo un código",

@@ -1016,8 +1016,9 @@ export const fr: Translation = {
       screenTitle: "Connexion",
       title: "Quel est votre e-mail ?",
       message: "Nous vous enverrons un code à 6 chiffres. Aucun mot de passe à retenir.",
-      restoreMessage:
-        "Utilisez l’adresse de votre sauvegarde. Nous y enverrons un code à 6 chiffres. La connexion active aussi les rapports de plantage, sans noms. Vous pouvez les désactiver dans votre compte.",
+      restoreMessage: "Utilisez l’adresse de votre sauvegarde. Nous y enverrons un code à 6 chiffres.",
+      crashReportsHint:
+        "La connexion active aussi les rapports de plantage, sans noms. Vous pouvez les désactiver dans votre compte.",
       label: "Adresse e-mail",
       send: "Recevoir un code",
       haveCode: "J’ai déjà un code",

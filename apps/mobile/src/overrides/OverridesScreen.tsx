@@ -62,9 +62,10 @@ function OverrideRow({ override, onPress }: { override: Override; onPress: () =>
   const { t } = useTranslation();
   const formatDateRange = useDateRangeFormatter();
   const homeNames = useAppSelector(selectHomeNames);
+  const overrides = useAppSelector(selectOverrides);
   const dates = formatDateRange(override, "short");
   const summary = `${t("common.nightCount", { count: countNights(override) })} · ${homeNames[override.home]}`;
-  const replacedCount = countReplacedNights(useAppSelector(selectOverrides), override);
+  const replacedCount = countReplacedNights(overrides, override);
   const replacedNote = replacedCount > 0 && t("overrides.replacedNights", { count: replacedCount });
 
   return (

@@ -26,11 +26,12 @@ export const PACKING_PROGRESS_HEIGHTS = { compact: 90, regular: 98, large: 122 }
 export function PackingProgress({ checklist }: { checklist: PackingChecklist }): ReactNode {
   const { t } = useTranslation();
   const height = PACKING_PROGRESS_HEIGHTS[useSizeClass()];
+  const fontScale = useFontScale();
   const homeNames = useAppSelector(selectHomeNames);
   const { switchDay, items, uncheckedItems } = checklist;
   const isComplete = uncheckedItems.length === 0;
   // Large text needs the width more than the pictures do.
-  const pictureSize = (height * 0.64) / useFontScale();
+  const pictureSize = (height * 0.64) / fontScale;
   const bag = <BagPicture size={pictureSize} />;
   useAnnouncement(isComplete ? t("packing.complete") : undefined);
 

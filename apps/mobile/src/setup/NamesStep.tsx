@@ -1,5 +1,5 @@
 import { Button, ParentText, Screen, spacing, useIsShortWindow } from "@two-skies/ui";
-import { useRef, type ComponentProps, type ReactNode } from "react";
+import { useRef, useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NameFields, type NameFieldsHandle } from "@/profile/NameFields";
@@ -14,8 +14,11 @@ export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactN
   const fieldsRef = useRef<NameFieldsHandle>(null);
   // Above the keyboard, with a small phone or large text, a second footer button would hide the focused field.
   const isCompact = useIsShortWindow();
+  // Above the fields the restore button shows without scrolling, but it would push the errors of a submit out of view.
+  const [wasSubmitted, setWasSubmitted] = useState(false);
 
   function submitNames(): void {
+    setWasSubmitted(true);
     fieldsRef.current?.focusFirstInvalidField();
     onSubmit();
   }
@@ -39,8 +42,9 @@ export function NamesStep({ onSubmit, onRestore, ...fieldProps }: Props): ReactN
           {t("setup.message")}
         </ParentText>
       </View>
-      {isCompact && restoreButton}
+      {isCompact && !wasSubmitted && restoreButton}
       <NameFields {...fieldProps} ref={fieldsRef} />
+      {isCompact && wasSubmitted && restoreButton}
       {!isCompact && <View style={styles.spacer} />}
     </Screen>
   );

@@ -18,7 +18,8 @@ type Props = { stickerId: StickerId; title: string; count: number; onPress: () =
 export function StickerDialog({ stickerId, title, count, onPress, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const pictureSize = Math.min(width * 0.72, (height * 0.4) / useFontScale());
+  const fontScale = useFontScale();
+  const pictureSize = Math.min(width * 0.72, (height * 0.4) / fontScale);
   const caption = count > 0 ? t("stickers.ownedCount", { count }) : t("stickers.unearnedHint");
   const [canClose, setCanClose] = useState(false);
 

@@ -66,7 +66,7 @@ export function setHolidayNights(draft: HolidayDraft, nights: DateRange): Holida
   return { ...updatedDraft, anchor: createHolidayAnchor("fixed_date", nights.startDate), startOffsetDays: 0 };
 }
 
-/** Whether the first night becomes the anchor. Only a fixed date that the nights do not include gives way. */
+/** Whether the first night becomes the anchor. Outside a date range, only a fixed date that the nights exclude moves. */
 function shouldMoveAnchor(draft: HolidayDraft, hasNewFirstNight: boolean): boolean {
   const { anchor, entryMode, startOffsetDays, nightCount } = draft;
   if (entryMode === "dateRange") return hasNewFirstNight;

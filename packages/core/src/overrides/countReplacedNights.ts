@@ -9,7 +9,7 @@ export function countReplacedNights(overrides: Override[], override: Override): 
   const exceptions = listScheduleExceptions({ patterns: [], overrides, holidayRules: [] }, override);
   const laterOverrides = exceptions.slice(0, exceptions.indexOf(override));
   return listDates(override.startDate, countNights(override)).filter((date) => {
-    const winner = laterOverrides.find((later) => isDateInRange(date, later));
-    return winner !== undefined && winner.home !== override.home;
+    const effectiveOverride = laterOverrides.find((later) => isDateInRange(date, later));
+    return effectiveOverride !== undefined && effectiveOverride.home !== override.home;
   }).length;
 }

@@ -7,7 +7,7 @@ const TIMESTAMP_PATTERN = z.regexes.datetime({});
 
 /**
  * A list with one record for each day of use, ascending by date. Every launch validates years of these, and a
- * predicate takes a quarter of the time of `z.array(z.object())`.
+ * predicate takes less than a third of the time of `z.array(z.object())`.
  */
 export function createDailyRecordsSchema<Item extends { date: IsoDate }>(
   hasValidFields: (record: NonNullable<UnknownRecord>) => boolean,

@@ -24,7 +24,16 @@ export function RestoreScreen({ onBack }: { onBack: () => void }): ReactNode {
   // The steps of the sign-in handle the button themselves.
   useHardwareBack(needsSignIn ? null : onBack);
 
-  if (needsSignIn) return <SignInFlow title={title} message={t("account.email.restoreMessage")} onBack={onBack} />;
+  if (needsSignIn) {
+    return (
+      <SignInFlow
+        title={title}
+        message={t("account.email.restoreMessage")}
+        hint={t("account.email.crashReportsHint")}
+        onBack={onBack}
+      />
+    );
+  }
   if (!backend) return <UnavailableScreen title={title} onBack={onBack} />;
   return <RestorePreviewScreen title={title} onBack={onBack} />;
 }

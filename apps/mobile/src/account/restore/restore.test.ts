@@ -211,3 +211,26 @@ describe("unreadable stored data", () => {
     });
   });
 });
+
+describe("the upload after a cancelled restore", () => {
+  async function cancelRestoreOf(backupFields) {
+    const device = await startSignedInDevice();
+    Object.assign(device.server.backups.get(PARENT_EMAIL), backupFields);
+    await device.dispatch(restoreStarted());
+    await device.dispatch(restoreCancelled());
+    await advanceTime(60_000);
+    return device;
+  }
+
+  it("repairs the damaged backup that the restore found", async () => {
+    const device = await cancelRestoreOf({ payload: {} });
+
+    expect(device.server.backups.get(PARENT_EMAIL).payload.profile.childName).toBe("Mia");
+  });
+
+  it("reports that another device has replaced the backup", async () => {
+    const device = await cancelRestoreOf({ deviceId: "device-2", updatedAt: "2027-01-15T22:00:00.000Z" });
+
+    expect(device.getStatus()).toBe("conflict");
+  });
+});

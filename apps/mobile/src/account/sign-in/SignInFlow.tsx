@@ -8,9 +8,16 @@ import { CodeRequestScreen } from "./CodeRequestScreen";
 import { FormHeadline } from "./FormHeadline";
 import { useCodeFlow } from "./useCodeFlow";
 
-type Props = { title: string; message: string; onBack: () => void; onSignedIn?: () => void };
+type Props = {
+  title: string;
+  message: string;
+  /** Shown under the field, where it does not push the field behind the keyboard. */
+  hint?: string;
+  onBack: () => void;
+  onSignedIn?: () => void;
+};
 
-export function SignInFlow({ title, message, onBack, onSignedIn }: Props): ReactNode {
+export function SignInFlow({ title, message, hint, onBack, onSignedIn }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [email, setEmail] = useState("");
@@ -29,6 +36,7 @@ export function SignInFlow({ title, message, onBack, onSignedIn }: Props): React
       <FormHeadline icon="mail" title={t("account.email.title")} message={message} />
       <TextField
         label={t("account.email.label")}
+        hint={hint}
         error={flow.error?.reason === "invalidEmail" ? t("account.errors.invalidEmail") : undefined}
         value={email}
         onChangeText={setEmail}
